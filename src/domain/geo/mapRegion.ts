@@ -1,0 +1,28 @@
+import { METERS_PER_DEGREE, toRadians, type Coordinates } from './coordinates';
+
+/** A rectangle that a map shows in full: its centre, and its height and width in degrees. */
+export interface MapRegion extends Coordinates {
+  latDelta: number;
+  lngDelta: number;
+}
+
+const PADDING_FACTOR = 1.6;
+
+/** Returns a padded region that contains `points` and is at least `minSpanMeters` on each side. */
+export function fitRegion(
+  points: readonly [Coordinates, ...Coordinates[]],
+  minSpanMeters: number,
+): MapRegion {
+  const north = Math.max(...points.map((point) => point.lat));
+  const south = Math.min(...points.map((point) => point.lat));
+  const east = Math.max(...points.map((point) => point.lng));
+  const west = Math.min(...points.map((point) => point.lng));
+  const lat = (north + south) / 2;
+  const minLatDelta = minSpanMeters / METERS_PER_DEGREE;
+  return {
+    lat,
+    lng: (east + west) / 2,
+    latDelta: Math.max((north - south) * PADDING_FACTOR, minLatDelta),
+    lngDelta: Math.max((east - west) * PADDING_FACTOR, minLatDelta / Math.cos(toRadians(lat))),
+  };
+}

@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Returns the device's time, which the user can change. */
+  getNow(): Date;
+}
