@@ -1,0 +1,24 @@
+import type { Clock } from '@/src/platform/clock';
+
+export interface FakeClock extends Clock {
+  getOffsetMs(): number;
+  setOffsetMs(offsetMs: number): void;
+  /** Sets the current time to `now`. The clock continues to run. */
+  setNow(now: Date): void;
+}
+
+/** Returns a clock that reports real time plus an offset. */
+export function createFakeClock(): FakeClock {
+  let currentOffsetMs = 0;
+
+  return {
+    getNow: () => new Date(Date.now() + currentOffsetMs),
+    getOffsetMs: () => currentOffsetMs,
+    setOffsetMs(offsetMs) {
+      currentOffsetMs = offsetMs;
+    },
+    setNow(now) {
+      currentOffsetMs = now.getTime() - Date.now();
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type { Cipher, CryptoProvider } from '@/src/platform/crypto';
+
+const ALGORITHM = 'AES-GCM';
+const KEY_BYTES = 32;
+const NONCE_BYTES = 12;
+
+function encodeBase64(bytes: Iterable<number>): string {
+  let binary = '';
+  for (const byte of bytes) binary += String.fromCharCode(byte);
+  return btoa(binary);
+}
+
+function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
+
+async function createCipher(base64Key: string): Promise<Cipher> {
+  const key = await crypto.subtle.importKey('raw', decodeBase64(base64Key), ALGORITHM, false, [
+    'encrypt',
+    'decrypt',
+  ]);
+
+  return {
+    async encrypt(plaintext) {
+      const nonce = crypto.getRandomValues(new Uint8Array(NONCE_BYTES));
+      const encrypted = await crypto.subtle.encrypt(
+        { name: ALGORITHM, iv: nonce },
+        key,
+        new TextEncoder().encode(plaintext),
+      );
+      return encodeBase64([...nonce, ...new Uint8Array(encrypted)]);
+    },
+    async decrypt(ciphertext) {
+      const bytes = decodeBase64(ciphertext);
+      const decrypted = await crypto.subtle.decrypt(
+        { name: ALGORITHM, iv: bytes.subarray(0, NONCE_BYTES) },
+        key,
+        bytes.subarray(NONCE_BYTES),
+      );
+      return new TextDecoder().decode(decrypted);
+    },
+  };
+}
+
+/** Returns real AES-256-GCM on the Web Crypto API. */
+export function createFakeCrypto(): CryptoProvider {
+  return {
+    generateUuid: () => crypto.randomUUID(),
+    generateKey: async () => encodeBase64(crypto.getRandomValues(new Uint8Array(KEY_BYTES))),
+    createCipher,
+  };
+}

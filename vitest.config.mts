@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['**/__tests__/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'emulator',
+          include: ['tests/{rules,functions,sync}/**/*.test.ts'],
+          env: { METADATA_SERVER_DETECTION: 'none' },
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
+  },
+});
