@@ -15,6 +15,9 @@ export interface Files {
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
   /** Writes `file` as UTF-8 to a temporary directory and shows the system share sheet. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes every temporary copy that `pickFile` and `shareFile` made. */
+  /**
+   * Deletes every temporary copy that `pickFile` and `shareFile` made. Call at launch and sign-out,
+   * not directly after `shareFile`: on Android the receiving app may not have read the file yet.
+   */
   deleteTemporaryFiles(): Promise<void>;
 }

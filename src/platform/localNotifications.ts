@@ -13,10 +13,13 @@ export interface LocalNotification {
 
 /** The device's notification centre. */
 export interface LocalNotifications {
+  /** Returns `undetermined` while `requestPermission` can still show the system prompt. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Shows the notification at once if `showAt` has passed. Android can deliver it minutes late. */
   scheduleNotification(notification: LocalNotification, showAt: Date): Promise<void>;
+  /** Removes the notification, whether it is scheduled or already shown. */
   cancelNotification(id: string): Promise<void>;
   /** Calls `listener` with the route of each tapped notification, including one that launched the app. */
   onOpen(listener: (route: string) => void): Unsubscribe;

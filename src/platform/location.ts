@@ -12,7 +12,10 @@ export interface LocationProvider {
 
 /** Location updates that continue in the background, with the system's persistent notice. */
 export interface BackgroundLocation {
-  /** Starts updates, or does nothing if they are running. Rejects in the background on Android. */
+  /**
+   * Starts updates. Idempotent: call it again on each return to the foreground, which restarts a
+   * service that the system stopped. On Android, a first start in the background rejects.
+   */
   startUpdates(): Promise<void>;
   stopUpdates(): Promise<void>;
 }

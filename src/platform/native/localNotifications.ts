@@ -1,0 +1,93 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { LocalNotification, LocalNotifications } from '../localNotifications';
+
+const CHANNEL_ID = 'alerts';
+const IMMEDIATE_TRIGGER = { channelId: CHANNEL_ID };
+/** iOS truncates a trigger's date to whole seconds, so a date sooner than this can be in the past. */
+const MIN_SCHEDULE_DELAY_MS = 2_000;
+
+function createDateTrigger(showAt: Date): Notifications.NotificationTriggerInput {
+  // A past date throws on iOS and never fires on Android.
+  if (showAt.getTime() - Date.now() < MIN_SCHEDULE_DELAY_MS) return IMMEDIATE_TRIGGER;
+  return {
+    type: Notifications.SchedulableTriggerInputTypes.DATE,
+    date: showAt,
+    channelId: CHANNEL_ID,
+  };
+}
+
+/** Idempotent. Android 13 and later show the permission prompt only after a channel exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Alerts, messages and reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
+}
+
+async function submitNotification(
+  { id, title, body, route }: LocalNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await createAndroidChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { route } },
+    trigger,
+  });
+}
+
+export function createNativeLocalNotifications(): LocalNotifications {
+  // Without a handler, a notification is discarded while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    async getPermission() {
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) return 'granted';
+      // Android reports the status `denied` before the first prompt, so `status` is not used.
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
+
+    async requestPermission() {
+      await createAndroidChannel();
+      const { granted } = await Notifications.requestPermissionsAsync();
+      return granted ? 'granted' : 'denied';
+    },
+
+    showNotification: (notification) => submitNotification(notification, IMMEDIATE_TRIGGER),
+
+    scheduleNotification: (notification, showAt) =>
+      submitNotification(notification, createDateTrigger(showAt)),
+
+    async cancelNotification(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    },
+
+    onOpen(listener) {
+      function handleResponse(response: Notifications.NotificationResponse): void {
+        // Otherwise the next subscriber would receive the same tap again.
+        Notifications.clearLastNotificationResponse();
+        const route = response.notification.request.content.data?.route;
+        if (typeof route === 'string') listener(route);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}
