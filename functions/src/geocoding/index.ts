@@ -1,0 +1,1 @@
+export { geocodeAddress } from './geocodeAddressCallable';
