@@ -18,3 +18,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { View } = jest.requireActual<typeof import('react-native')>('react-native');
+  const { BottomSheetModalMock } =
+    jest.requireActual<typeof import('./BottomSheetModalMock')>('./BottomSheetModalMock');
+  return {
+    __esModule: true,
+    ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+    BottomSheetModal: BottomSheetModalMock,
+    BottomSheetFooter: View,
+    BottomSheetHandle: View,
+  };
+});
