@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '@/src/context/ServicesContext';
+import type { LocalTime } from '@/src/domain/schema/fields';
+
+import { PickerInput, type PickerFieldProps } from './PickerInput';
+
+export interface TimeInputProps extends PickerFieldProps {
+  value: LocalTime | null;
+  onChange: (value: LocalTime) => void;
+  /** Where the picker opens while `value` is empty. */
+  initialTime?: LocalTime;
+}
+
+export function TimeInput({
+  value,
+  onChange,
+  initialTime = '09:00',
+  placeholder = 'Choose',
+  ...fieldProps
+}: TimeInputProps) {
+  const { DateTimePicker } = useServices().components;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function confirmTime(time: LocalTime) {
+    setIsOpen(false);
+    onChange(time);
+  }
+
+  return (
+    <View>
+      <PickerInput
+        icon="clock"
+        valueText={value || undefined}
+        placeholder={placeholder}
+        onOpen={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode="time"
+          title={fieldProps.label}
+          value={value || initialTime}
+          onConfirm={confirmTime}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

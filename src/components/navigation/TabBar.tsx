@@ -1,0 +1,72 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/src/design-system/createThemedStyles';
+import { spacing } from '@/src/design-system/tokens';
+
+import { TabBarItem, type TabAppearance } from './TabBarItem';
+
+export interface TabDefinition extends TabAppearance {
+  /** The name of the route inside the tab navigator. */
+  name: string;
+}
+
+interface TabBarProps extends BottomTabBarProps {
+  /** The visible tabs, in order. A route that is not listed has no tab. */
+  tabs: readonly TabDefinition[];
+  /** Shown above the bar on every tab. */
+  accessory?: ReactNode;
+}
+
+export function TabBar({ state, emitter, navigateToTab, insets, tabs, accessory }: TabBarProps) {
+  const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const focusedKey = state.routes[state.index]?.key;
+
+  function selectTab(routeKey: string) {
+    const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (routeKey !== focusedKey && !event.defaultPrevented) navigateToTab(routeKey);
+  }
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      {accessory}
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {tabs.map(({ name, ...appearance }) => {
+          const route = state.routes.find((candidate) => candidate.name === name);
+          return (
+            route && (
+              <TabBarItem
+                key={name}
+                isSelected={route.key === focusedKey}
+                onPress={() => selectTab(route.key)}
+                {...appearance}
+              />
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The container owns the gutter and gap, so an `accessory` that renders null takes no space.
+  container: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.background,
+  },
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

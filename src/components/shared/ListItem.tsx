@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Icon } from '@/src/design-system/Icon';
+import { Column, Row } from '@/src/design-system/layout';
+import { Text } from '@/src/design-system/Text';
+import type { Tone } from '@/src/design-system/themes';
+import { sizes, spacing } from '@/src/design-system/tokens';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
+
+import { Touchable } from './Touchable';
+import type { PressHandler } from './usePressGuard';
+
+interface ListItemProps extends Pick<
+  ViewProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
+> {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Non-interactive content, such as a `Chip`. At large text sizes it moves under the subtitle. */
+  trailing?: ReactNode;
+  /** A control at the end of the row, outside the area that `onPress` covers. */
+  action?: ReactNode;
+  onPress?: PressHandler;
+  /** Defaults to true for a pressable row with no `trailing` and no `action`. */
+  hasChevron?: boolean;
+  /** Removes the vertical padding, for a row inside a padded `Card`. */
+  isCompact?: boolean;
+}
+
+export function ListItem({
+  title,
+  titleTone,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  hasChevron = onPress !== undefined && !trailing && !action,
+  isCompact = false,
+  ...accessibilityProps
+}: ListItemProps) {
+  const isLargeText = useIsLargeText();
+  const style = [styles.content, !isCompact && styles.padded];
+  const content = (
+    <>
+      {leading}
+      <Column flex={1}>
+        <Text variant="bodyStrong" tone={titleTone}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && <Text variant="meta">{subtitle}</Text>
+          : subtitle}
+        {isLargeText && trailing ? (
+          <Row gap="sm" wrap style={styles.stackedTrailing}>
+            {trailing}
+          </Row>
+        ) : null}
+      </Column>
+      {!isLargeText && trailing}
+      {hasChevron && <Icon name="chevron-right" size="small" color="muted" />}
+    </>
+  );
+
+  return (
+    <Row gap="sm">
+      {onPress ? (
+        <Touchable onPress={onPress} style={[style, styles.pressable]} {...accessibilityProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  padded: { paddingVertical: spacing.md },
+  pressable: { minHeight: sizes.touchTarget },
+  stackedTrailing: { marginTop: spacing.xs },
+});

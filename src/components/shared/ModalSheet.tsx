@@ -1,0 +1,185 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/src/design-system/createThemedStyles';
+import { radius, spacing } from '@/src/design-system/tokens';
+
+import { IsInSheetContext } from './IsInSheetContext';
+import { OverlayLayer, useOverlay } from './OverlayStack';
+import { TitleBar } from './TitleBar';
+import { Touchable } from './Touchable';
+import { useConfirmDiscard } from './useConfirmDiscard';
+import { useIsRouteFocused } from './useIsRouteFocused';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 250 };
+const OPEN_INDEX = 0;
+const CLOSED_INDEX = -1;
+
+interface ModalSheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called when the user closes the sheet. It must unmount the sheet. */
+  onClose: () => void;
+  /** Pinned under the title, such as a search input. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Asks for confirmation before the backdrop or Back closes the sheet, and disables the swipe. */
+  hasUnsavedText?: boolean;
+  /** Fixes the height, for content that changes length as the user types. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted and its route has focus. */
+export function ModalSheet(props: ModalSheetProps) {
+  // Sheets render above the navigator, so one left open would cover a pushed screen such as SOS.
+  return useIsRouteFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({
+  title,
+  subtitle,
+  onClose,
+  header,
+  footer,
+  hasUnsavedText = false,
+  isFullHeight = false,
+  children,
+}: ModalSheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  async function confirmAndClose() {
+    if (!hasUnsavedText || (await confirmDiscard())) onClose();
+  }
+  const requestClose = () => void confirmAndClose();
+  const overlayId = useOverlay(requestClose);
+
+  // `renderBackdrop` is used as a component type, so a new identity would remount the backdrop.
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        appearsOnIndex={OPEN_INDEX}
+        disappearsOnIndex={CLOSED_INDEX}
+        opacity={1}
+        pressBehavior={OPEN_INDEX}
+        onPress={() => requestCloseRef.current()}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [styles],
+  );
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    sheet?.present();
+    return () => {
+      Keyboard.dismiss();
+      sheet?.dismiss();
+    };
+  }, []);
+
+  function handleDismiss() {
+    // The library also reports the end of the closing animation that follows an unmount.
+    const isMounted = sheetRef.current !== null;
+    if (isMounted) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // The default makes the sheet one accessibility element, which hides its content.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      animationConfigs={ANIMATION_CONFIG}
+      topInset={insets.top + spacing.sm}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enablePanDownToClose={!hasUnsavedText}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      handleComponent={null}
+      backgroundComponent={SheetBackground}
+      backdropComponent={renderBackdrop}
+      onDismiss={handleDismiss}
+    >
+      <IsInSheetContext value>
+        <OverlayLayer
+          overlayId={overlayId}
+          role="dialog"
+          onAccessibilityEscape={requestClose}
+          style={styles.layer}
+        >
+          <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+            <View style={styles.header}>
+              <Touchable
+                aria-label="Close"
+                hitSlop={spacing.lg}
+                onPress={requestClose}
+                style={styles.handle}
+              />
+              <TitleBar title={title} subtitle={subtitle} />
+              {header}
+            </View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+              {children}
+              {footer}
+            </View>
+          </BottomSheetScrollView>
+        </OverlayLayer>
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+/** Replaces the default background, which screen readers announce as an adjustable control. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.layer]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  layer: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    borderRadius: radius.full,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+}));

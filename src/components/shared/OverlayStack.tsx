@@ -1,0 +1,72 @@
+import { noop, without } from 'es-toolkit';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
+import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
+
+import { Column } from '@/src/design-system/layout';
+
+/** The ids of the open sheets and dialogs, topmost last. */
+const OverlayIdsContext = createContext<string[]>([]);
+const SetOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(noop);
+
+/** Tracks open overlays so that screen readers reach only the topmost. `aria-modal` is iOS-only. */
+export function OverlayStackProvider({ children }: PropsWithChildren) {
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  return (
+    <SetOverlayIdsContext value={setOverlayIds}>
+      <OverlayIdsContext value={overlayIds}>
+        <Column flex={1}>{children}</Column>
+      </OverlayIdsContext>
+    </SetOverlayIdsContext>
+  );
+}
+
+/**
+ * Registers an overlay while the caller is mounted, and returns its id for `OverlayLayer`.
+ * Android's Back button calls `onRequestClose`.
+ */
+export function useOverlay(onRequestClose: () => void): string {
+  const overlayId = useId();
+  const setOverlayIds = use(SetOverlayIdsContext);
+  const requestClose = useEffectEvent(onRequestClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOverlayIds((ids) => [...ids, overlayId]);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+      setOverlayIds((ids) => without(ids, overlayId));
+    };
+  }, [overlayId, setOverlayIds]);
+
+  return overlayId;
+}
+
+/** Hides the screens from screen readers while any overlay is open. */
+export function BaseLayer({ children }: PropsWithChildren) {
+  const overlayIds = use(OverlayIdsContext);
+  return (
+    <Column flex={1} collapsable={false} aria-hidden={overlayIds.length > 0}>
+      {children}
+    </Column>
+  );
+}
+
+/** Hides an overlay's content from screen readers unless `overlayId` is the topmost. */
+export function OverlayLayer({ overlayId, ...viewProps }: ViewProps & { overlayId: string }) {
+  const overlayIds = use(OverlayIdsContext);
+  return <View collapsable={false} aria-hidden={overlayIds.at(-1) !== overlayId} {...viewProps} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/src/design-system/layout';
+import { Text } from '@/src/design-system/Text';
+import { FIXED_CONTROL_MAX_FONT_SCALE, sizes } from '@/src/design-system/tokens';
+
+import { SosButton } from './SosButton';
+
+interface TitleBarProps {
+  title: string;
+  subtitle?: string;
+  titleVariant?: 'display' | 'title';
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** The heading of a screen, sheet or dialog. It does not scroll, so its font scale is limited. */
+export function TitleBar({
+  title,
+  subtitle,
+  titleVariant = 'title',
+  leading,
+  actions,
+}: TitleBarProps) {
+  return (
+    <Row gap="md" style={styles.bar}>
+      {leading}
+      <Column flex={1}>
+        <Text
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="meta" maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions}
+      <SosButton />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { minHeight: sizes.touchTarget } });

@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+
+import { lightTheme, type Theme } from './themes';
+
+export const ThemeContext = createContext<Theme>(lightTheme);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
