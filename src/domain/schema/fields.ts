@@ -30,9 +30,6 @@ export type LocalDate = string;
 export const localTimeSchema = z.iso.time({ precision: -1, error: 'Choose a time' });
 export type LocalTime = string;
 
-/** Counts edits. A save names the revision it started from, and fails if that is no longer current. */
-export const revisionSchema = z.int().nonnegative();
-
 /** Makes a stored field optional. Firestore has no `undefined`, so an absent value is null. */
 export function defaultToNull<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().default(null);

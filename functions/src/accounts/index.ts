@@ -1,0 +1,1 @@
+export { claimInvitation } from './claimInvitation';

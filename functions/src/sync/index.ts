@@ -1,0 +1,2 @@
+export { getServerTime } from './getServerTime';
+export { onActionReceiptCreated } from './onActionReceiptCreated';

@@ -1,0 +1,26 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { actionReceiptSchema } from '@/src/domain/sync/actionReceipt';
+import { REJECTION_MESSAGES } from '@/src/domain/sync/rejection';
+
+import { getActiveManagerIds, notifyStaff } from '../notifications/notify';
+import { createOrgDatabase } from '../shared/database';
+
+/** Tells the managers about rejected actions, once for each visit and carer. */
+export const onActionReceiptCreated = onDocumentCreated(
+  { document: 'orgs/{orgId}/actionReceipts/{actionId}', retry: true },
+  async (event) => {
+    const { rejectionReason, visitId, staffId } = actionReceiptSchema.parse(event.data?.data());
+    if (!rejectionReason || !visitId) return;
+
+    const database = createOrgDatabase(getFirestore(), event.params.orgId);
+    await notifyStaff(database, await getActiveManagerIds(database), {
+      id: `rejected-${visitId}-${staffId}`,
+      kind: 'action_rejected',
+      title: 'A visit record needs checking',
+      body: `A carer's update was not accepted. ${REJECTION_MESSAGES[rejectionReason]}.`,
+      route: `/visit-records/${visitId}`,
+    });
+  },
+);

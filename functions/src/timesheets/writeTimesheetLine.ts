@@ -1,0 +1,63 @@
+import { CLIENTS } from '@/src/domain/clients/client';
+import {
+  estimateTravel,
+  NO_TRAVEL,
+  type TravelEstimate,
+  type TravelSettings,
+} from '@/src/domain/geo/travel';
+import { createTimesheetLine, TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
+import { getTravelSettings } from '@/src/domain/staff/profile';
+import { STAFF } from '@/src/domain/staff/staff';
+import { isValidPreviousVisit } from '@/src/domain/visits/previousVisit';
+import { VISITS, type Visit } from '@/src/domain/visits/visit';
+
+import type { OrgContext } from '../shared/context';
+import type { OrgDatabase } from '../shared/database';
+import { requireEntity } from '../shared/snapshots';
+
+/** Creates the timesheet line of a completed visit. A second call changes nothing. */
+export async function writeTimesheetLine(
+  { database, organisation }: OrgContext,
+  visit: Visit,
+): Promise<void> {
+  if (!visit.carerId) throw new Error(`Completed visit ${visit.id} has no carerId`);
+
+  const staff = requireEntity(await database.getCollection(STAFF).doc(visit.carerId).get());
+  const settings = getTravelSettings({ staff, organisation });
+  const travel = await readPaidTravel(database, visit, settings);
+  const line = createTimesheetLine(
+    visit,
+    { ...travel, travelMode: staff.travelMode },
+    organisation.timeZone,
+  );
+
+  await database.firestore.runTransaction(async (transaction) => {
+    const lineRef = database.getCollection(TIMESHEET_LINES).doc(line.id);
+    if ((await transaction.get(lineRef)).exists) return;
+    transaction.create(lineRef, line);
+    transaction.update(database.getCollection(VISITS).doc(visit.id), {
+      travelMeters: travel.meters,
+      travelSeconds: travel.seconds,
+    });
+  });
+}
+
+/** The journey to the first visit of the day is commuting and counts zero. */
+async function readPaidTravel(
+  database: OrgDatabase,
+  visit: Visit,
+  settings: TravelSettings,
+): Promise<TravelEstimate> {
+  const { previousVisitId, arrivedAt } = visit;
+  if (!previousVisitId || !arrivedAt) return NO_TRAVEL;
+
+  const previousVisit = (await database.getCollection(VISITS).doc(previousVisitId).get()).data();
+  if (!previousVisit || !isValidPreviousVisit(previousVisit, visit, arrivedAt)) return NO_TRAVEL;
+
+  const clients = database.getCollection(CLIENTS);
+  const [origin, destination] = await Promise.all([
+    clients.doc(previousVisit.clientId).get(),
+    clients.doc(visit.clientId).get(),
+  ]);
+  return estimateTravel(requireEntity(origin), requireEntity(destination), settings);
+}

@@ -1,0 +1,1 @@
+export { onVisitUpdated } from './onVisitUpdated';

@@ -1,0 +1,62 @@
+import { addHours, subHours } from 'date-fns';
+import { sortBy } from 'es-toolkit';
+import * as z from 'zod';
+
+import { defineSubcollection } from '../schema/collection';
+import { idSchema, instantSchema } from '../schema/fields';
+import { STAFF } from '../staff/staff';
+import type { TimeRange } from '../time/zonedTime';
+import type { Visit } from '../visits/visit';
+
+export const ACCESS_DAYS_BACK = 7;
+export const ACCESS_DAYS_AHEAD = 14;
+
+/** Lets one carer read one client between `validFrom` and `validUntil`. `id` is the client's id. */
+export const clientAccessSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  staffId: idSchema,
+  validFrom: instantSchema,
+  validUntil: instantSchema,
+});
+export type ClientAccess = z.infer<typeof clientAccessSchema>;
+
+export const CLIENT_ACCESS = defineSubcollection(STAFF, 'clientAccess', clientAccessSchema);
+
+type AccessInterval = Pick<ClientAccess, 'validFrom' | 'validUntil'>;
+
+/** Returns the range of `scheduledStart` that a carer may read. As in the rules, a day is 24 hours. */
+export function getAccessWindow(now: Date): TimeRange {
+  return {
+    start: subHours(now, ACCESS_DAYS_BACK * 24),
+    end: addHours(now, ACCESS_DAYS_AHEAD * 24),
+  };
+}
+
+/** Returns the current or next continuous interval that one carer's `visits` to one client grant. */
+export function getAccessInterval(
+  visits: readonly Pick<Visit, 'status' | 'scheduledStart'>[],
+  now: Date,
+): AccessInterval | null {
+  const intervals = visits
+    .filter((visit) => visit.status !== 'cancelled')
+    .map((visit) => ({
+      validFrom: subHours(visit.scheduledStart, ACCESS_DAYS_AHEAD * 24),
+      validUntil: addHours(visit.scheduledStart, ACCESS_DAYS_BACK * 24),
+    }))
+    .filter((interval) => interval.validUntil > now);
+
+  const [first, ...later] = sortBy(intervals, ['validFrom']);
+  if (!first) return null;
+
+  let { validUntil } = first;
+  for (const interval of later) {
+    if (interval.validFrom > validUntil) break;
+    validUntil = interval.validUntil;
+  }
+  return { validFrom: first.validFrom, validUntil };
+}
+
+export function isAccessValid(access: AccessInterval, now: Date): boolean {
+  return access.validFrom <= now && now < access.validUntil;
+}

@@ -1,0 +1,33 @@
+import { differenceInYears, parseISO } from 'date-fns';
+import { upperFirst } from 'es-toolkit';
+
+import type { LocalDate } from '../schema/fields';
+import type { Client, ClientWarning } from './client';
+
+/** Splits `address` at its first comma or line break. */
+export function splitAddress(address: string): { street: string; locality: string } {
+  const [street = '', ...otherLines] = address.split(/\s*[,\n]\s*/);
+  return { street, locality: otherLines.join(', ') };
+}
+
+export function formatWarning({ kind, detail }: ClientWarning): string {
+  switch (kind) {
+    case 'allergy':
+      return detail ? `${upperFirst(detail)} allergy` : 'Allergy';
+    case 'falls_risk':
+      return 'Falls risk';
+    case 'dnacpr':
+      return 'DNACPR';
+    case 'other':
+      return detail ?? 'Warning';
+  }
+}
+
+/** Returns "Likes to be called Peggy · 87", or the part of it that is known. */
+export function formatClientIntroduction(client: Client, today: LocalDate): string | null {
+  const preferredName = client.preferredName && `Likes to be called ${client.preferredName}`;
+  if (!client.dateOfBirth) return preferredName;
+
+  const age = differenceInYears(parseISO(today), parseISO(client.dateOfBirth));
+  return preferredName ? `${preferredName} · ${age}` : `Aged ${age}`;
+}
