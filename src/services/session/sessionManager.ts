@@ -1,0 +1,138 @@
+import { Mutex } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Profile } from '@/src/domain/staff/profile';
+import type { CoreServices } from '@/src/platform/services';
+import type { Unsubscribe } from '@/src/platform/unsubscribe';
+
+import { runExclusive } from '../runExclusive';
+import { deleteEncryptedStore, openEncryptedStore } from '../storage/encryptedStore';
+import { CACHE_KEY_PREFIX, readCacheMetadata } from '../sync/cacheRows';
+import { authenticateUser, clearCredentials, type SignInFailure } from './authentication';
+import { openSession, type Session } from './session';
+import { watchAuthorisation, type AuthorisationLoss } from './watchAuthorisation';
+
+/** In the key-value store, because the iOS keychain would keep a user signed in across a reinstall. */
+const ACTIVE_STAFF_ID_KEY = 'activeStaffId';
+
+export type SignedOutReason = SignInFailure | AuthorisationLoss;
+
+export type SessionState =
+  | { status: 'loading' }
+  | { status: 'storageError' }
+  | { status: 'signedOut'; reason: SignedOutReason | null }
+  | { status: 'signingIn' }
+  | { status: 'signedIn'; session: Session };
+
+/** Owns the one session of this process. Its methods run one at a time and never reject. */
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  /** Opens the stored session unless one is open. Returns null if nobody is signed in. */
+  restoreSession(): Promise<Session | null>;
+  signIn(): Promise<void>;
+  /** Deletes everything stored for the user, including actions that are still unsent. */
+  signOut(): Promise<void>;
+  /** Stops the session and keeps its stored data, as the end of the process does. */
+  stop(): Promise<void>;
+}
+
+export function createSessionManager(services: CoreServices): SessionManager {
+  const { keyValueStore } = services;
+  const store = createStore<SessionState>(() => ({ status: 'loading' }));
+  const mutex = new Mutex();
+  let unwatchAuthorisation: Unsubscribe | undefined;
+
+  function setState(state: SessionState): void {
+    store.setState(state, true);
+  }
+
+  function getSession(): Session | null {
+    const state = store.getState();
+    return state.status === 'signedIn' ? state.session : null;
+  }
+
+  /** Network failures are results, so an exception in `transition` comes from local storage. */
+  async function runTransition(transition: () => Promise<void>): Promise<void> {
+    try {
+      await runExclusive(mutex, transition);
+    } catch {
+      setState({ status: 'storageError' });
+    }
+  }
+
+  function activateSession(session: Session): void {
+    setState({ status: 'signedIn', session });
+    unwatchAuthorisation = watchAuthorisation(services, session.staffId, (loss) => {
+      void runTransition(() => endSession(session, loss));
+    });
+  }
+
+  async function stopSession(session: Session): Promise<void> {
+    unwatchAuthorisation?.();
+    await session.stop();
+  }
+
+  async function openStoredSession(): Promise<Session | null> {
+    const [pair] = await keyValueStore.getItems([ACTIVE_STAFF_ID_KEY]);
+    if (!pair) return null;
+    const storage = await openEncryptedStore(services, pair[1]);
+    const metadata = await readCacheMetadata(storage);
+    return metadata && openSession(services, storage, metadata);
+  }
+
+  async function openNewSession(profile: Profile): Promise<Session> {
+    const storage = await openEncryptedStore(services, profile.staff.id);
+    await keyValueStore.setItems([[ACTIVE_STAFF_ID_KEY, profile.staff.id]]);
+    return openSession(services, storage, { profile, lastSyncedAt: null, clockOffsetMs: 0 });
+  }
+
+  /** After a `loss` the encrypted queue stays, and is sent when the same person signs in again. */
+  async function endSession(session: Session, loss: AuthorisationLoss | null): Promise<void> {
+    if (getSession() !== session) return;
+    setState({ status: 'signedOut', reason: loss });
+    await stopSession(session);
+    if (loss) await session.storage.removeByPrefix(CACHE_KEY_PREFIX);
+    else await deleteEncryptedStore(services, session.staffId);
+    await keyValueStore.removeItems([ACTIVE_STAFF_ID_KEY]);
+    await clearCredentials(services);
+  }
+
+  return {
+    store,
+    async restoreSession() {
+      await runTransition(async () => {
+        const { status } = store.getState();
+        if (status !== 'loading' && status !== 'storageError') return;
+        const session = await openStoredSession();
+        if (session) activateSession(session);
+        else setState({ status: 'signedOut', reason: null });
+      });
+      return getSession();
+    },
+    signIn: () =>
+      runTransition(async () => {
+        if (store.getState().status !== 'signedOut') return;
+        setState({ status: 'signingIn' });
+        const result = await authenticateUser(services);
+        if (result.status === 'authenticated') {
+          activateSession(await openNewSession(result.profile));
+          return;
+        }
+        await clearCredentials(services);
+        setState({
+          status: 'signedOut',
+          reason: result.status === 'failed' ? result.failure : null,
+        });
+      }),
+    signOut: () =>
+      runTransition(async () => {
+        const session = getSession();
+        if (session) await endSession(session, null);
+      }),
+    stop: () =>
+      runTransition(async () => {
+        const session = getSession();
+        if (session) await stopSession(session);
+      }),
+  };
+}

@@ -1,0 +1,88 @@
+import { addMilliseconds } from 'date-fns';
+
+import type { PendingAction } from '@/src/domain/sync/pendingAction';
+import type { RejectionReason } from '@/src/domain/sync/rejection';
+import type { Clock } from '@/src/platform/clock';
+
+import { getBackoffDelayMs, MAX_RETRY_DELAY_MS } from '../backoff';
+import type { LocalState } from './localState';
+import { createQueueSender, type QueueSender } from './queueSender';
+import { updateRecords } from './syncStore';
+
+/** Resolves once the server holds the action's receipt, with a reason if it rejected the action. */
+export type SubmitAction = (action: PendingAction) => Promise<RejectionReason | null>;
+
+/** Sends the pending actions in sequence. Alerts are sent separately, so nothing delays them. */
+export function startActionSender(
+  { store, queue }: Pick<LocalState, 'store' | 'queue'>,
+  submitAction: SubmitAction,
+  clock: Clock,
+): QueueSender {
+  let isStopped = false;
+
+  async function sendAction(action: PendingAction): Promise<void> {
+    const rejectionReason = await submitAction(action).catch((error: unknown) => {
+      countFailedAttempt(action.id);
+      throw error;
+    });
+    // Storage may have been wiped, or opened by a newer session, while the request was in flight.
+    if (isStopped) return;
+    await (rejectionReason
+      ? queue.rejectAction(action, rejectionReason)
+      : queue.confirmAction(action));
+  }
+
+  function countFailedAttempt(actionId: string): void {
+    const pendingActions = store
+      .getState()
+      .pendingActions.map((action) =>
+        action.id === actionId ? { ...action, attempts: action.attempts + 1 } : action,
+      );
+    updateRecords(store, { pendingActions });
+  }
+
+  function getRetryDelayMs(failureCount: number): number {
+    return store.getState().isOnline ? getBackoffDelayMs(failureCount) : MAX_RETRY_DELAY_MS;
+  }
+
+  const alertSender = createQueueSender({
+    getNextItem: () => findNextAlert(store.getState().pendingActions),
+    sendItem: sendAction,
+    getRetryDelayMs,
+    onRetryChange: (delayMs) => {
+      const nextAlertRetryAt = delayMs === null ? null : addMilliseconds(clock.getNow(), delayMs);
+      store.setState({ nextAlertRetryAt });
+    },
+  });
+  const sequenceSender = createQueueSender({
+    getNextItem: () => store.getState().pendingActions.find(({ kind }) => kind !== 'raiseAlert'),
+    sendItem: sendAction,
+    getRetryDelayMs,
+  });
+
+  async function flush(): Promise<void> {
+    await Promise.all([alertSender.flush(), sequenceSender.flush()]);
+  }
+
+  const unsubscribe = store.subscribe((state, previous) => {
+    const hasNewAction = state.pendingActions.length > previous.pendingActions.length;
+    const hasReconnected = state.isOnline && !previous.isOnline;
+    if (hasNewAction || hasReconnected) void flush();
+  });
+  void flush();
+
+  return {
+    flush,
+    stop() {
+      isStopped = true;
+      unsubscribe();
+      alertSender.stop();
+      sequenceSender.stop();
+    },
+  };
+}
+
+function findNextAlert(actions: readonly PendingAction[]): PendingAction | undefined {
+  const alerts = actions.filter((action) => action.kind === 'raiseAlert');
+  return alerts.find((alert) => alert.payload.category === 'sos') ?? alerts[0];
+}

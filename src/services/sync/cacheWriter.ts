@@ -1,0 +1,128 @@
+import { differenceInHours } from 'date-fns';
+import { isEqual, Mutex, partition } from 'es-toolkit';
+
+import { TABLE_NAMES, type Records, type TableName } from '@/src/domain/sync/records';
+import type { Clock } from '@/src/platform/clock';
+
+import { runExclusive } from '../runExclusive';
+import type { EncryptedStore, Row } from '../storage/encryptedStore';
+import { getRecordKey, METADATA_KEY, type CacheMetadata } from './cacheRows';
+import type { SyncStore } from './syncStore';
+
+/** Tables that a carer can work a day without. */
+const EVICTABLE_TABLES: readonly TableName[] = [
+  'assessments',
+  'handoverNotes',
+  'messages',
+  'notifications',
+  'observationLogs',
+];
+const ESSENTIAL_VISIT_HOURS = 24;
+
+interface CacheRow extends Row<unknown> {
+  isEvictable: boolean;
+}
+
+export interface CacheWriter {
+  /** Stores what has changed. Rows that do not fit are tried again on the next flush. */
+  flush(): Promise<void>;
+  /** Removes the evictable rows and runs `write` before the cache can use the freed space. */
+  evictAndRun(write: () => Promise<void>): Promise<void>;
+  /** Resolves once no write is in progress. Nothing is written afterwards. */
+  stop(): Promise<void>;
+}
+
+/** Keeps storage equal to the server state in `store`. `storedRecords` is what storage holds now. */
+export function startCacheWriter(
+  store: SyncStore,
+  storage: EncryptedStore,
+  clock: Clock,
+  storedRecords: Records,
+): CacheWriter {
+  const storedValues = new Map(
+    toCacheRows(storedRecords, clock.getNow()).map((row) => [row.key, row.value]),
+  );
+  const mutex = new Mutex();
+  let isDirty = true;
+  let isStopped = false;
+
+  function getCurrentRows(): CacheRow[] {
+    const { serverRecords, profile, lastSyncedAt, clockOffsetMs } = store.getState();
+    const metadata: CacheMetadata = { profile, lastSyncedAt, clockOffsetMs };
+    return [
+      { key: METADATA_KEY, value: metadata, isEvictable: false },
+      ...toCacheRows(serverRecords, clock.getNow()),
+    ];
+  }
+
+  async function removeRows(keys: readonly string[]): Promise<void> {
+    await storage.removeRows(keys);
+    for (const key of keys) storedValues.delete(key);
+  }
+
+  async function writeRows(rows: readonly CacheRow[]): Promise<void> {
+    await storage.writeRows(rows);
+    for (const row of rows) storedValues.set(row.key, row.value);
+  }
+
+  async function writeChanges(): Promise<void> {
+    if (!isDirty || isStopped) return;
+    isDirty = false;
+
+    const rows = getCurrentRows();
+    const currentKeys = new Set(rows.map((row) => row.key));
+    const changedRows = rows.filter((row) => !isEqual(storedValues.get(row.key), row.value));
+    const [evictableRows, essentialRows] = partition(changedRows, (row) => row.isEvictable);
+    try {
+      await removeRows([...storedValues.keys()].filter((key) => !currentKeys.has(key)));
+      await writeRows(essentialRows);
+      await writeRows(evictableRows);
+    } catch {
+      isDirty = true;
+    }
+  }
+
+  function flush(): Promise<void> {
+    return runExclusive(mutex, writeChanges);
+  }
+
+  const unsubscribe = store.subscribe((state, previous) => {
+    const cachedFields = ['serverRecords', 'profile', 'lastSyncedAt', 'clockOffsetMs'] as const;
+    if (cachedFields.every((field) => state[field] === previous[field])) return;
+    isDirty = true;
+    void flush();
+  });
+
+  return {
+    flush,
+    evictAndRun: (write) =>
+      runExclusive(mutex, async () => {
+        const evictableRows = getCurrentRows().filter((row) => row.isEvictable);
+        await removeRows(evictableRows.map((row) => row.key));
+        isDirty = true;
+        await write();
+      }),
+    stop() {
+      isStopped = true;
+      unsubscribe();
+      return flush();
+    },
+  };
+}
+
+function toCacheRows(records: Records, now: Date): CacheRow[] {
+  function isDistantVisit(id: string): boolean {
+    const visit = records.visits[id];
+    if (!visit || visit.status === 'in_progress') return false;
+    return Math.abs(differenceInHours(visit.scheduledStart, now)) > ESSENTIAL_VISIT_HOURS;
+  }
+
+  return TABLE_NAMES.flatMap((tableName) =>
+    Object.entries<unknown>(records[tableName]).map(([id, value]) => ({
+      key: getRecordKey(tableName, id),
+      value,
+      isEvictable:
+        tableName === 'visits' ? isDistantVisit(id) : EVICTABLE_TABLES.includes(tableName),
+    })),
+  );
+}

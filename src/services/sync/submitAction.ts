@@ -1,0 +1,59 @@
+import { ACTION_RECEIPTS } from '@/src/domain/sync/actionReceipt';
+import { isVisitAction, type PendingAction } from '@/src/domain/sync/pendingAction';
+import { getVisitRejectionReason, type RejectionReason } from '@/src/domain/sync/rejection';
+import { VISITS } from '@/src/domain/visits/visit';
+
+import { commitTransaction, readServerDocument } from '../firestore/commitTransaction';
+import type { Database } from '../firestore/database';
+import { isPermissionDenied } from '../firestore/errors';
+import { writeActionDocuments, writeActionReceipt } from './writeAction';
+
+/**
+ * Sends `action` and its receipt in one transaction. Resolves once the server holds a receipt: with
+ * null if the action was accepted, or else with the reason. After a rejected promise it is always
+ * safe to call again.
+ */
+export async function submitAction(
+  database: Database,
+  action: PendingAction,
+): Promise<RejectionReason | null> {
+  if (await commitAction(database, action)) return null;
+
+  // If this read is denied too, the user is signed out or deactivated, and the action stays queued.
+  const receipt = await readServerDocument(database.getDocument(ACTION_RECEIPTS, action.id));
+  if (receipt) return receipt.rejectionReason;
+
+  const rejectionReason = await findRejectionReason(database, action);
+  await commitTransaction(database.firestore, (transaction) => {
+    writeActionReceipt(transaction, database, action, rejectionReason);
+  });
+  return rejectionReason;
+}
+
+/** Returns false if the rules denied the transaction. */
+async function commitAction(database: Database, action: PendingAction): Promise<boolean> {
+  try {
+    await commitTransaction(database.firestore, (transaction) => {
+      writeActionDocuments(transaction, database, action);
+      writeActionReceipt(transaction, database, action, null);
+    });
+    return true;
+  } catch (error) {
+    if (isPermissionDenied(error)) return false;
+    throw error;
+  }
+}
+
+async function findRejectionReason(
+  database: Database,
+  action: PendingAction,
+): Promise<RejectionReason> {
+  if (!isVisitAction(action)) return 'not_allowed';
+  try {
+    const visit = await readServerDocument(database.getDocument(VISITS, action.payload.visitId));
+    return getVisitRejectionReason(action, visit);
+  } catch (error) {
+    if (isPermissionDenied(error)) return 'visit_reassigned';
+    throw error;
+  }
+}

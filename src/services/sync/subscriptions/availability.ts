@@ -1,0 +1,26 @@
+import { limit, query, where } from 'firebase/firestore';
+
+import { AVAILABILITY } from '@/src/domain/availability/availability';
+import { toLocalDate } from '@/src/domain/time/zonedTime';
+import type { Unsubscribe } from '@/src/platform/unsubscribe';
+
+import type { SubscriptionContext } from './context';
+import { mirrorQuery } from './mirrorQuery';
+import { getQueryWindow } from './queryWindow';
+
+const MAX_ENTRIES = 500;
+
+export function subscribeToAvailability(context: SubscriptionContext): Unsubscribe {
+  const { timeZone } = context.store.getState().profile.organisation;
+
+  return mirrorQuery(context, {
+    tableName: 'availability',
+    buildQuery: () =>
+      query(
+        context.database.getCollection(AVAILABILITY),
+        where('staffId', '==', context.staffId),
+        where('date', '>=', toLocalDate(getQueryWindow(context).start, timeZone)),
+        limit(MAX_ENTRIES),
+      ),
+  });
+}
