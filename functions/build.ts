@@ -4,6 +4,8 @@ import { parseArgs } from 'node:util';
 
 import * as esbuild from 'esbuild';
 
+import { townDataPlugin } from './src/geocoding/townDataPlugin';
+
 /** The emulator restarts every function when a file is written, so identical output is skipped. */
 const writeChangedFilesPlugin: esbuild.Plugin = {
   name: 'write-changed-files',
@@ -28,7 +30,7 @@ const buildOptions: esbuild.BuildOptions = {
   external: ['firebase-admin', 'firebase-functions'],
   logLevel: 'warning',
   write: false,
-  plugins: [writeChangedFilesPlugin],
+  plugins: [townDataPlugin, writeChangedFilesPlugin],
 };
 
 async function buildFunctions(): Promise<void> {

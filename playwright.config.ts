@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { PREVIEW_URL } from './dev/servers/expoServer';
+import { getChromiumPath } from './dev/servers/prerequisites';
+
+export default defineConfig({
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  testMatch: '*.spec.ts',
+  reporter: 'list',
+  timeout: 180_000,
+  // An assertion or an action can wait for the cold start of several functions in the emulator.
+  expect: { timeout: 30_000 },
+  use: {
+    actionTimeout: 30_000,
+    baseURL: PREVIEW_URL,
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: getChromiumPath() },
+  },
+});
