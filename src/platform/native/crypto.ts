@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/no-unsafe-class-instance-assignment --
+   expo-crypto types `AESEncryptionKey.import` as returning the base class of the key it requires. */
 import {
   AESEncryptionKey,
   AESKeySize,

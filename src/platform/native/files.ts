@@ -32,6 +32,7 @@ export function createNativeFiles(): Files {
       await shareAsync(file.uri, { mimeType });
     },
 
+    // eslint-disable-next-line @typescript-eslint/require-await -- `async` turns a throw into a rejection.
     async deleteTemporaryFiles() {
       for (const directoryName of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
         const directory = new Directory(Paths.cache, directoryName);

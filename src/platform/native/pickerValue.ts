@@ -10,8 +10,8 @@ type PickerMode = DateTimePickerProps['mode'];
 
 interface PickerDates {
   value: Date;
-  minimumDate: Date | undefined;
-  maximumDate: Date | undefined;
+  minimumDate?: Date;
+  maximumDate?: Date;
 }
 
 const PATTERNS: Record<PickerMode, string> = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -26,18 +26,22 @@ export function formatPickerValue(date: Date, mode: PickerMode): string {
   return format(date, PATTERNS[mode]);
 }
 
-/** Returns the native picker's Date props. The limits are inclusive and apply only in `date` mode. */
-export function toPickerDates({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-}: Pick<DateTimePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate'>): PickerDates {
-  const isDateMode = mode === 'date';
-  return {
-    value: parsePickerValue(value, mode),
-    minimumDate: isDateMode && minimumDate ? parsePickerValue(minimumDate, mode) : undefined,
-    maximumDate:
-      isDateMode && maximumDate ? endOfDay(parsePickerValue(maximumDate, mode)) : undefined,
-  };
+/**
+ * Returns the native picker's Date props. The limits are inclusive and apply only in `date` mode.
+ * `value` is clamped to them, because iOS shows the nearest allowed date without reporting a change.
+ */
+export function toPickerDates(
+  props: Pick<DateTimePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate'>,
+): PickerDates {
+  const value = parsePickerValue(props.value, props.mode);
+  if (props.mode === 'time') return { value };
+
+  const minimumDate = props.minimumDate ? parsePickerValue(props.minimumDate, 'date') : undefined;
+  const maximumDate = props.maximumDate
+    ? endOfDay(parsePickerValue(props.maximumDate, 'date'))
+    : undefined;
+  const limits = { minimumDate, maximumDate };
+  if (minimumDate && value < minimumDate) return { ...limits, value: minimumDate };
+  if (maximumDate && value > maximumDate) return { ...limits, value: maximumDate };
+  return { ...limits, value };
 }

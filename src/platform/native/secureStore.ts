@@ -7,6 +7,8 @@ import { Mutex, chunk, range } from 'es-toolkit';
 import * as ExpoSecureStore from 'expo-secure-store';
 import * as z from 'zod';
 
+import { runExclusive } from '@/src/services/runExclusive';
+
 import type { SecureStore } from '../secureStore';
 
 /** A code point is at most 4 bytes of UTF-8. */
@@ -89,19 +91,9 @@ async function removeValue(key: string): Promise<void> {
 
 export function createNativeSecureStore(): SecureStore {
   const mutex = new Mutex();
-
-  async function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
-
   return {
-    getItem: (key) => runExclusive(() => readValue(key)),
-    setItem: (key, value) => runExclusive(() => writeValue(key, value)),
-    removeItem: (key) => runExclusive(() => removeValue(key)),
+    getItem: (key) => runExclusive(mutex, () => readValue(key)),
+    setItem: (key, value) => runExclusive(mutex, () => writeValue(key, value)),
+    removeItem: (key) => runExclusive(mutex, () => removeValue(key)),
   };
 }
