@@ -88,3 +88,8 @@ export function isVisitAction(action: PendingAction): action is VisitAction {
 export function getActionVisitId({ payload }: ActionRequest): string | null {
   return 'visitId' in payload ? payload.visitId : null;
 }
+
+/** Returns false for an action that the app takes by itself, which users would not recognise. */
+export function isUserUpdate(action: PendingAction): boolean {
+  return action.kind !== 'markConversationRead';
+}

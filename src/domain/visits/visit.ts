@@ -1,12 +1,20 @@
+import { differenceInMinutes } from 'date-fns';
 import * as z from 'zod';
 
 import { defineCollection } from '../schema/collection';
-import { defaultToNull, idSchema, instantSchema, localDateSchema } from '../schema/fields';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  defaultToNull,
+  idSchema,
+  instantSchema,
+  localDateSchema,
+} from '../schema/fields';
 import { revisionedSchema } from '../schema/revision';
 import { getDayRange, toLocalDate, type TimeRange } from '../time/zonedTime';
 
-export const MAX_VISIT_NOTE_LENGTH = 2000;
-export const MAX_TASK_REASON_LENGTH = 200;
+export const visitNoteSchema = createOptionalTextSchema(2000);
+export const reasonNotDoneSchema = createRequiredTextSchema(200, 'Choose or type a reason');
 
 export const visitStatusSchema = z.enum([
   'scheduled',
@@ -30,6 +38,11 @@ const taskResultSchema = z.object({
   receivedAt: instantSchema.nullable(),
 });
 export type TaskResult = z.infer<typeof taskResultSchema>;
+
+export const MANAGER_ENTRY_LABELS = {
+  attendance_recorded: 'Not verified by GPS',
+  closed: 'Closed by a manager',
+};
 
 /** Fields that the server writes for a manager. */
 const visitPlanSchema = z.object({
@@ -119,4 +132,9 @@ export function getRoundedMinutes(start: Date, end: Date): number {
 
 export function getUnmarkedTasks(visit: Visit): Task[] {
   return visit.tasks.filter((task) => typeof visit.taskResults[task.id]?.done !== 'boolean');
+}
+
+/** Returns the whole minutes since the carer arrived, or 0 if the visit has not started. */
+export function getElapsedMinutes(visit: Visit, now: Date): number {
+  return Math.max(0, differenceInMinutes(now, visit.arrivedAt ?? now));
 }

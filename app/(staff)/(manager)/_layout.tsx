@@ -1,0 +1,1 @@
+export { ManagerLayout as default } from '@/src/screens/shell/ManagerLayout';

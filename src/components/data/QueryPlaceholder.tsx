@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import type { QueryState } from '@/src/hooks/queryState';
+import { useIsOnline } from '@/src/hooks/useSyncState';
+
+import { EmptyState } from '../shared/EmptyState';
+import { ErrorState } from '../shared/ErrorState';
+import { ListSkeleton } from '../shared/Skeleton';
+
+interface QueryPlaceholderProps {
+  /** Every query that the content is waiting for. */
+  queries: readonly QueryState<unknown>[];
+  skeleton?: ReactNode;
+}
+
+/** Stands in for content whose data has not arrived: an error, an offline notice or a skeleton. */
+export function QueryPlaceholder({ queries, skeleton = <ListSkeleton /> }: QueryPlaceholderProps) {
+  const isOnline = useIsOnline();
+  const failedQueries = queries.filter((query) => query.hasError);
+
+  function retryFailedQueries(): void {
+    for (const query of failedQueries) query.retry();
+  }
+
+  if (failedQueries.length > 0) {
+    return (
+      <ErrorState
+        message="The server didn’t send it. Try again in a moment."
+        onRetry={retryFailedQueries}
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud"
+        tone="warning"
+        title="This needs a connection"
+        message="It will load by itself when you are back online."
+      />
+    );
+  }
+  return skeleton;
+}

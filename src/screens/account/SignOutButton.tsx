@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { Button } from '@/src/components/shared/Button';
+import { useConfirm } from '@/src/components/shared/ConfirmDialog';
+import { useSession, useSessionManager } from '@/src/context/SessionContext';
+import { isUserUpdate } from '@/src/domain/sync/pendingAction';
+import { useVisitInProgress } from '@/src/hooks/useVisitInProgress';
+
+import { UnsentUpdatesSheet } from './UnsentUpdatesSheet';
+
+/** Sends what is queued, then signs out. If anything is still unsent, the user stays signed in. */
+export function SignOutButton() {
+  const sessionManager = useSessionManager();
+  const { sync } = useSession();
+  const confirm = useConfirm();
+  const visitInProgress = useVisitInProgress();
+  const [isUnsentSheetOpen, setIsUnsentSheetOpen] = useState(false);
+
+  async function signOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Sign out?',
+      message: visitInProgress
+        ? 'You have a visit in progress. If you sign out it stays open, your location is not shared and SOS is unavailable.'
+        : 'Client information will be removed from this phone. You will need a connection to sign in again.',
+      confirmLabel: 'Sign out',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    await sync.sendPendingActions();
+    if (sync.store.getState().pendingActions.some(isUserUpdate)) setIsUnsentSheetOpen(true);
+    else await sessionManager.signOut();
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="arrow-right-from-bracket"
+        label="Sign out"
+        onPress={signOut}
+      />
+      {isUnsentSheetOpen && <UnsentUpdatesSheet onClose={() => setIsUnsentSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { navigateBack } from '@/src/components/shared/BackButton';
+import { Button } from '@/src/components/shared/Button';
+import { EmptyState } from '@/src/components/shared/EmptyState';
+import { Screen } from '@/src/components/shared/Screen';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
+import { useLocationPermission } from '@/src/hooks/useLocationPermission';
+
+const TITLES = {
+  undetermined: 'Homeround uses your location',
+  approximate: 'Precise location is switched off',
+  denied: 'Location is switched off',
+  disabled: 'Location is switched off for this whole phone',
+};
+
+// Google Play requires this disclosure before the system prompt.
+const DISCLOSURE =
+  'Homeround needs it to check that you are at the client’s home, and to find you if you need help. During a visit or a shift your managers can see it, even when the app is closed or not in use. It is never shared when you are off shift.';
+
+/** Explains the use of location, and closes itself once permission is granted. */
+export function LocationScreen() {
+  const externalApps = useExternalApps();
+  const { permission, requestPermission } = useLocationPermission();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (permission === 'granted') navigateBack();
+    }, [permission]),
+  );
+
+  if (permission === null || permission === 'granted') return <Screen title="Location" />;
+
+  const canPrompt = permission === 'undetermined';
+  return (
+    <Screen
+      title="Location"
+      footer={
+        canPrompt ? (
+          <Button label="Continue" onPress={requestPermission} />
+        ) : (
+          <Button label="Open settings" onPress={() => externalApps.openAppSettings()} />
+        )
+      }
+    >
+      <EmptyState
+        icon="location-dot"
+        tone={canPrompt ? 'info' : 'warning'}
+        title={TITLES[permission]}
+        message={DISCLOSURE}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+
+import { useSessionState } from '@/src/context/SessionContext';
+
+import { StorageErrorScreen } from '../sign-in/StorageErrorScreen';
+import { useStackScreenOptions } from './useStackScreenOptions';
+
+export function RootLayout() {
+  const { status } = useSessionState();
+  const screenOptions = useStackScreenOptions();
+  if (status === 'storageError') return <StorageErrorScreen />;
+
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={status === 'signedIn'} redirectTo="sign-in">
+        <Stack.Screen name="(staff)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== 'signedIn'} redirectTo="index">
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

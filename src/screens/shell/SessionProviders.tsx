@@ -1,0 +1,34 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+
+import { SyncNotice } from '@/src/components/sync/SyncNotice';
+import { OverlayProviders } from '@/src/components/UiProviders';
+import { ScreenNoticeContext } from '@/src/context/ScreenNoticeContext';
+import { SessionContext } from '@/src/context/SessionContext';
+import type { Session } from '@/src/services/session/session';
+
+const SYNC_NOTICE = <SyncNotice />;
+
+/** The providers of the signed-in routes. Their state ends with the session. */
+export function SessionProviders({ session, children }: PropsWithChildren<{ session: Session }>) {
+  const [queryClient] = useState(
+    // `useFetchedData` pauses while the sync engine is offline, so the library must not also pause.
+    () => new QueryClient({ defaultOptions: { queries: { retry: 1, networkMode: 'always' } } }),
+  );
+  useEffect(
+    () => () => {
+      queryClient.clear();
+    },
+    [queryClient],
+  );
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queryClient}>
+        <ScreenNoticeContext value={SYNC_NOTICE}>
+          <OverlayProviders>{children}</OverlayProviders>
+        </ScreenNoticeContext>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { ListCard } from '@/src/components/shared/ListCard';
+import { SectionHeader } from '@/src/components/shared/SectionHeader';
+import { ActionListItem } from '@/src/components/sync/ActionListItem';
+import { useSession } from '@/src/context/SessionContext';
+import { Text } from '@/src/design-system/Text';
+import { useSyncState } from '@/src/hooks/useSyncState';
+
+export function RejectedActions() {
+  const { sync } = useSession();
+  const rejectedActions = useSyncState((state) => state.rejectedActions);
+  if (rejectedActions.length === 0) return null;
+
+  const actionIds = rejectedActions.map(({ action }) => action.id);
+  return (
+    <>
+      <SectionHeader
+        title="Not accepted"
+        action={{ label: 'Dismiss', onPress: () => sync.dismissRejectedActions(actionIds) }}
+      />
+      <Text variant="meta">Nothing is lost: the office has a copy of each one.</Text>
+      <ListCard>
+        {rejectedActions.map(({ action, reason }) => (
+          <ActionListItem key={action.id} action={action} reason={reason} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

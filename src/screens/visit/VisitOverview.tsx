@@ -1,0 +1,42 @@
+import { ClientContacts } from '@/src/components/clients/ClientContacts';
+import { Screen } from '@/src/components/shared/Screen';
+import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
+import { formatRelativeDay, formatTimeRange } from '@/src/domain/time/format';
+import { toLocalDate } from '@/src/domain/time/zonedTime';
+import { getVisitStatus } from '@/src/domain/visits/visitStatus';
+import { useNow } from '@/src/hooks/useNow';
+import { useTimeZone } from '@/src/hooks/useProfile';
+import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
+
+import { AttendanceCard } from './AttendanceCard';
+import { ClientSummaryCard } from './ClientSummaryCard';
+import { HandoverNotes } from './HandoverNotes';
+import { StartVisitFooter } from './StartVisitFooter';
+import { TaskList } from './TaskList';
+import { VisitLinks } from './VisitLinks';
+
+/** A visit before it starts or after it ends. */
+export function VisitOverview({ visit, client }: VisitWithClient) {
+  const timeZone = useTimeZone();
+  const now = useNow();
+  const day = formatRelativeDay(
+    toLocalDate(visit.scheduledStart, timeZone),
+    toLocalDate(now, timeZone),
+  );
+
+  return (
+    <Screen
+      title="Visit"
+      subtitle={`${day}, ${formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone)}`}
+      headerActions={<VisitStatusChip status={getVisitStatus(visit, now)} />}
+      footer={visit.status !== 'completed' && <StartVisitFooter visit={visit} client={client} />}
+    >
+      <AttendanceCard visit={visit} />
+      <ClientSummaryCard visit={visit} client={client} />
+      <VisitLinks visit={visit} />
+      <TaskList visit={visit} />
+      <HandoverNotes clientId={client.id} />
+      <ClientContacts client={client} />
+    </Screen>
+  );
+}
