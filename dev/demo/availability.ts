@@ -1,0 +1,3 @@
+import type { DemoAgency } from './demoAgency';
+
+export async function seedAvailability(_demo: DemoAgency): Promise<void> {}

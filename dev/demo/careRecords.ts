@@ -1,0 +1,3 @@
+import type { DemoAgency } from './demoAgency';
+
+export async function seedCareRecords(_demo: DemoAgency): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { DemoAgency } from './demoAgency';
+
+export async function seedPay(_demo: DemoAgency): Promise<void> {}
