@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
 
-import { getAdminFirestore } from '@/dev/adminFirestore';
 import { DEMO_LOGINS } from '@/dev/demo/logins';
 import { seedDemoAgency } from '@/dev/demo/seedDemoAgency';
 import {
@@ -41,7 +40,7 @@ async function assertPortsAreFree(): Promise<void> {
 async function startBackend(supervisor: Supervisor, options: DevOptions): Promise<void> {
   await startEmulators(supervisor, options);
   watchFunctions(supervisor);
-  if (!options.isEmpty) await seedDemoAgency(getAdminFirestore(), new Date());
+  if (!options.isEmpty) await seedDemoAgency();
   startScheduler();
 }
 

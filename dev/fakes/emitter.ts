@@ -6,7 +6,7 @@ interface Emitter<Value> {
   hasListeners: () => boolean;
 }
 
-export function createEmitter<Value>(): Emitter<Value> {
+export function createEmitter<Value = void>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
   return {
     subscribe(listener) {

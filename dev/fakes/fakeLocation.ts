@@ -24,7 +24,7 @@ export interface FakeLocation extends LocationProvider {
 
 /** Starts with permission granted and an accurate fix in central Leeds. */
 export function createFakeLocation(clock: Clock): FakeLocation {
-  const changes = createEmitter<void>();
+  const changes = createEmitter();
   let currentPermission: LocationPermission = 'granted';
   let promptResult: LocationPermission = 'granted';
   let currentFix: Partial<PositionFix> | null = {};

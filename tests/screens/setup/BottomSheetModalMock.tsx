@@ -18,7 +18,6 @@ export function BottomSheetModalMock({
   backdropComponent: Backdrop,
   handleComponent: Handle,
   footerComponent: Footer,
-  onChange,
   onDismiss,
 }: BottomSheetModalMockProps) {
   const [isPresented, setIsPresented] = useState(false);
@@ -28,13 +27,11 @@ export function BottomSheetModalMock({
   useImperativeHandle(ref, () => {
     function present(): void {
       setIsPresented(true);
-      onChange?.(0, 0, 0);
     }
 
     function dismiss(): void {
       if (!isPresented) return;
       setIsPresented(false);
-      onChange?.(-1, 0, 0);
       onDismiss?.();
     }
 
