@@ -31,7 +31,7 @@ export function createPhone(page: Page, consoleMonitor: ConsoleMonitor, area: st
   const systemDialog = page.getByTestId('system-dialog');
 
   async function submitSignIn(email: string): Promise<void> {
-    await page.getByRole('button', { name: /^Sign in/ }).click();
+    await page.getByRole('button', { name: /^(Sign in|Try again)$/ }).click();
     await systemDialog.getByRole('textbox').fill(email);
     await systemDialog.getByRole('button', { name: 'Continue' }).click();
   }
