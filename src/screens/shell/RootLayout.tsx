@@ -16,7 +16,7 @@ export function RootLayout() {
       <Stack.Protected guard={status === 'signedIn'} redirectTo="sign-in">
         <Stack.Screen name="(staff)" />
       </Stack.Protected>
-      <Stack.Protected guard={status !== 'signedIn'} redirectTo="index">
+      <Stack.Protected guard={status !== 'signedIn'} redirectTo="(staff)">
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>

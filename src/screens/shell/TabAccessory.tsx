@@ -1,0 +1,3 @@
+export function TabAccessory() {
+  return null;
+}

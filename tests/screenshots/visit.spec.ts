@@ -1,0 +1,75 @@
+import { addHours } from 'date-fns';
+
+import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
+import { createVisitScenario } from '@/dev/fixtures/visitScenario';
+
+import { expect, test } from '../e2e/support/fixture';
+
+test('a visit from Today to its end', async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(demo.staff.amy.email);
+
+  await phone.setControls({ position: 'away' });
+  await expect(page.getByText('Peter Nowak')).toBeVisible();
+  await phone.capture('today');
+
+  await page.getByRole('button', { name: 'Open visit' }).click();
+  await expect(page.getByText('You are 420 m away (limit 150 m)')).toBeVisible();
+  await phone.capture('outside-geofence');
+
+  await phone.setControls({ position: 'denied' });
+  await page.getByRole('button', { name: 'Switch on' }).click();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await phone.capture('location-denied');
+
+  await phone.setControls({ position: 'atDoor' });
+  await expect(page.getByText('You are at the address')).toBeVisible();
+  await phone.capture('at-door');
+
+  await page.getByRole('button', { name: 'Start visit' }).click();
+  await page.getByRole('checkbox', { name: 'Help with wash and dressing' }).click();
+  await page.getByRole('checkbox', { name: 'Prepare breakfast' }).click();
+  await page.getByRole('button', { name: 'Options for Short walk in the garden' }).click();
+  await page.getByRole('button', { name: 'Mark as not done' }).click();
+  await expect(page.getByText('Choose or type a reason')).toBeVisible();
+  await phone.capture('task-sheet');
+
+  await page.getByRole('radio', { name: 'Client declined' }).click();
+  await page.getByRole('button', { name: 'Mark as not done' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await phone.capture('in-progress');
+
+  await page.getByRole('button', { name: 'End visit' }).click();
+  await page
+    .getByLabel('Note for the next carer')
+    .fill('Ate all her porridge. Hip is sore today, so we stayed indoors.');
+  await phone.capture('end-sheet');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'End visit' }).click();
+  await page.getByText('3 visits completed').click();
+  await page.getByText('Margaret Ellis').click();
+  await expect(page.getByText('Left', { exact: true })).toBeVisible();
+  await phone.capture('completed');
+});
+
+test('a day without visits', async ({ openPhone }) => {
+  const { carer, visit } = await createVisitScenario(
+    { scheduledStart: addHours(new Date(), 20) },
+    { name: 'Wilhelmina Featherstonehaugh-Cholmondeley' },
+  );
+  const phone = await openPhone();
+  await phone.signIn(carer.email);
+
+  await expect(phone.page.getByText(/with Wilhelmina/)).toBeVisible();
+  await phone.capture('today-empty');
+
+  await phone.goToRoute(`/visits/${visit.id}`);
+  await expect(phone.page.getByText("Not today's visit")).toBeVisible();
+  await phone.capture('tomorrow');
+
+  await phone.goToRoute('/visits/unknown');
+  await expect(phone.page.getByText('This visit is not on your rota')).toBeVisible();
+  await phone.capture('unavailable');
+});
