@@ -1,1 +1,2 @@
-export {};
+export { saveClient } from './saveClient';
+export { setClientArchived } from './setClientArchived';

@@ -1,1 +1,1 @@
-export {};
+export { saveSettings } from './saveSettings';

@@ -1,1 +1,3 @@
-export {};
+export { revokeStaffSessions } from './revokeStaffSessions';
+export { saveStaff } from './saveStaff';
+export { setStaffActive } from './setStaffActive';

@@ -8,6 +8,7 @@ import {
   idSchema,
   localDateSchema,
 } from '../schema/fields';
+import { createIntegerSchema } from '../schema/integer';
 import { optionalPhoneNumberSchema, phoneNumberSchema } from '../schema/phoneNumber';
 import { getNextRevision } from '../schema/revision';
 import {
@@ -22,7 +23,7 @@ import {
 export const MAX_CONTACT_COUNT = 10;
 export const MAX_WARNING_COUNT = 20;
 
-const GEOFENCE_MESSAGE = 'The check-in distance must be from 50 to 1,000 m';
+const GEOFENCE_MESSAGE = 'Enter a distance from 50 to 1000 metres';
 
 const contactDetailsSchema = clientContactSchema.extend({
   name: createRequiredTextSchema(80, 'Enter the contact’s name'),
@@ -45,11 +46,7 @@ export const clientDetailsSchema = z.object({
   id: idSchema,
   name: createRequiredTextSchema(80, 'Enter their full name'),
   address: createRequiredTextSchema(MAX_ADDRESS_LENGTH, 'Enter their address and postcode'),
-  geofenceMeters: z
-    .int(GEOFENCE_MESSAGE)
-    .min(50, GEOFENCE_MESSAGE)
-    .max(1000, GEOFENCE_MESSAGE)
-    .default(DEFAULT_GEOFENCE_METERS),
+  geofenceMeters: createIntegerSchema(50, 1000, GEOFENCE_MESSAGE).default(DEFAULT_GEOFENCE_METERS),
   preferredName: createOptionalTextSchema(80),
   dateOfBirth: defaultToNull(localDateSchema),
   phone: optionalPhoneNumberSchema,

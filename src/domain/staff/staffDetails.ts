@@ -40,3 +40,14 @@ export function createInvitedStaff(
     joinedAt: null,
   };
 }
+
+/** Returns `stored` with `details` applied. A new `email` reopens the invitation for that address. */
+export function applyStaffDetails(stored: Staff, details: StaffDetails, managerId: string): Staff {
+  return {
+    ...stored,
+    ...details,
+    ...deriveStaffFields(details.displayName),
+    ...getNextRevision(stored, managerId),
+    ...(details.email !== stored.email && { authSubject: null, joinedAt: null }),
+  };
+}
