@@ -8,6 +8,7 @@ export const MAX_LOG_TEXT_LENGTH = 2000;
 
 export const logTypeSchema = z.enum(['weight', 'pain', 'temperature', 'fluid', 'note']);
 export type LogType = z.infer<typeof logTypeSchema>;
+export type MeasurementType = Exclude<LogType, 'note'>;
 
 export const LOG_TYPE_LABELS: Record<LogType, string> = {
   weight: 'Weight',
@@ -24,6 +25,13 @@ export const LOG_UNITS: Record<LogType, string> = {
   fluid: 'ml',
   note: '',
 };
+
+/** "58.4 kg", "6 / 10", "37.0 °C" or "1,200 ml". */
+export function formatLogValue(type: LogType, value: number): string {
+  const digits = value.toLocaleString('en-GB');
+  const decimals = type === 'temperature' && Number.isInteger(value) ? '.0' : '';
+  return `${digits}${decimals} ${LOG_UNITS[type]}`;
+}
 
 /** The fields of a log that its author chooses. */
 export const logContentSchema = z.object({
