@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/screens/shell/NotFoundScreen';
+export { SettingsScreen as default } from '@/src/screens/admin/SettingsScreen';

@@ -4,8 +4,7 @@ import { defineCallable, emptyOutputSchema } from '../schema/callable';
 import { idSchema } from '../schema/fields';
 import { revisionSchema } from '../schema/revision';
 import { clientDetailsSchema, clientPinSchema } from './clientDetails';
-
-export const PIN_REQUIRED_MESSAGE = 'Place the pin on their front door before you save.';
+import { PIN_REQUIRED_MESSAGE } from './pinState';
 
 /** Creates the client if `revision` is `NEW_RECORD_REVISION`, and otherwise edits it. */
 export const SAVE_CLIENT = defineCallable({

@@ -3,6 +3,8 @@ import type { GeocodeResult } from '../geo/geocoding';
 import { normaliseText } from '../text/search';
 import type { ClientPin } from './clientDetails';
 
+export const PIN_REQUIRED_MESSAGE = 'Place the pin on their front door before you save.';
+
 /** A pin, and the address for which it was saved or placed. */
 export interface ConfirmedPin extends ClientPin {
   address: string;
@@ -28,6 +30,8 @@ export interface PinState {
   position: Coordinates | null;
   /** The pin to save. It is null until the position is known to belong to the address. */
   pin: ClientPin | null;
+  /** The postcode or town at `position`, if it came from the lookup. */
+  matchedText?: string;
 }
 
 /** Ignores case, accents and punctuation. */
@@ -54,7 +58,25 @@ export function getPinState(
   if (status === 'pending') return { status: 'searching', position: result, pin: null };
   if (status === 'failed') return { status: 'lookup_failed', position: null, pin: null };
   if (!result) return { status: 'not_found', position: null, pin: null };
-  return toPinState(result, result.precision);
+  return { ...toPinState(result, result.precision), matchedText: result.matchedText };
+}
+
+/** Returns the reason why the form cannot be saved. An empty address has its own field error. */
+export function getPinError(status: PinStatus): string | null {
+  switch (status) {
+    case 'no_address':
+    case 'postcode':
+    case 'manual':
+      return null;
+    case 'searching':
+      return 'Still finding the address. Check the pin, then save.';
+    case 'address_changed':
+      return 'The address has changed. Keep or move the pin before you save.';
+    case 'lookup_failed':
+    case 'not_found':
+    case 'town':
+      return PIN_REQUIRED_MESSAGE;
+  }
 }
 
 function toPinState({ lat, lng }: Coordinates, pinPrecision: ClientPin['pinPrecision']): PinState {

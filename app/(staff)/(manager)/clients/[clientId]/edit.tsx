@@ -1,0 +1,1 @@
+export { EditClientScreen as default } from '@/src/screens/clients/ClientFormScreens';

@@ -1,0 +1,1 @@
+export { StaffListScreen as default } from '@/src/screens/staff/StaffListScreen';

@@ -1,0 +1,1 @@
+export { InviteStaffScreen as default } from '@/src/screens/staff/StaffFormScreens';

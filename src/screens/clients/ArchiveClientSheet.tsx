@@ -1,0 +1,64 @@
+import { IconCircle } from '@/src/components/shared/IconCircle';
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { ListItem } from '@/src/components/shared/ListItem';
+import { useSnackbar } from '@/src/components/shared/Snackbar';
+import type { Client } from '@/src/domain/clients/client';
+import { SET_CLIENT_ARCHIVED } from '@/src/domain/clients/clientCallables';
+import { formatCount } from '@/src/domain/text/format';
+import { useCallable } from '@/src/hooks/useCallable';
+
+import { RemovalSheet } from '../admin/RemovalSheet';
+
+export function ArchiveClientSheet({ client, onClose }: { client: Client; onClose: () => void }) {
+  const showSnackbar = useSnackbar();
+  const { sendRequest, failure } = useCallable(SET_CLIENT_ARCHIVED);
+
+  async function archiveClient(): Promise<void> {
+    const result = await sendRequest({ clientId: client.id, archived: true });
+    if (!result.isSuccess) return;
+    showSnackbar({ message: 'Client archived' });
+    onClose();
+  }
+
+  return (
+    <RemovalSheet
+      title={`Archive ${client.name}?`}
+      owner={{ field: 'clientId', id: client.id }}
+      action={{ label: 'Archive', onPress: archiveClient }}
+      failure={failure}
+      onClose={onClose}
+    >
+      {({ upcomingCount, inProgressCount }) => (
+        <>
+          {inProgressCount > 0 && (
+            <InlineMessage
+              tone="warning"
+              message="A carer is with them now, and can still finish that visit."
+            />
+          )}
+          {upcomingCount > 0 ? (
+            <ListItem
+              isCompact
+              leading={<IconCircle icon="calendar-xmark" tone="danger" />}
+              title={`${formatCount(upcomingCount, 'future visit')} will be cancelled`}
+              subtitle="Repeating visits end and carers are told. Restoring the client won’t bring the visits back."
+            />
+          ) : (
+            <ListItem
+              isCompact
+              leading={<IconCircle icon="calendar-check" tone="success" />}
+              title="No future visits to cancel"
+              subtitle="Any paused or repeating visits end too."
+            />
+          )}
+          <ListItem
+            isCompact
+            leading={<IconCircle icon="box-archive" tone="neutral" />}
+            title="Their records are kept"
+            subtitle="Past visits, logs and the care plan stay in the Archived list."
+          />
+        </>
+      )}
+    </RemovalSheet>
+  );
+}

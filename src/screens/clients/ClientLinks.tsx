@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+
+import { MenuGrid } from '@/src/components/shared/MenuGrid';
+import { MenuTile } from '@/src/components/shared/MenuTile';
+import type { Client } from '@/src/domain/clients/client';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
+
+const SUBPAGES = [
+  { path: 'care-plan', label: 'Care plan', icon: 'clipboard-list', tone: 'info' },
+  { path: 'assessments', label: 'Assessments', icon: 'file-shield', tone: 'purple' },
+  { path: 'logs', label: 'Logs', icon: 'heart-pulse', tone: 'teal' },
+  { path: 'schedule', label: 'Schedule', icon: 'calendar-days', tone: 'warning' },
+] as const;
+
+export function ClientLinks({ client: { id, lat, lng } }: { client: Client }) {
+  const externalApps = useExternalApps();
+  return (
+    <MenuGrid>
+      {SUBPAGES.map(({ path, ...appearance }) => (
+        <MenuTile
+          key={path}
+          {...appearance}
+          onPress={() => router.push(`/clients/${id}/${path}`)}
+        />
+      ))}
+      <MenuTile
+        label="Visit records"
+        icon="clipboard-check"
+        onPress={() => router.push(`/visit-records?clientId=${id}`)}
+      />
+      <MenuTile
+        label="Directions"
+        icon="map-location-dot"
+        tone="success"
+        onPress={() => externalApps.openDirections({ lat, lng })}
+      />
+    </MenuGrid>
+  );
+}

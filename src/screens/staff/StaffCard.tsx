@@ -1,0 +1,60 @@
+import { Avatar } from '@/src/components/shared/Avatar';
+import { Card } from '@/src/components/shared/Card';
+import { IconButton } from '@/src/components/shared/IconButton';
+import { IconCircle } from '@/src/components/shared/IconCircle';
+import { ListItem } from '@/src/components/shared/ListItem';
+import { TRAVEL_MODE_ICONS } from '@/src/components/visits/travelModeIcons';
+import { Column, Row } from '@/src/design-system/layout';
+import { Text } from '@/src/design-system/Text';
+import { TRAVEL_MODE_LABELS } from '@/src/domain/geo/travel';
+import { ROLE_LABELS, type Staff } from '@/src/domain/staff/staff';
+import { formatDateWithYear } from '@/src/domain/time/format';
+import { toLocalDate } from '@/src/domain/time/zonedTime';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
+import { useTimeZone } from '@/src/hooks/useProfile';
+
+export function StaffCard({ staff }: { staff: Staff }) {
+  const externalApps = useExternalApps();
+  const timeZone = useTimeZone();
+  const { displayName, phone, joinedAt, invitedAt, travelMode } = staff;
+  const date = formatDateWithYear(toLocalDate(joinedAt ?? invitedAt, timeZone));
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={displayName} size="huge" />
+        <Column flex={1}>
+          <Text variant="title">{displayName}</Text>
+          <Text variant="meta">{`${ROLE_LABELS[staff.role]} · ${joinedAt ? 'Joined' : 'Invited'} ${date}`}</Text>
+        </Column>
+      </Row>
+      <ListItem
+        isCompact
+        leading={<IconCircle icon="envelope" tone="neutral" />}
+        title={staff.email}
+        subtitle="Google account for signing in"
+      />
+      {phone !== null && (
+        <ListItem
+          isCompact
+          leading={<IconCircle icon="mobile-screen" tone="neutral" />}
+          title={phone}
+          subtitle="Phone"
+          action={
+            <IconButton
+              icon="phone"
+              label={`Call ${displayName}`}
+              onPress={() => externalApps.callPhone(phone)}
+            />
+          }
+        />
+      )}
+      <ListItem
+        isCompact
+        leading={<IconCircle icon={TRAVEL_MODE_ICONS[travelMode]} tone="neutral" />}
+        title={TRAVEL_MODE_LABELS[travelMode]}
+        subtitle="Travel between visits"
+      />
+    </Card>
+  );
+}
