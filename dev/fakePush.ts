@@ -1,29 +1,43 @@
-import type { StaffNotification } from '@/src/domain/notifications/notification';
-import type { PushGateway, PushRecipient } from '@/src/platform/pushGateway';
+import type { Firestore } from 'firebase/firestore';
 
-import { createEmitter } from './fakes/emitter';
+import type { StaffNotification } from '@/src/domain/notifications/notification';
+import type { PushGateway, PushListener } from '@/src/platform/pushGateway';
+import { createFirestorePushGateway } from '@/src/services/notifications/firestorePushGateway';
 
 export interface FakePush extends PushGateway {
-  getRecipient(): PushRecipient | null;
-  /** Delivers `notification` to this device, or discards it if no recipient is registered. */
-  deliverNotification(notification: StaffNotification): void;
+  /** Makes later registrations receive the notifications that the server writes to `firestore`. */
+  connectToFirestore(firestore: Firestore): void;
+  /** Delivers `notification` to this device without a server. */
+  deliverNotification(notification: StaffNotification): Promise<void>;
+  /** Returns every notification that was sent to this device, oldest first. */
+  getSentNotifications(): StaffNotification[];
 }
 
 export function createFakePush(): FakePush {
-  const deliveries = createEmitter<StaffNotification>();
-  let registeredRecipient: PushRecipient | null = null;
+  const listeners = new Set<PushListener>();
+  const sentNotifications: StaffNotification[] = [];
+  let transport: PushGateway | undefined;
+
+  async function deliverNotification(notification: StaffNotification): Promise<void> {
+    sentNotifications.push(notification);
+    for (const listener of listeners) await listener(notification);
+  }
 
   return {
     register(recipient) {
-      registeredRecipient = recipient;
-      return () => {
-        if (registeredRecipient === recipient) registeredRecipient = null;
-      };
+      const unregister = transport?.register(recipient);
+      return () => unregister?.();
     },
-    onReceive: deliveries.subscribe,
-    getRecipient: () => registeredRecipient,
-    deliverNotification(notification) {
-      if (registeredRecipient) deliveries.emit(notification);
+    onReceive(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
+    pollNotifications: async () => transport?.pollNotifications(),
+    connectToFirestore(firestore) {
+      transport = createFirestorePushGateway(firestore);
+      transport.onReceive(deliverNotification);
+    },
+    deliverNotification,
+    getSentNotifications: () => [...sentNotifications],
   };
 }

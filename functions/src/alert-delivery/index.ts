@@ -1,1 +1,1 @@
-export {};
+export { onAlertCreated } from './onAlertCreated';

@@ -1,39 +1,80 @@
-import { limit, onSnapshot, orderBy, query, where, type Firestore } from 'firebase/firestore';
+import { subSeconds } from 'date-fns';
+import {
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
 
 import { NOTIFICATIONS, type StaffNotification } from '@/src/domain/notifications/notification';
-import type { PushGateway } from '@/src/platform/pushGateway';
+import type { PushGateway, PushListener, PushRecipient } from '@/src/platform/pushGateway';
 
 import { createDatabase } from '../firestore/database';
+import { listenToServerQuery } from '../firestore/listenToServerQuery';
 import { listenWithRetry } from '../firestore/listenWithRetry';
 
 const MAX_NOTIFICATIONS = 20;
+/** Concurrent writes can become visible out of `createdAt` order, so consecutive queries overlap. */
+const QUERY_OVERLAP_SECONDS = 60;
 
-/** Delivers by listening to the recipient's notification documents. It cannot wake a closed app. */
+/**
+ * Delivers by listening to the recipient's notification documents, so it cannot wake a closed app.
+ * It compares server timestamps only, and never reads the device clock.
+ */
 export function createFirestorePushGateway(firestore: Firestore): PushGateway {
-  const listeners = new Set<(notification: StaffNotification) => void>();
+  const listeners = new Set<PushListener>();
+  let registeredRecipient: PushRecipient | null = null;
+
+  function buildQuery({ orgId, staffId, deliveryLog }: PushRecipient): Query<StaffNotification> {
+    const newestTime = deliveryLog.getNewestTime();
+    const startTime = newestTime ? subSeconds(newestTime, QUERY_OVERLAP_SECONDS) : new Date(0);
+    return query(
+      createDatabase(firestore, orgId).getSubcollection(NOTIFICATIONS, staffId),
+      where('createdAt', '>', startTime),
+      orderBy('createdAt', 'desc'),
+      limit(MAX_NOTIFICATIONS),
+    );
+  }
+
+  async function deliverNotifications(
+    recipient: PushRecipient,
+    notifications: StaffNotification[],
+  ): Promise<void> {
+    if (recipient !== registeredRecipient) return;
+    const deliveries = recipient.deliveryLog
+      .claimNotifications(notifications)
+      .flatMap((notification) => [...listeners].map(async (listener) => listener(notification)));
+    await Promise.all(deliveries);
+  }
 
   return {
-    register: ({ orgId, staffId }) =>
-      listenWithRetry((onError) =>
-        onSnapshot(
-          query(
-            createDatabase(firestore, orgId).getSubcollection(NOTIFICATIONS, staffId),
-            where('createdAt', '>', new Date()),
-            orderBy('createdAt', 'desc'),
-            limit(MAX_NOTIFICATIONS),
-          ),
-          (snapshot) => {
-            const additions = snapshot.docChanges().filter((change) => change.type === 'added');
-            for (const { doc } of additions) {
-              for (const listener of listeners) listener(doc.data());
-            }
-          },
+    register(recipient) {
+      registeredRecipient = recipient;
+      const unsubscribe = listenWithRetry((onError) =>
+        listenToServerQuery(
+          buildQuery(recipient),
+          (notifications) => void deliverNotifications(recipient, notifications),
           onError,
         ),
-      ),
+      );
+      return () => {
+        unsubscribe();
+        if (registeredRecipient === recipient) registeredRecipient = null;
+      };
+    },
     onReceive(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    async pollNotifications() {
+      const recipient = registeredRecipient;
+      if (!recipient) return;
+      const snapshot = await getDocsFromServer(buildQuery(recipient));
+      const notifications = snapshot.docs.map((document) => document.data());
+      await deliverNotifications(recipient, notifications);
     },
   };
 }

@@ -1,11 +1,22 @@
 import type { CoreServices } from '@/src/platform/services';
 
+import { createSosController, type SosController } from '../alerts/sosController';
 import { createDatabase, type Database } from '../firestore/database';
+import { openDeliveryLog } from '../notifications/deliveryLog';
+import {
+  startNotificationPresenter,
+  type NotificationPresenter,
+} from '../notifications/notificationPresenter';
+import { cancelVisitReminder, startVisitReminder } from '../notifications/visitReminder';
 import { openDraftStore, type DraftStore } from '../storage/draftStore';
 import type { EncryptedStore } from '../storage/encryptedStore';
 import type { CacheMetadata } from '../sync/cacheRows';
 import { openLocalState } from '../sync/localState';
 import { startSyncEngine, type SyncEngine } from '../sync/syncEngine';
+import { openPingQueue } from '../tracking/pingQueue';
+import { createPositionWriter } from '../tracking/positionWriter';
+import { openShiftController, type ShiftController } from '../tracking/shiftController';
+import { startTracker, type Tracker } from '../tracking/tracker';
 
 /** The services of one signed-in staff member. They also run headless, in a background task. */
 export interface Session {
@@ -14,6 +25,15 @@ export interface Session {
   storage: EncryptedStore;
   drafts: DraftStore;
   sync: SyncEngine;
+  shift: ShiftController;
+  tracker: Tracker;
+  sos: SosController;
+  notifications: NotificationPresenter;
+  /**
+   * Ends what would outlive the process: the shift, location sharing and the visit reminder.
+   * Call before `stop` when the user is signed out. It never rejects.
+   */
+  endBackgroundWork(): Promise<void>;
   /** Stops every listener and timer, and leaves the stored data as it is. */
   stop(): Promise<void>;
 }
@@ -24,14 +44,42 @@ export async function openSession(
   storage: EncryptedStore,
   metadata: CacheMetadata,
 ): Promise<Session> {
-  const { staff } = metadata.profile;
-  const database = createDatabase(services.firestore, staff.orgId);
-  const drafts = await openDraftStore(storage, services.clock);
-  const sync = startSyncEngine(
-    services,
-    database,
-    await openLocalState(services, storage, metadata),
-  );
+  const { id: staffId, orgId } = metadata.profile.staff;
+  const database = createDatabase(services.firestore, orgId);
+  const [drafts, deliveryLog, pingQueue, localState] = await Promise.all([
+    openDraftStore(storage, services.clock),
+    openDeliveryLog(storage),
+    openPingQueue(storage, createPositionWriter(database, staffId)),
+    openLocalState(services, storage, metadata),
+  ]);
+  const shift = await openShiftController(services, storage, localState.store);
 
-  return { staffId: staff.id, database, storage, drafts, sync, stop: () => sync.stop() };
+  const sync = startSyncEngine(services, database, localState);
+  const tracker = startTracker(services, { syncStore: sync.store, shift, pingQueue });
+  const sos = createSosController(services, { sync, shift, tracker });
+  const notifications = startNotificationPresenter(services, { orgId, staffId, deliveryLog });
+  const stopVisitReminder = startVisitReminder(services, sync.store);
+
+  return {
+    staffId,
+    database,
+    storage,
+    drafts,
+    sync,
+    shift,
+    tracker,
+    sos,
+    notifications,
+    async endBackgroundWork() {
+      stopVisitReminder();
+      shift.endShift();
+      await Promise.all([tracker.endSharing(), cancelVisitReminder(services)]);
+    },
+    async stop() {
+      sos.cancelCountdown();
+      notifications.stop();
+      stopVisitReminder();
+      await Promise.all([sync.stop(), tracker.stop(), shift.stop(), deliveryLog.stop()]);
+    },
+  };
 }

@@ -1,0 +1,64 @@
+import { subMilliseconds } from 'date-fns';
+import { isEqual } from 'es-toolkit';
+
+import { findVisitInProgress } from '@/src/domain/visits/visitStatus';
+import type { DeviceServices } from '@/src/platform/services';
+import type { Unsubscribe } from '@/src/platform/unsubscribe';
+
+import type { SyncState, SyncStore } from '../sync/syncStore';
+
+/** One id for every visit, so a reminder left by an earlier process is replaced or cancelled. */
+const REMINDER_ID = 'visit-end-reminder';
+
+type ReminderServices = Pick<DeviceServices, 'clock' | 'localNotifications'>;
+
+interface Reminder {
+  visitId: string;
+  /** `scheduledEnd` in device time. */
+  showAt: Date;
+}
+
+/** Keeps a local notification scheduled for the `scheduledEnd` of the visit in progress. */
+export function startVisitReminder(services: ReminderServices, syncStore: SyncStore): Unsubscribe {
+  let currentReminder = getReminder(syncStore.getState());
+  void applyReminder(services, currentReminder);
+
+  return syncStore.subscribe((state) => {
+    const reminder = getReminder(state);
+    if (isEqual(reminder, currentReminder)) return;
+    currentReminder = reminder;
+    void applyReminder(services, reminder);
+  });
+}
+
+export function cancelVisitReminder(services: ReminderServices): Promise<void> {
+  return applyReminder(services, null);
+}
+
+function getReminder({ records, clockOffsetMs }: SyncState): Reminder | null {
+  const visit = findVisitInProgress(Object.values(records.visits));
+  if (!visit) return null;
+  return { visitId: visit.id, showAt: subMilliseconds(visit.scheduledEnd, clockOffsetMs) };
+}
+
+/** Skips a reminder whose time has passed, which every launch would otherwise show again. */
+async function applyReminder(
+  { clock, localNotifications }: ReminderServices,
+  reminder: Reminder | null,
+): Promise<void> {
+  try {
+    if (!reminder) {
+      await localNotifications.cancelNotification(REMINDER_ID);
+    } else if (reminder.showAt > clock.getNow()) {
+      const notification = {
+        id: REMINDER_ID,
+        title: 'Your visit is due to end',
+        body: 'Remember to tap End visit before you leave.',
+        route: `/visits/${reminder.visitId}`,
+      };
+      await localNotifications.scheduleNotification(notification, reminder.showAt);
+    }
+  } catch (error) {
+    console.warn(`Updating notification ${REMINDER_ID} failed`, error);
+  }
+}

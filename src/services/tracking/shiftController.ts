@@ -1,0 +1,93 @@
+import { isEqual } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { instantSchema } from '@/src/domain/schema/fields';
+import { getDuty, type Duty } from '@/src/domain/tracking/duty';
+import type { DeviceServices } from '@/src/platform/services';
+
+import { combineSubscriptions } from '../combineSubscriptions';
+import { createBestEffortWriter } from '../storage/bestEffortWriter';
+import type { EncryptedStore } from '../storage/encryptedStore';
+import { estimateServerTime, type SyncStore } from '../sync/syncStore';
+
+const SHIFT_START_KEY = 'tracking/shiftStartedAt';
+const EXPIRY_CHECK_INTERVAL_MS = 15_000;
+
+export interface ShiftState {
+  /** In server time. Null off shift. */
+  shiftStartedAt: Date | null;
+  /** Null outside a shift and a visit. */
+  duty: Duty | null;
+}
+
+/** Decides when the staff member is on duty. A shift is stored only on this phone. */
+export interface ShiftController {
+  store: StoreApi<ShiftState>;
+  /** Does nothing during a shift. */
+  startShift(): void;
+  endShift(): void;
+  /** Returns the duty at this instant, after ending an expired shift. It needs no timer. */
+  refreshDuty(): Duty | null;
+  stop(): Promise<void>;
+}
+
+export async function openShiftController(
+  { appLifecycle, clock }: Pick<DeviceServices, 'appLifecycle' | 'clock'>,
+  storage: EncryptedStore,
+  syncStore: SyncStore,
+): Promise<ShiftController> {
+  const { rows } = await storage.readRows(SHIFT_START_KEY, instantSchema);
+  const rowWriter = createBestEffortWriter(storage);
+  const store = createStore<ShiftState>(() => ({
+    shiftStartedAt: rows[0]?.value ?? null,
+    duty: null,
+  }));
+
+  function applyShiftStart(shiftStartedAt: Date | null): void {
+    const { visits, alerts } = syncStore.getState().records;
+    const duty = getDuty(
+      { shiftStartedAt, visits: Object.values(visits), alerts: Object.values(alerts) },
+      estimateServerTime(syncStore, clock),
+    );
+    const state = { shiftStartedAt: duty ? shiftStartedAt : null, duty };
+    if (!isEqual(state, store.getState())) store.setState(state);
+  }
+
+  function refreshDuty(): Duty | null {
+    applyShiftStart(store.getState().shiftStartedAt);
+    return store.getState().duty;
+  }
+
+  function storeShiftStart(shiftStartedAt: Date | null): Promise<void> {
+    return shiftStartedAt
+      ? rowWriter.writeRows([{ key: SHIFT_START_KEY, value: shiftStartedAt }])
+      : rowWriter.removeRows([SHIFT_START_KEY]);
+  }
+
+  const expiryTimer = setInterval(refreshDuty, EXPIRY_CHECK_INTERVAL_MS);
+  const unsubscribe = combineSubscriptions(
+    store.subscribe(({ shiftStartedAt }, previous) => {
+      if (shiftStartedAt !== previous.shiftStartedAt) void storeShiftStart(shiftStartedAt);
+    }),
+    syncStore.subscribe(({ records }, previous) => {
+      if (records !== previous.records) refreshDuty();
+    }),
+    appLifecycle.subscribe(refreshDuty),
+  );
+  refreshDuty();
+
+  return {
+    store,
+    refreshDuty,
+    startShift() {
+      refreshDuty();
+      applyShiftStart(store.getState().shiftStartedAt ?? estimateServerTime(syncStore, clock));
+    },
+    endShift: () => applyShiftStart(null),
+    stop() {
+      clearInterval(expiryTimer);
+      unsubscribe();
+      return rowWriter.stop();
+    },
+  };
+}
