@@ -5,6 +5,7 @@ import { navigateBack } from '@/src/components/shared/BackButton';
 import { Button } from '@/src/components/shared/Button';
 import { EmptyState } from '@/src/components/shared/EmptyState';
 import { Screen } from '@/src/components/shared/Screen';
+import { useSession } from '@/src/context/SessionContext';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useLocationPermission } from '@/src/hooks/useLocationPermission';
 
@@ -21,13 +22,16 @@ const DISCLOSURE =
 
 /** Explains the use of location, and closes itself once permission is granted. */
 export function LocationScreen() {
+  const { tracker } = useSession();
   const externalApps = useExternalApps();
   const { permission, requestPermission } = useLocationPermission();
 
   useFocusEffect(
     useCallback(() => {
-      if (permission === 'granted') navigateBack();
-    }, [permission]),
+      if (permission !== 'granted') return;
+      void tracker.refreshUpdates();
+      navigateBack();
+    }, [permission, tracker]),
   );
 
   if (permission === null || permission === 'granted') return <Screen title="Location" />;

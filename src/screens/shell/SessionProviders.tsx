@@ -7,6 +7,8 @@ import { ScreenNoticeContext } from '@/src/context/ScreenNoticeContext';
 import { SessionContext } from '@/src/context/SessionContext';
 import type { Session } from '@/src/services/session/session';
 
+import { SosProvider } from '../sos/SosProvider';
+
 const SYNC_NOTICE = <SyncNotice />;
 
 /** The providers of the signed-in routes. Their state ends with the session. */
@@ -25,9 +27,11 @@ export function SessionProviders({ session, children }: PropsWithChildren<{ sess
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>
-        <ScreenNoticeContext value={SYNC_NOTICE}>
-          <OverlayProviders>{children}</OverlayProviders>
-        </ScreenNoticeContext>
+        <SosProvider>
+          <ScreenNoticeContext value={SYNC_NOTICE}>
+            <OverlayProviders>{children}</OverlayProviders>
+          </ScreenNoticeContext>
+        </SosProvider>
       </QueryClientProvider>
     </SessionContext>
   );

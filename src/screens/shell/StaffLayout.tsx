@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useSessionState } from '@/src/context/SessionContext';
 import { useIsManager } from '@/src/hooks/useProfile';
 
+import { NotificationRouter } from './NotificationRouter';
 import { SessionProviders } from './SessionProviders';
 import { useStackScreenOptions } from './useStackScreenOptions';
 
@@ -13,6 +14,7 @@ export function StaffLayout() {
   return (
     <SessionProviders session={state.session}>
       <StaffStack />
+      <NotificationRouter />
     </SessionProviders>
   );
 }

@@ -1,16 +1,23 @@
-import { Screen } from '@/src/components/shared/Screen';
+import { partition } from 'es-toolkit';
+
+import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
+import { NotificationPermissionBanner } from '@/src/components/notifications/NotificationPermissionBanner';
+import { Screen } from '@/src/components/shared/Screen';
 import { useSession } from '@/src/context/SessionContext';
 import { formatCount } from '@/src/domain/text/format';
 import { formatLongDay } from '@/src/domain/time/format';
 import { getDayRange, toLocalDate } from '@/src/domain/time/zonedTime';
 import { buildTodaySchedule } from '@/src/domain/visits/todaySchedule';
+import { useAlertDeliveries } from '@/src/hooks/useAlertDeliveries';
 import { useNow } from '@/src/hooks/useNow';
 import { useIsManager, useTimeZone } from '@/src/hooks/useProfile';
 import { useRecords } from '@/src/hooks/useRecords';
 import { useSyncState } from '@/src/hooks/useSyncState';
 
+import { LocationOffBanner } from '../location/LocationOffBanner';
 import { DaySchedule } from './DaySchedule';
+import { OwnAlertList } from './OwnAlertList';
 
 export function TodayScreen() {
   const { sync } = useSession();
@@ -19,6 +26,10 @@ export function TodayScreen() {
   const now = useNow();
   const visits = useRecords('visits');
   const hasSynced = useSyncState((state) => state.lastSyncedAt !== null);
+  const [urgentAlerts, acknowledgedAlerts] = partition(
+    useAlertDeliveries().filter(({ status }) => status !== 'resolved'),
+    ({ alert, status }) => status !== 'acknowledged' || alert.category === 'sos',
+  );
 
   const today = toLocalDate(now, timeZone);
   const schedule = buildTodaySchedule(visits, getDayRange(today, timeZone), now);
@@ -34,11 +45,16 @@ export function TodayScreen() {
       }
       onRefresh={() => sync.refresh()}
     >
+      <OwnAlertList deliveries={urgentAlerts} />
+      <LocationOffBanner />
+      <NotificationPermissionBanner />
       {hasSynced ? (
         <DaySchedule schedule={schedule} progressLabel={progress} now={now} />
       ) : (
         <QueryPlaceholder queries={[]} />
       )}
+      <OwnAlertList title="Your open alerts" deliveries={acknowledgedAlerts} />
+      <RaiseAlertButton />
     </Screen>
   );
 }

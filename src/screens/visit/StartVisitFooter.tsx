@@ -8,6 +8,7 @@ import type { StartRestriction } from '@/src/domain/visits/startRestriction';
 import { useVisitInProgress } from '@/src/hooks/useVisitInProgress';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
+import { ArrivalProblemLinks } from './ArrivalProblemLinks';
 import { useVisitStart } from './useVisitStart';
 
 const RESTRICTION_APPEARANCES: Record<StartRestriction['cause'], { icon: IconName; tone: Tone }> = {
@@ -43,6 +44,9 @@ export function StartVisitFooter({ visit, client }: VisitWithClient) {
         <InlineMessage tone="success" icon="location-crosshairs" message="You are at the address" />
       )}
       <Button label="Start visit" isDisabled={restriction !== null} onPress={startVisit} />
+      {visit.status !== 'cancelled' && restriction?.cause !== 'day' && (
+        <ArrivalProblemLinks visit={visit} client={client} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { WarningChips } from '@/src/components/clients/WarningChips';
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
 import { Button } from '@/src/components/shared/Button';
@@ -10,6 +11,7 @@ import { formatTimeRange } from '@/src/domain/time/format';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
+import { LocationOffBanner } from '../location/LocationOffBanner';
 import { ClientSummaryCard } from './ClientSummaryCard';
 import { ElapsedTimeCard } from './ElapsedTimeCard';
 import { EndVisitSheet } from './EndVisitSheet';
@@ -27,10 +29,12 @@ export function VisitInProgress({ visit, client }: VisitWithClient) {
       subtitle={formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone)}
       footer={
         <Row gap="sm" wrap>
+          <RaiseAlertButton visit={visit} />
           <Button isExpanded label="End visit" onPress={() => setIsEndSheetOpen(true)} />
         </Row>
       }
     >
+      <LocationOffBanner />
       <ElapsedTimeCard visit={visit} />
       <WarningChips warnings={client.warnings} />
       <VisitLinks visit={visit} />

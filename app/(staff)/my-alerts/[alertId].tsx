@@ -1,0 +1,1 @@
+export { AlertDeliveryScreen as default } from '@/src/screens/alert-delivery/AlertDeliveryScreen';

@@ -1,0 +1,22 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { getAlertDeliveries, type AlertDelivery } from '@/src/domain/alerts/alertDelivery';
+
+import { useSyncState } from './useSyncState';
+
+/** Returns the alerts that the signed-in user raised, newest first. */
+export function useAlertDeliveries(): AlertDelivery[] {
+  const sources = useSyncState(
+    useShallow(({ records, pendingActions, rejectedActions, isOnline }) => ({
+      alerts: records.alerts,
+      pendingActions,
+      rejectedActions,
+      isOnline,
+    })),
+  );
+  return getAlertDeliveries(sources);
+}
+
+export function useAlertDelivery(alertId: string): AlertDelivery | undefined {
+  return useAlertDeliveries().find(({ alert }) => alert.id === alertId);
+}

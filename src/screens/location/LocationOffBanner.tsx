@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { useLocationUpdateStatus } from '@/src/hooks/useDuty';
+
+/** Shown during a shift or a visit while the position cannot be shared. */
+export function LocationOffBanner() {
+  if (useLocationUpdateStatus() !== 'not_permitted') return null;
+  return (
+    <InlineMessage
+      tone="warning"
+      icon="location-dot"
+      message="No one can see where you are if you need help."
+      action={{ label: 'Share location', onPress: () => router.push('/location') }}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useServices } from '@/src/context/ServicesContext';
+import { useSession } from '@/src/context/SessionContext';
+
+/** Opens the route of a tapped notification, and tells the presenter which route is on screen. */
+export function NotificationRouter() {
+  const { localNotifications } = useServices();
+  const { notifications, sos } = useSession();
+  const pathname = usePathname();
+
+  useEffect(
+    () =>
+      localNotifications.onOpen((route) => {
+        sos.dismissDelivery();
+        router.navigate(route);
+      }),
+    [localNotifications, sos],
+  );
+
+  useEffect(() => {
+    notifications.setVisibleRoute(pathname);
+    return () => notifications.setVisibleRoute(null);
+  }, [notifications, pathname]);
+
+  return null;
+}

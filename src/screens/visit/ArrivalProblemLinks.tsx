@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { Button } from '@/src/components/shared/Button';
+import { Row } from '@/src/design-system/layout';
+import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
+
+import { CannotStartSheet } from './CannotStartSheet';
+import { NoAnswerSheet } from './NoAnswerSheet';
+
+export function ArrivalProblemLinks({ visit, client }: VisitWithClient) {
+  const [openSheet, setOpenSheet] = useState<'cannotStart' | 'noAnswer' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <Row justify="around" wrap>
+      <Button
+        variant="text"
+        label="I can’t start this visit"
+        onPress={() => setOpenSheet('cannotStart')}
+      />
+      <Button
+        variant="text"
+        label="No answer at the door"
+        onPress={() => setOpenSheet('noAnswer')}
+      />
+      {openSheet === 'cannotStart' && <CannotStartSheet visit={visit} onClose={closeSheet} />}
+      {openSheet === 'noAnswer' && (
+        <NoAnswerSheet visit={visit} client={client} onClose={closeSheet} />
+      )}
+    </Row>
+  );
+}
