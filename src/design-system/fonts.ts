@@ -9,11 +9,14 @@ import type { FontSource } from 'expo-font';
 
 import { fontFamilies } from './tokens';
 
+// The library declares this icon set as `any`.
+const iconFonts = (FontAwesome6 as { font: Record<string, FontSource> }).font;
+
 export const fontSources: Record<string, FontSource> = {
   [fontFamilies.regular]: Figtree_400Regular,
   [fontFamilies.medium]: Figtree_500Medium,
   [fontFamilies.semiBold]: Figtree_600SemiBold,
   [fontFamilies.bold]: Figtree_700Bold,
   [fontFamilies.extraBold]: Figtree_800ExtraBold,
-  ...pick(FontAwesome6.font, ['FontAwesome6Free-Solid']),
+  ...pick(iconFonts, ['FontAwesome6Free-Solid']),
 };

@@ -97,7 +97,7 @@ function DayButton({ date, visitCount, isSelected, isToday, onPress }: DayButton
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  week: { padding: 6 },
+  week: { gap: 2, padding: 6 },
   day: {
     flex: 1,
     alignItems: 'center',

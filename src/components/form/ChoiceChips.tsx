@@ -38,7 +38,7 @@ export function ChoiceChips<Value extends OptionValue>(props: ChoiceChipsProps<V
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
-      <Row role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} gap="sm" wrap>
+      <Row role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} wrap style={styles.group}>
         {options.map((option) => {
           const isSelected = props.isMultiple
             ? props.value.includes(option.value)
@@ -64,6 +64,7 @@ export function ChoiceChips<Value extends OptionValue>(props: ChoiceChipsProps<V
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  group: { gap: 6 },
   chip: {
     maxWidth: '100%',
     minWidth: sizes.touchTarget,

@@ -18,7 +18,7 @@ export function ControlledTextInput<Values extends FieldValues, Output>({
   return (
     <LabeledTextInput
       ref={ref}
-      value={String(value ?? '')}
+      value={toInputText(value)}
       onChangeText={onChange}
       onBlur={(event) => {
         markTouched();
@@ -28,4 +28,8 @@ export function ControlledTextInput<Values extends FieldValues, Output>({
       {...inputProps}
     />
   );
+}
+
+function toInputText(value: string | number | null | undefined): string {
+  return String(value ?? '');
 }

@@ -18,10 +18,11 @@ export function Field({
   isLabelHidden = false,
   hint,
   error,
+  isFullHeight = false,
   children,
-}: PropsWithChildren<FieldProps>) {
+}: PropsWithChildren<FieldProps & { isFullHeight?: boolean }>) {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFullHeight && styles.fullHeight]}>
       {!isLabelHidden && <Text variant="metaStrong">{label}</Text>}
       {children}
       {error ? (
@@ -34,4 +35,4 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({ field: { gap: 6 }, fullHeight: { flex: 1 } });

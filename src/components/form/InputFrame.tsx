@@ -10,11 +10,18 @@ interface InputFrameProps {
   isFocused?: boolean;
   isInvalid?: boolean;
   isDisabled?: boolean;
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
 /** The bordered box around a text input or a picker's value. */
-export function InputFrame({ isFocused, isInvalid, isDisabled, children }: InputFrameProps) {
+export function InputFrame({
+  isFocused,
+  isInvalid,
+  isDisabled,
+  isFullHeight,
+  children,
+}: InputFrameProps) {
   const styles = useStyles();
   return (
     <View
@@ -23,6 +30,7 @@ export function InputFrame({ isFocused, isInvalid, isDisabled, children }: Input
         isFocused && styles.focused,
         isInvalid && styles.invalid,
         isDisabled && styles.disabled,
+        isFullHeight && styles.fullHeight,
       ]}
     >
       {children}
@@ -40,6 +48,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flex: 1 },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: tones.danger.text },
   disabled: { backgroundColor: colors.surfaceVariant },

@@ -18,6 +18,7 @@ import { useTheme } from '@/src/design-system/useTheme';
 
 import { Field, type FieldProps } from './Field';
 import { INPUT_PADDING, InputFrame } from './InputFrame';
+import { useOptimisticText } from './useOptimisticText';
 
 type InputProps = TextInputProps & { ref?: Ref<ComponentRef<typeof TextInput>> };
 
@@ -32,6 +33,8 @@ export interface LabeledTextInputProps
   isDisabled?: boolean;
   /** Starts a `multiline` input at the height of one line. */
   isCompact?: boolean;
+  /** Makes a `multiline` input fill its parent. */
+  isFullHeight?: boolean;
 }
 
 export function LabeledTextInput({
@@ -44,6 +47,7 @@ export function LabeledTextInput({
   action,
   isDisabled = false,
   isCompact = false,
+  isFullHeight = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -51,12 +55,25 @@ export function LabeledTextInput({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { SheetTextInput } = useServices().components;
-  const Input: ComponentType<InputProps> = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const isInSheet = use(IsInSheetContext);
+  const Input: ComponentType<InputProps> = isInSheet ? SheetTextInput : TextInput;
+  const optimisticBinding = useOptimisticText(inputProps);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
-      <InputFrame isFocused={isFocused} isInvalid={Boolean(error)} isDisabled={isDisabled}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      isFullHeight={isFullHeight}
+    >
+      <InputFrame
+        isFocused={isFocused}
+        isInvalid={Boolean(error)}
+        isDisabled={isDisabled}
+        isFullHeight={isFullHeight}
+      >
         {icon !== undefined && (
           <View style={styles.icon}>
             <Icon name={icon} color="muted" />
@@ -81,8 +98,10 @@ export function LabeledTextInput({
           style={[
             styles.input,
             inputProps.multiline && [styles.multiline, !isCompact && styles.tall],
+            isFullHeight && styles.fullHeight,
           ]}
           {...inputProps}
+          {...(isInSheet && optimisticBinding)}
         />
         {suffix ? (
           <Text variant="meta" style={styles.suffix}>
@@ -116,6 +135,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     textAlignVertical: 'top',
   },
   tall: { minHeight: 102 },
+  fullHeight: { alignSelf: 'stretch', maxHeight: '100%' },
   icon: { paddingLeft: INPUT_PADDING },
   suffix: { paddingRight: INPUT_PADDING },
 }));

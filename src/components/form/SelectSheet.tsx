@@ -73,7 +73,7 @@ export function SelectSheet<Value extends OptionValue>({
             title={option.label}
             subtitle={option.description}
             leading={option.leading}
-            trailing={option.value === value && <Icon name="check" color="primary" />}
+            action={option.value === value && <Icon name="check" color="primary" />}
             hasChevron={false}
             onPress={() => onSelect(option)}
           />

@@ -26,6 +26,7 @@ export function DrawnMap({
   markers,
   geofence,
   route,
+  isCameraLocked = false,
   onPress,
   onRegionChange,
 }: MapViewProps) {
@@ -41,6 +42,7 @@ export function DrawnMap({
   const reportRegion = () => onRegionChange?.(cameraRegion);
 
   const panGesture = usePanGesture({
+    enabled: !isCameraLocked,
     runOnJS: true,
     onUpdate: ({ changeX, changeY }) =>
       setCameraRegion((current) =>
@@ -49,6 +51,7 @@ export function DrawnMap({
     onDeactivate: reportRegion,
   });
   const pinchGesture = usePinchGesture({
+    enabled: !isCameraLocked,
     runOnJS: true,
     onUpdate: ({ scaleChange }) => setCameraRegion((current) => zoomRegion(current, scaleChange)),
     onDeactivate: reportRegion,

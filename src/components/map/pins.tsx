@@ -35,10 +35,13 @@ export function CarerPin({ name, tone = 'success' }: { name: string; tone?: Tone
   );
 }
 
-export function ClusterPin({ count }: { count: number }) {
-  const { colors } = useTheme();
+export function ClusterPin({ count, tone }: { count: number; tone?: Tone }) {
+  const { colors, tones } = useTheme();
   return (
-    <Pin diameter={count >= LARGE_CLUSTER_MIN_COUNT ? 52 : 44} color={colors.primary}>
+    <Pin
+      diameter={count >= LARGE_CLUSTER_MIN_COUNT ? 52 : 44}
+      color={tone ? tones[tone].text : colors.primary}
+    >
       <Text variant="section" color="onPrimary" allowFontScaling={false}>
         {count}
       </Text>

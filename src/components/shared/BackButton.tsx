@@ -8,6 +8,6 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-export function BackButton() {
-  return <IconButton icon="chevron-left" label="Back" onPress={navigateBack} />;
+export function BackButton({ onPress = navigateBack }: { onPress?: () => void }) {
+  return <IconButton icon="chevron-left" label="Back" onPress={onPress} />;
 }

@@ -2,7 +2,6 @@ import { without } from 'es-toolkit';
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SosContext } from '@/src/context/SosContext';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
@@ -72,15 +71,6 @@ function ConfirmDialog({
   const styles = useStyles();
   const cancelDialog = () => onAnswer(false);
   const overlayId = useOverlay(cancelDialog);
-  const sosTrigger = use(SosContext);
-  // SOS cancels the dialog, which would otherwise cover the screen that SOS opens.
-  const cancellingSosTrigger = sosTrigger && {
-    ...sosTrigger,
-    startCountdown: () => {
-      sosTrigger.startCountdown();
-      cancelDialog();
-    },
-  };
 
   return (
     <OverlayLayer
@@ -89,9 +79,7 @@ function ConfirmDialog({
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <SosContext value={cancellingSosTrigger}>
-          <TitleBar title={title} />
-        </SosContext>
+        <TitleBar title={title} />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {message ? <Text color="muted">{message}</Text> : null}
           <Row gap="sm" wrap>

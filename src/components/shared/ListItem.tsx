@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
@@ -11,6 +11,8 @@ import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { Touchable } from './Touchable';
 import type { PressHandler } from './usePressGuard';
 
+const MIN_INLINE_WINDOW_WIDTH = 350;
+
 interface ListItemProps extends Pick<
   ViewProps,
   'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
@@ -19,7 +21,7 @@ interface ListItemProps extends Pick<
   titleTone?: Tone;
   subtitle?: ReactNode;
   leading?: ReactNode;
-  /** Non-interactive content, such as a `Chip`. At large text sizes it moves under the subtitle. */
+  /** Non-interactive content, such as a `Chip`. It moves under the subtitle when width is short. */
   trailing?: ReactNode;
   /** A control at the end of the row, outside the area that `onPress` covers. */
   action?: ReactNode;
@@ -43,6 +45,7 @@ export function ListItem({
   ...accessibilityProps
 }: ListItemProps) {
   const isLargeText = useIsLargeText();
+  const isStacked = useWindowDimensions().width < MIN_INLINE_WINDOW_WIDTH || isLargeText;
   const style = [styles.content, !isCompact && styles.padded];
   const content = (
     <>
@@ -54,13 +57,13 @@ export function ListItem({
         {typeof subtitle === 'string'
           ? subtitle !== '' && <Text variant="meta">{subtitle}</Text>
           : subtitle}
-        {isLargeText && trailing ? (
+        {isStacked && trailing ? (
           <Row gap="sm" wrap style={styles.stackedTrailing}>
             {trailing}
           </Row>
         ) : null}
       </Column>
-      {!isLargeText && trailing}
+      {!isStacked && trailing}
       {hasChevron && <Icon name="chevron-right" size="small" color="muted" />}
     </>
   );

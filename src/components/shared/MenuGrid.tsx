@@ -6,7 +6,7 @@ import { Column, Row } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/tokens';
 
 /** By column count, the tile width that fits "Assessments" at a font scale of 1. */
-const MIN_TILE_WIDTHS = { 2: 84, 3: 84, 4: 75 };
+const MIN_TILE_WIDTHS = { 2: 81, 3: 84, 4: 75 };
 
 export const MenuColumnCountContext = createContext(3);
 

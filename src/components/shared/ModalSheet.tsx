@@ -18,6 +18,7 @@ import { TitleBar } from './TitleBar';
 import { Touchable } from './Touchable';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useIsRouteFocused } from './useIsRouteFocused';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 250 };
@@ -59,6 +60,8 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isMounted = useCallback(() => sheetRef.current !== null, []);
+  const { scrollViewRef, contentRef, scrollToFocusedInput } = useScrollToFocusedInput();
 
   async function confirmAndClose() {
     if (!hasUnsavedText || (await confirmDiscard())) onClose();
@@ -93,15 +96,16 @@ function PresentedSheet({
     const sheet = sheetRef.current;
     sheet?.present();
     return () => {
+      // React also reruns effects without unmounting, and `dismiss` would block the next `present`.
+      if (isMounted()) return;
       Keyboard.dismiss();
       sheet?.dismiss();
     };
-  }, []);
+  }, [isMounted]);
 
   function handleDismiss() {
     // The library also reports the end of the closing animation that follows an unmount.
-    const isMounted = sheetRef.current !== null;
-    if (isMounted) onClose();
+    if (isMounted()) onClose();
   }
 
   return (
@@ -128,10 +132,15 @@ function PresentedSheet({
         <OverlayLayer
           overlayId={overlayId}
           role="dialog"
+          onLayout={scrollToFocusedInput}
           onAccessibilityEscape={requestClose}
           style={styles.layer}
         >
-          <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            stickyHeaderIndices={[0]}
+            keyboardShouldPersistTaps="handled"
+          >
             <View style={styles.header}>
               <Touchable
                 aria-label="Close"
@@ -142,7 +151,10 @@ function PresentedSheet({
               <TitleBar title={title} subtitle={subtitle} />
               {header}
             </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+            <View
+              ref={contentRef}
+              style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+            >
               {children}
               {footer}
             </View>

@@ -28,6 +28,8 @@ interface ScreenProps {
   subtitle?: string;
   /** Shows the display title and no back button. */
   isTabRoot?: boolean;
+  /** Replaces the back button's navigation. */
+  onBack?: () => void;
   headerActions?: ReactNode;
   /** Pinned to the bottom in an `ActionFooter`, above the keyboard. */
   footer?: ReactNode;
@@ -43,6 +45,7 @@ export function Screen({
   title,
   subtitle,
   isTabRoot = false,
+  onBack,
   headerActions,
   footer,
   floatingButton,
@@ -76,7 +79,8 @@ export function Screen({
           title={title}
           subtitle={subtitle}
           titleVariant={isTabRoot ? 'display' : 'title'}
-          leading={!isTabRoot && <BackButton />}
+          maxTitleLineCount={isTabRoot ? 1 : 2}
+          leading={!isTabRoot && <BackButton onPress={onBack} />}
           actions={headerActions}
         />
         {notice}

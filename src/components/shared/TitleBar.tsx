@@ -7,10 +7,14 @@ import { FIXED_CONTROL_MAX_FONT_SCALE, sizes } from '@/src/design-system/tokens'
 
 import { SosButton } from './SosButton';
 
+const MIN_TITLE_FONT_SCALE = 0.7;
+
 interface TitleBarProps {
   title: string;
   subtitle?: string;
   titleVariant?: 'display' | 'title';
+  /** A longer `title` shrinks, then truncates. */
+  maxTitleLineCount?: number;
   leading?: ReactNode;
   actions?: ReactNode;
 }
@@ -20,6 +24,7 @@ export function TitleBar({
   title,
   subtitle,
   titleVariant = 'title',
+  maxTitleLineCount,
   leading,
   actions,
 }: TitleBarProps) {
@@ -30,6 +35,9 @@ export function TitleBar({
         <Text
           role="heading"
           variant={titleVariant}
+          numberOfLines={maxTitleLineCount}
+          adjustsFontSizeToFit={maxTitleLineCount !== undefined}
+          minimumFontScale={MIN_TITLE_FONT_SCALE}
           maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
         >
           {title}

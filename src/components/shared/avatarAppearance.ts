@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import type { Tone } from '@/src/design-system/themes';
 
@@ -14,6 +14,6 @@ export function getInitials(name: string): string {
 
 /** Returns a tone that depends only on `name`. */
 export function getAvatarTone(name: string): Tone {
-  const hash = sumBy([...name], (character) => character.charCodeAt(0));
+  const hash = sumBy(range(name.length), (index) => name.charCodeAt(index));
   return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'info';
 }

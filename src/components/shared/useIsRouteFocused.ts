@@ -1,19 +1,13 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use, useEffect, useState } from 'react';
 
 /** Like expo-router's `useIsFocused`, but returns true outside a navigator instead of throwing. */
 export function useIsRouteFocused(): boolean {
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const removeFocusListener = navigation?.addListener('focus', onChange);
-      const removeBlurListener = navigation?.addListener('blur', onChange);
-      return () => {
-        removeFocusListener?.();
-        removeBlurListener?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const [isFocused, setIsFocused] = useState(true);
+
+  useEffect(() => navigation?.addListener('focus', () => setIsFocused(true)), [navigation]);
+  useEffect(() => navigation?.addListener('blur', () => setIsFocused(false)), [navigation]);
+
+  return isFocused;
 }

@@ -1,0 +1,74 @@
+import { createThemedStyles } from '@/src/design-system/createThemedStyles';
+import { playSelectionHaptic } from '@/src/design-system/haptics';
+import { Row } from '@/src/design-system/layout';
+import { Text } from '@/src/design-system/Text';
+import type { Tone } from '@/src/design-system/themes';
+import { radius, spacing } from '@/src/design-system/tokens';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
+
+import type { Option, OptionValue } from './option';
+import { Touchable } from './Touchable';
+
+interface CountTabsProps<Value extends OptionValue> {
+  options: readonly (Option<Value> & { count: number; tone: Tone })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A row of tabs, each with a count above its label. */
+export function CountTabs<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+}: CountTabsProps<Value>) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  function selectValue(selectedValue: Value) {
+    playSelectionHaptic();
+    onChange(selectedValue);
+  }
+
+  return (
+    <Row role="tablist" gap="sm" align="stretch" wrap>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'text';
+        return (
+          <Touchable
+            key={option.value}
+            isRepeatable
+            role="tab"
+            aria-label={`${option.label}, ${option.count}`}
+            aria-selected={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={[styles.tab, isLargeText && styles.halfWidth, isSelected && styles.selected]}
+          >
+            <Text variant="title" color={color} tone={isSelected ? undefined : option.tone}>
+              {option.count.toLocaleString('en-GB')}
+            </Text>
+            <Text variant="microStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tab: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  halfWidth: { flexBasis: '40%' },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));
