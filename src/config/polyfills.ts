@@ -1,8 +1,7 @@
 // @date-fns/tz reads offsets from Intl.DateTimeFormat with `timeZoneName: 'longOffset'`, which
 // Hermes does not format reliably. `polyfill-force` skips the slow feature detection.
-// The polyfill needs Intl.Locale, which Hermes lacks. Hermes's own NumberFormat and
-// getCanonicalLocales are sufficient, and polyfilling NumberFormat slows every offset lookup.
-import '@formatjs/intl-locale/polyfill-force.js';
+// The other FormatJS polyfills are omitted for size and speed. Without Intl.Locale, DateTimeFormat
+// and Date's toLocale methods throw for a locale other than `en` or `en-US`: format with date-fns.
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
