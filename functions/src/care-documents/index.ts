@@ -1,1 +1,2 @@
-export {};
+export { saveAssessment } from './saveAssessment';
+export { saveCarePlan } from './saveCarePlan';

@@ -1,12 +1,18 @@
+import { subDays } from 'date-fns';
 import * as z from 'zod';
 
+import { defineCallable } from '../schema/callable';
 import { defineSubcollection } from '../schema/collection';
-import { idSchema, instantSchema } from '../schema/fields';
+import { createRequiredTextSchema, idSchema, instantSchema } from '../schema/fields';
+import type { Visit } from '../visits/visit';
 import { CLIENTS } from './client';
+
+export const MAX_CARE_PLAN_LENGTH = 20_000;
+const RECENT_UPDATE_DAYS = 30;
 
 /** One immutable version of a client's care plan. */
 export const carePlanSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   clientId: idSchema,
   body: z.string(),
   version: z.int().positive(),
@@ -16,3 +22,46 @@ export const carePlanSchema = z.object({
 export type CarePlan = z.infer<typeof carePlanSchema>;
 
 export const CARE_PLANS = defineSubcollection(CLIENTS, 'carePlans', carePlanSchema);
+
+export const carePlanDraftSchema = z.object({
+  body: z.string(),
+  /** The latest version that the writer has seen, or 0 if the client had no plan. */
+  baseVersion: z.int().nonnegative(),
+});
+
+/** Adds a version, unless `body` equals the latest one. Refuses an outdated `baseVersion`. */
+export const SAVE_CARE_PLAN = defineCallable({
+  name: 'saveCarePlan',
+  inputSchema: carePlanDraftSchema.extend({
+    clientId: idSchema,
+    body: createRequiredTextSchema(MAX_CARE_PLAN_LENGTH, 'Write the care plan first'),
+  }),
+  outputSchema: carePlanSchema.pick({ version: true }),
+});
+
+/** The id includes `clientId` because the phone caches the plans of all clients in one table. */
+export function getCarePlanId(clientId: string, version: number): string {
+  return `${clientId}-v${version}`;
+}
+
+/**
+ * Returns the words that follow "Updated" in the notice for a carer, or null if they need none.
+ * `carerVisits` reaches back only 7 days, so without a visit in it a recent edit is reported.
+ */
+export function describeCarePlanUpdate(
+  { clientId, version, updatedAt }: CarePlan,
+  carerVisits: readonly Visit[],
+  now: Date,
+): string | null {
+  const completedVisits = carerVisits.filter(
+    (visit) => visit.clientId === clientId && visit.status === 'completed',
+  );
+  if (completedVisits.length === 0) {
+    const isRecentEdit = version > 1 && updatedAt >= subDays(now, RECENT_UPDATE_DAYS);
+    return isRecentEdit ? `in the last ${RECENT_UPDATE_DAYS} days` : null;
+  }
+  const hasVisitedSince = completedVisits.some(
+    ({ arrivedAt }) => arrivedAt !== null && arrivedAt >= updatedAt,
+  );
+  return hasVisitedSince ? null : 'since your last visit';
+}

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { MenuGrid } from '@/src/components/shared/MenuGrid';
 import { MenuTile } from '@/src/components/shared/MenuTile';
 import type { Visit } from '@/src/domain/visits/visit';
+import { useCachedCarePlan } from '@/src/hooks/useCachedCarePlan';
 
 const LINKS = [
   { path: 'care-plan', label: 'Care plan', icon: 'clipboard-list', tone: 'info' },
@@ -12,15 +14,24 @@ const LINKS = [
 ] as const;
 
 export function VisitLinks({ visit }: { visit: Visit }) {
+  const { updatePeriod } = useCachedCarePlan(visit.clientId);
+  const openLink = (path: string) => router.push(`/visits/${visit.id}/${path}`);
+
   return (
-    <MenuGrid columnCount={4}>
-      {LINKS.map(({ path, ...appearance }) => (
-        <MenuTile
-          key={path}
-          {...appearance}
-          onPress={() => router.push(`/visits/${visit.id}/${path}`)}
+    <>
+      {updatePeriod !== null && (
+        <InlineMessage
+          tone="warning"
+          icon="pen"
+          message={`Care plan updated ${updatePeriod}`}
+          action={{ label: 'Read', onPress: () => openLink('care-plan') }}
         />
-      ))}
-    </MenuGrid>
+      )}
+      <MenuGrid columnCount={4}>
+        {LINKS.map(({ path, ...appearance }) => (
+          <MenuTile key={path} {...appearance} onPress={() => openLink(path)} />
+        ))}
+      </MenuGrid>
+    </>
   );
 }

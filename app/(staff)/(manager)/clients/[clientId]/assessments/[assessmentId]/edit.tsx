@@ -1,0 +1,1 @@
+export { EditAssessmentScreen as default } from '@/src/screens/assessments/EditAssessmentScreen';

@@ -1,0 +1,1 @@
+export { ClientAssessmentScreen as default } from '@/src/screens/assessments/ClientAssessmentScreen';

@@ -1,0 +1,1 @@
+export { ClientAssessmentsScreen as default } from '@/src/screens/assessments/ClientAssessmentsScreen';

@@ -1,0 +1,1 @@
+export { EditCarePlanScreen as default } from '@/src/screens/care-plan/EditCarePlanScreen';

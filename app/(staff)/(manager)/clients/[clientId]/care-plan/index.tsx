@@ -1,0 +1,1 @@
+export { ClientCarePlanScreen as default } from '@/src/screens/care-plan/ClientCarePlanScreen';

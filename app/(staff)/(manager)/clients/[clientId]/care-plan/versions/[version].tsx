@@ -1,0 +1,1 @@
+export { CarePlanVersionScreen as default } from '@/src/screens/care-plan/CarePlanVersionScreen';

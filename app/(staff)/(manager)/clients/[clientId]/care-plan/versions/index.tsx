@@ -1,0 +1,1 @@
+export { CarePlanHistoryScreen as default } from '@/src/screens/care-plan/CarePlanHistoryScreen';

@@ -1,0 +1,1 @@
+export { ClientLogsScreen as default } from '@/src/screens/logs/ClientLogsScreen';

@@ -1,0 +1,1 @@
+export { VisitAssessmentScreen as default } from '@/src/screens/assessments/VisitAssessmentScreen';

@@ -1,0 +1,1 @@
+export { VisitAssessmentsScreen as default } from '@/src/screens/assessments/VisitAssessmentsScreen';

@@ -1,0 +1,1 @@
+export { VisitCarePlanScreen as default } from '@/src/screens/care-plan/VisitCarePlanScreen';

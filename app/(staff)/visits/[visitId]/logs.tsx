@@ -1,0 +1,1 @@
+export { VisitLogsScreen as default } from '@/src/screens/logs/VisitLogsScreen';

@@ -1,0 +1,1 @@
+export { VisitMapScreen as default } from '@/src/screens/map/VisitMapScreen';

@@ -1,0 +1,5 @@
+import { AssessmentForm } from './AssessmentForm';
+
+export function NewAssessmentScreen() {
+  return <AssessmentForm assessment={null} />;
+}

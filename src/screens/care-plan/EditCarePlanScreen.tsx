@@ -1,0 +1,149 @@
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+
+import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
+import { SubmitButton } from '@/src/components/data/SubmitButton';
+import { DocumentCard, FORMATTING_HINT } from '@/src/components/documents/DocumentCard';
+import { DocumentSkeleton } from '@/src/components/documents/DocumentSkeleton';
+import { LabeledTextInput } from '@/src/components/form/LabeledTextInput';
+import { navigateBack } from '@/src/components/shared/BackButton';
+import { IconButton } from '@/src/components/shared/IconButton';
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { ModalSheet } from '@/src/components/shared/ModalSheet';
+import { Screen } from '@/src/components/shared/Screen';
+import { useSnackbar } from '@/src/components/shared/Snackbar';
+import { useConfirmDiscard } from '@/src/components/shared/useConfirmDiscard';
+import { useSession } from '@/src/context/SessionContext';
+import { carePlanDraftSchema, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
+import { ACCESS_DAYS_BACK } from '@/src/domain/clients/clientAccess';
+import { useCallable } from '@/src/hooks/useCallable';
+import { useGetStaffName } from '@/src/hooks/useGetStaffName';
+import { useJsonDraft } from '@/src/hooks/useJsonDraft';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
+import { useRouteClientName } from '@/src/hooks/useRouteClientName';
+import { buildLatestCarePlanQuery } from '@/src/services/firestore/queries/careRecords';
+
+import { getCarePlanDraftName } from './carePlanDraftName';
+import { NewerVersionSheet } from './NewerVersionSheet';
+
+const PLACEHOLDER =
+  'About them\nWho they are and what matters to them.\n\nMornings\nHow they like to be helped.';
+const DRAFT_HINT = `Your draft stays on this phone for ${ACCESS_DAYS_BACK} days.`;
+
+export function EditCarePlanScreen() {
+  const { database } = useSession();
+  const { clientId, clientName } = useRouteClientName();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const confirmDiscard = useConfirmDiscard();
+  const getStaffName = useGetStaffName();
+  const { sendRequest, isPending, failure } = useCallable(SAVE_CARE_PLAN);
+  const latestQuery = useLiveQuery(buildLatestCarePlanQuery(database, clientId));
+  const [draft, setDraft] = useJsonDraft(getCarePlanDraftName(clientId), carePlanDraftSchema);
+  const [openSheet, setOpenSheet] = useState<'preview' | 'newerVersion' | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  if (!latestQuery.data && !draft) {
+    return (
+      <Screen title="Edit plan" subtitle={clientName}>
+        <QueryPlaceholder queries={[latestQuery]} skeleton={<DocumentSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const latest = latestQuery.data?.[0];
+  const saved = { body: latest?.body ?? '', baseVersion: latest?.version ?? 0 };
+  const { body, baseVersion } = draft ?? saved;
+  const input = SAVE_CARE_PLAN.inputSchema.safeParse({ clientId, body, baseVersion });
+  // The manager's own save also arrives as a newer version, with the same text.
+  const newerVersion =
+    latest && latest.version > baseVersion && latest.body !== body.trim() ? latest : null;
+  const closeSheet = () => setOpenSheet(null);
+
+  async function saveVersion(): Promise<void> {
+    setIsSubmitted(true);
+    if (!input.success) return;
+    const result = await sendRequest(input.data);
+    if (!result.isSuccess) return;
+
+    const { version } = result.output;
+    setDraft(null);
+    showSnackbar({
+      message: version === baseVersion ? 'No changes to save' : `Version ${version} saved`,
+    });
+    if (navigation.isFocused()) navigateBack();
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (await confirmDiscard()) setDraft(null);
+  }
+
+  return (
+    <Screen
+      title="Edit plan"
+      subtitle={clientName}
+      isScrollable={false}
+      headerActions={
+        <>
+          <IconButton
+            icon="trash-can"
+            label="Discard draft"
+            isDisabled={!draft}
+            onPress={discardDraft}
+          />
+          <IconButton
+            icon="eye"
+            label="Preview"
+            isDisabled={!input.success}
+            onPress={() => setOpenSheet('preview')}
+          />
+        </>
+      }
+      footer={
+        <SubmitButton
+          label="Save new version"
+          // The message above the text already explains a refused `baseVersion`.
+          failure={failure?.field === 'baseVersion' ? null : failure}
+          isDisabled={newerVersion !== null}
+          onPress={saveVersion}
+        />
+      }
+    >
+      {newerVersion && (
+        <InlineMessage
+          tone="warning"
+          message={`${getStaffName(newerVersion.updatedBy)} saved version ${newerVersion.version} while you were writing`}
+          action={{ label: 'Review', onPress: () => setOpenSheet('newerVersion') }}
+        />
+      )}
+      <LabeledTextInput
+        multiline
+        isFullHeight
+        isLabelHidden
+        label="Care plan text"
+        placeholder={PLACEHOLDER}
+        hint={draft ? DRAFT_HINT : FORMATTING_HINT}
+        isDisabled={isPending}
+        value={body}
+        onChangeText={(text) => setDraft(text === saved.body ? null : { body: text, baseVersion })}
+        error={isSubmitted || draft ? input.error?.issues[0]?.message : undefined}
+      />
+      {openSheet === 'preview' && (
+        <ModalSheet title="Preview" subtitle="As carers will see it" onClose={closeSheet}>
+          <DocumentCard body={body} />
+        </ModalSheet>
+      )}
+      {openSheet === 'newerVersion' && newerVersion && (
+        <NewerVersionSheet
+          carePlan={newerVersion}
+          baseVersion={baseVersion}
+          onAccept={() => {
+            setDraft({ body, baseVersion: newerVersion.version });
+            closeSheet();
+          }}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

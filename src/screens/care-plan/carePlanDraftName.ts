@@ -1,0 +1,3 @@
+export function getCarePlanDraftName(clientId: string): string {
+  return `clients/${clientId}/carePlan`;
+}

@@ -1,0 +1,90 @@
+import { compact } from 'es-toolkit';
+
+import { DrawnMap } from '@/src/components/map/DrawnMap';
+import { MapScaffold } from '@/src/components/map/MapScaffold';
+import { ClientPin, UserPin } from '@/src/components/map/pins';
+import { Avatar } from '@/src/components/shared/Avatar';
+import { Button } from '@/src/components/shared/Button';
+import { IconButton } from '@/src/components/shared/IconButton';
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { ListItem } from '@/src/components/shared/ListItem';
+import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailableScreen';
+import { useServices } from '@/src/context/ServicesContext';
+import { useExternalApps } from '@/src/hooks/useExternalApps';
+import { useIsOnline } from '@/src/hooks/useSyncState';
+import { useVisitWithClient, type VisitWithClient } from '@/src/hooks/useVisitWithClient';
+
+import { RouteSummary } from './RouteSummary';
+import { useRouteOrigin } from './useRouteOrigin';
+import { useRouteRegion } from './useRouteRegion';
+
+export function VisitMapScreen() {
+  const visitWithClient = useVisitWithClient();
+  return visitWithClient ? (
+    <VisitMap {...visitWithClient} />
+  ) : (
+    <VisitUnavailableScreen title="Map" />
+  );
+}
+
+function VisitMap({ visit, client }: VisitWithClient) {
+  const { components } = useServices();
+  const externalApps = useExternalApps();
+  const isOnline = useIsOnline();
+  const origin = useRouteOrigin();
+  const { region, recentreMap } = useRouteRegion(client, origin);
+
+  const { position } = origin;
+  const destination = { lat: client.lat, lng: client.lng };
+  // Google's tiles are blank without a connection.
+  const MapView = isOnline ? components.MapView : DrawnMap;
+
+  return (
+    <MapScaffold
+      map={
+        <MapView
+          region={region}
+          geofence={{ center: destination, radiusMeters: client.geofenceMeters }}
+          route={position ? { from: position, to: destination } : undefined}
+          markers={compact([
+            {
+              id: 'client',
+              position: destination,
+              icon: <ClientPin />,
+              accessibilityLabel: `Home of ${client.name}`,
+            },
+            position && {
+              id: 'user',
+              position,
+              icon: <UserPin />,
+              accessibilityLabel: origin.isCurrent ? 'Your position' : 'Your last known position',
+            },
+          ])}
+        />
+      }
+      headerActions={
+        <IconButton icon="location-crosshairs" label="Recentre map" onPress={recentreMap} />
+      }
+    >
+      <ListItem
+        isCompact
+        leading={<Avatar name={client.name} size="large" />}
+        title={client.name}
+        subtitle={client.address}
+      />
+      {client.pinPrecision === 'town' && (
+        <InlineMessage
+          tone="warning"
+          message="The pin marks the town, not the house. Go by the address."
+        />
+      )}
+      <RouteSummary visit={visit} client={client} origin={origin} />
+      <Button
+        variant={isOnline ? 'primary' : 'secondary'}
+        icon="diamond-turn-right"
+        label="Open in Maps"
+        onPress={() => externalApps.openDirections(destination)}
+      />
+    </MapScaffold>
+  );
+}

@@ -1,0 +1,31 @@
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+
+import type { Client } from '@/src/domain/clients/client';
+import { offsetCoordinates } from '@/src/domain/geo/coordinates';
+import { fitRegion, type MapRegion } from '@/src/domain/geo/mapRegion';
+
+import type { RouteOrigin } from './useRouteOrigin';
+
+/**
+ * Returns a region around the geofence and the origin. It is fitted again when the origin appears or
+ * the client's pin moves, but not on each fix, which would undo the user's pan and zoom.
+ */
+export function useRouteRegion(
+  client: Client,
+  { position, isCurrent }: RouteOrigin,
+): { region: MapRegion; recentreMap: () => void } {
+  function fitRoute(): MapRegion {
+    const radiusMeters = client.geofenceMeters;
+    const northEast = offsetCoordinates(client, radiusMeters, radiusMeters);
+    const southWest = offsetCoordinates(client, -radiusMeters, -radiusMeters);
+    return fitRegion([northEast, southWest, ...compact([position])], 2 * radiusMeters);
+  }
+
+  const routeKey = [client.lat, client.lng, position !== null, isCurrent].join();
+  const [camera, setCamera] = useState(() => ({ routeKey, region: fitRoute() }));
+  const recentreMap = () => setCamera({ routeKey, region: fitRoute() });
+  if (camera.routeKey !== routeKey) recentreMap();
+
+  return { region: camera.region, recentreMap };
+}
