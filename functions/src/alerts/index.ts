@@ -1,1 +1,3 @@
-export {};
+export { acknowledgeAlert } from './acknowledgeAlert';
+export { moveClientPin } from './moveClientPin';
+export { resolveAlert } from './resolveAlert';

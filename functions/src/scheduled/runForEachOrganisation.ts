@@ -2,31 +2,20 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { OrgContext } from '../shared/context';
 import { createOrgDatabase, getOrganisations } from '../shared/database';
+import { runIndependently } from './runIndependently';
 
-/**
- * Runs `job` for every organisation. A failure does not stop the others; once all have finished,
- * an AggregateError reports the failures, so that monitoring sees a failed run.
- */
+/** Runs `job` for every organisation. One organisation's failure does not stop the others. */
 export async function runForEachOrganisation(
   firestore: Firestore,
   now: Date,
   job: (context: OrgContext) => Promise<void>,
 ): Promise<void> {
   const organisations = await getOrganisations(firestore).get();
-  const errors: Error[] = [];
-
-  await Promise.all(
-    organisations.docs.map(async (document) => {
-      try {
-        const database = createOrgDatabase(firestore, document.id);
-        await job({ database, organisation: document.data(), now });
-      } catch (cause) {
-        errors.push(new Error(`Job failed for organisation ${document.id}`, { cause }));
-      }
+  await runIndependently(organisations.docs, (document) =>
+    job({
+      database: createOrgDatabase(firestore, document.id),
+      organisation: document.data(),
+      now,
     }),
   );
-
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `Job failed for ${errors.length} organisations`);
-  }
 }

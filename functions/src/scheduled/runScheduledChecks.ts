@@ -1,9 +1,10 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { refreshExpiredAccess } from '../visits/clientAccess';
 import { runForEachOrganisation } from './runForEachOrganisation';
+import { runOrganisationChecks } from './runOrganisationChecks';
 
-export const runScheduledChecks = onSchedule('every 1 minutes', () =>
-  runForEachOrganisation(getFirestore(), new Date(), refreshExpiredAccess),
+/** Runs at the start of every minute. */
+export const runScheduledChecks = onSchedule('* * * * *', () =>
+  runForEachOrganisation(getFirestore(), new Date(), runOrganisationChecks),
 );

@@ -1,1 +1,3 @@
-export {};
+export { closeVisit } from './closeVisit';
+export { rebookVisit } from './rebookVisit';
+export { recordAttendance } from './recordAttendance';

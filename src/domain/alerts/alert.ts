@@ -76,3 +76,13 @@ export const alertSchema = alertContentSchema.extend({
 export type Alert = z.infer<typeof alertSchema>;
 
 export const ALERTS = defineCollection('alerts', alertSchema);
+
+export const ALERT_STATUS_LABELS: Record<Alert['status'], string> = {
+  open: 'Open',
+  acknowledged: 'Acknowledged',
+  resolved: 'Resolved',
+};
+
+export function isUnresolvedSos({ category, status }: Alert): boolean {
+  return category === 'sos' && status !== 'resolved';
+}

@@ -1,0 +1,72 @@
+import { subDays } from 'date-fns';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { STAFF } from '@/src/domain/staff/staff';
+import { toInstant } from '@/src/domain/time/zonedTime';
+import { getArrivalError, getDepartureError } from '@/src/domain/visit-records/attendanceTimes';
+import { getAttendanceRestriction } from '@/src/domain/visit-records/remedyRestrictions';
+import { RECORD_ATTENDANCE } from '@/src/domain/visit-records/visitRemedies';
+import { findPreviousVisit } from '@/src/domain/visits/previousVisit';
+import { VISITS, type Visit } from '@/src/domain/visits/visit';
+
+import { createManagerCallable } from '../shared/callable';
+import type { OrgDatabase } from '../shared/database';
+import { getEntities, requireEntity } from '../shared/snapshots';
+import { assertNoFieldError, assertNoRestriction, hasFieldValues } from './remedyGuards';
+import { writeRemedy } from './writeRemedy';
+
+export const recordAttendance = createManagerCallable(RECORD_ATTENDANCE, (input, context) => {
+  const { database, organisation, managerId, now } = context;
+  const arrivedAt = toInstant(input.arrivalDate, input.arrivalTime, organisation.timeZone);
+  const departedAt = toInstant(input.departureDate, input.departureTime, organisation.timeZone);
+  const attendance: Partial<Visit> = {
+    status: 'completed',
+    carerId: input.carerId,
+    arrivedAt,
+    departedAt,
+    managerEntry: { kind: 'attendance_recorded', managerId, reason: input.reason },
+  };
+
+  return database.firestore.runTransaction(async (transaction) => {
+    const visitRef = database.getCollection(VISITS).doc(input.visitId);
+    const visit = requireEntity(await transaction.get(visitRef));
+    if (hasFieldValues(visit, attendance)) return;
+
+    requireEntity(await transaction.get(database.getCollection(STAFF).doc(input.carerId)));
+    assertNoRestriction(visit, getAttendanceRestriction(visit, now));
+    assertNoFieldError('arrivalTime', getArrivalError(visit, arrivedAt));
+    assertNoFieldError(
+      'departureTime',
+      getDepartureError(visit, { start: arrivedAt, end: departedAt }, now),
+    );
+
+    const previousVisit = await readPreviousVisit(
+      transaction,
+      database,
+      { ...visit, ...attendance },
+      arrivedAt,
+    );
+    await writeRemedy(transaction, context, {
+      visit,
+      changedFields: { ...attendance, previousVisitId: previousVisit?.id ?? null },
+      resolvedCategories: ['cannot_start', 'visit_missed'],
+      resolutionNote: `Attendance was recorded: ${input.reason}`,
+      auditSummary: 'Recorded attendance without GPS',
+    });
+  });
+});
+
+async function readPreviousVisit(
+  transaction: Transaction,
+  database: OrgDatabase,
+  visit: Visit,
+  arrivedAt: Date,
+): Promise<Visit | undefined> {
+  const query = database
+    .getCollection(VISITS)
+    .where('carerId', '==', visit.carerId)
+    // The day before is included for an overnight visit.
+    .where('scheduledStart', '>=', subDays(visit.dayStart, 1))
+    .where('scheduledStart', '<', visit.dayEnd);
+  return findPreviousVisit(getEntities(await transaction.get(query)), visit, arrivedAt);
+}

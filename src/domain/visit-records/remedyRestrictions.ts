@@ -1,0 +1,47 @@
+import { differenceInMinutes } from 'date-fns';
+
+import type { Alert } from '../alerts/alert';
+import { formatMeters } from '../geo/formatDistance';
+import { MAX_FIX_ACCURACY_METERS } from '../visits/startRestriction';
+import type { Visit } from '../visits/visit';
+import { getVisitStatus } from '../visits/visitStatus';
+
+// Each function returns why a remedy is unavailable, in a manager's words, or null if it is available.
+
+/** An older position may be from the journey to the client. */
+const MAX_PIN_POSITION_AGE_MINUTES = 2;
+
+export function getPinMoveRestriction({
+  category,
+  status,
+  position,
+  createdAt,
+}: Alert): string | null {
+  if (category !== 'cannot_start') return 'This alert is not about starting a visit';
+  if (status === 'resolved') return 'This alert has already been resolved';
+  if (!position) return 'The carer’s phone sent no position';
+  if (position.accuracyM > MAX_FIX_ACCURACY_METERS) {
+    return `The carer’s position is only accurate to ${formatMeters(position.accuracyM)}`;
+  }
+  if (differenceInMinutes(createdAt, position.at) > MAX_PIN_POSITION_AGE_MINUTES) {
+    return 'The carer’s position was out of date';
+  }
+  return null;
+}
+
+export function getRebookRestriction(visit: Visit, now: Date): string | null {
+  const isMissed = getVisitStatus(visit, now) === 'missed';
+  return getOutcomeRestriction(visit) ?? (isMissed ? null : 'This visit can still be started');
+}
+
+export function getAttendanceRestriction(visit: Visit, now: Date): string | null {
+  const isOnLaterDay = now < visit.dayStart;
+  return getOutcomeRestriction(visit) ?? (isOnLaterDay ? 'This visit is on a later day' : null);
+}
+
+function getOutcomeRestriction({ status, rebookedAsVisitId }: Visit): string | null {
+  if (status === 'cancelled') return 'This visit was cancelled';
+  if (status === 'in_progress') return 'This visit has already started';
+  if (status === 'completed') return 'This visit has already been completed';
+  return rebookedAsVisitId ? 'This visit has already been rebooked' : null;
+}

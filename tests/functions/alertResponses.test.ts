@@ -1,0 +1,181 @@
+import { afterAll, describe, expect, it } from 'vitest';
+
+import { createAgency } from '@/dev/fixtures/agency';
+import { addAlert, readAlert, readNotificationsForRoute } from '@/dev/fixtures/safetyRecords';
+import { signInAs } from '@/dev/fixtures/signedInUser';
+import type { Alert } from '@/src/domain/alerts/alert';
+import {
+  ACKNOWLEDGE_ALERT,
+  MOVE_CLIENT_PIN,
+  RESOLVE_ALERT,
+} from '@/src/domain/alerts/alertResponses';
+import { CLIENTS } from '@/src/domain/clients/client';
+
+const NOTE = 'Rang the GP';
+const DOOR_POSITION = { lat: 60, lng: -1.2, accuracyM: 9, at: new Date() };
+
+const [agency, otherAgency] = await Promise.all([createAgency(), createAgency()]);
+const carer = await agency.addStaff();
+const manager = await signInAs(agency.manager);
+const secondManager = await signInAs(await agency.addStaff({ role: 'manager' }));
+afterAll(() => Promise.all([manager.close(), secondManager.close()]));
+
+function addOpenAlert(): Promise<Alert> {
+  return addAlert(agency, { raisedBy: carer.id });
+}
+
+function readRaiserNotifications(alert: Alert) {
+  return readNotificationsForRoute(agency, carer.id, `/my-alerts/${alert.id}`);
+}
+
+async function addWrongPinAlert(overrides: Partial<Alert> = {}, targetAgency = agency) {
+  const client = await targetAgency.addClient();
+  const alert = await addAlert(targetAgency, {
+    category: 'cannot_start',
+    raisedBy: carer.id,
+    clientId: client.id,
+    position: DOOR_POSITION,
+    createdAt: DOOR_POSITION.at,
+    ...overrides,
+  });
+  const clientRef = targetAgency.database.getCollection(CLIENTS).doc(client.id);
+  return { client, alert, readClient: async () => (await clientRef.get()).data() };
+}
+
+describe('acknowledgeAlert', () => {
+  it('records who acknowledged the alert', async () => {
+    const alert = await addOpenAlert();
+
+    await manager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
+
+    expect(await readAlert(agency, alert.id)).toMatchObject({
+      status: 'acknowledged',
+      ackBy: agency.manager.id,
+    });
+  });
+
+  it('gives two managers who acknowledge at once the same result', async () => {
+    const alert = await addOpenAlert();
+
+    const results = await Promise.all(
+      [manager, secondManager].map((user) =>
+        user.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id }),
+      ),
+    );
+
+    const { ackBy } = await readAlert(agency, alert.id);
+    expect(results).toEqual([{ ackBy }, { ackBy }]);
+  });
+
+  it('notifies the raiser once', async () => {
+    const alert = await addOpenAlert();
+
+    await manager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
+    await secondManager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
+
+    expect(await readRaiserNotifications(alert)).toMatchObject([{ kind: 'alert_update' }]);
+  });
+
+  it('does not reopen a resolved alert', async () => {
+    const alert = await addAlert(agency, { status: 'resolved' });
+
+    await manager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
+
+    expect(await readAlert(agency, alert.id)).toEqual(alert);
+  });
+
+  it("refuses another organisation's alert", async () => {
+    const alert = await addAlert(otherAgency, {});
+
+    const request = manager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
+
+    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect(await readAlert(otherAgency, alert.id)).toEqual(alert);
+  });
+});
+
+describe('resolveAlert', () => {
+  it('resolves and acknowledges an open alert', async () => {
+    const alert = await addOpenAlert();
+
+    await manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
+
+    expect(await readAlert(agency, alert.id)).toMatchObject({
+      status: 'resolved',
+      resolutionNote: NOTE,
+      resolvedBy: agency.manager.id,
+      ackBy: agency.manager.id,
+    });
+  });
+
+  it("keeps another manager's acknowledgement", async () => {
+    const alert = await addAlert(agency, { status: 'acknowledged', ackBy: 'other-manager' });
+
+    await manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
+
+    expect(await readAlert(agency, alert.id)).toMatchObject({ ackBy: 'other-manager' });
+  });
+
+  it('notifies the raiser once for a repeated request', async () => {
+    const alert = await addOpenAlert();
+
+    await manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
+    await manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
+
+    expect(await readRaiserNotifications(alert)).toHaveLength(1);
+  });
+
+  it('refuses to replace the note of a resolved alert', async () => {
+    const alert = await addAlert(agency, { status: 'resolved', resolutionNote: 'First note' });
+
+    const request = manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
+
+    await expect(request).rejects.toMatchObject({ code: 'functions/failed-precondition' });
+  });
+
+  it("refuses another organisation's alert", async () => {
+    const alert = await addAlert(otherAgency, {});
+
+    const request = manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
+
+    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect(await readAlert(otherAgency, alert.id)).toEqual(alert);
+  });
+});
+
+describe('moveClientPin', () => {
+  it("moves the pin and cosLat to the alert's position", async () => {
+    const { alert, client, readClient } = await addWrongPinAlert();
+
+    await manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
+
+    const movedClient = await readClient();
+    expect(movedClient).toMatchObject({ lat: 60, lng: -1.2, revision: client.revision + 1 });
+    expect(movedClient?.cosLat).toBeCloseTo(0.5);
+  });
+
+  it('resolves the alert', async () => {
+    const { alert } = await addWrongPinAlert();
+
+    await manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
+
+    expect(await readAlert(agency, alert.id)).toMatchObject({ status: 'resolved' });
+  });
+
+  it('refuses an inaccurate position', async () => {
+    const { alert } = await addWrongPinAlert({ position: { ...DOOR_POSITION, accuracyM: 400 } });
+
+    const request = manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
+
+    await expect(request).rejects.toMatchObject({ code: 'functions/failed-precondition' });
+  });
+
+  it("refuses another organisation's alert", async () => {
+    const { alert, client, readClient } = await addWrongPinAlert({}, otherAgency);
+
+    const request = manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
+
+    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect(await readClient()).toEqual(client);
+  });
+});
