@@ -1,5 +1,5 @@
 import { ALERT_CATEGORY_LABELS } from '../alerts/alert';
-import { LOG_TYPE_LABELS, LOG_UNITS } from '../logs/observationLog';
+import { formatLogValue, LOG_TYPE_LABELS } from '../logs/observationLog';
 import type { ActionOfKind, ActionRequest } from './pendingAction';
 
 export interface ActionDescription {
@@ -46,5 +46,5 @@ function getTaskResultLabel(done: boolean | null): string {
 function getLogTitle({ type, value, correctsLogId }: ActionOfKind<'recordLog'>['payload']): string {
   const label = LOG_TYPE_LABELS[type];
   if (correctsLogId) return `${label} entered in error`;
-  return value === null ? label : `${label} ${value} ${LOG_UNITS[type]}`;
+  return value === null ? label : `${label} ${formatLogValue(type, value)}`;
 }

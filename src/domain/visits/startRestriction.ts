@@ -7,7 +7,7 @@ import type { LocationPermission, PositionFix } from '../geo/positionFix';
 import { isOnVisitDay, type Visit } from './visit';
 import { getVisitStatus, hasStarted } from './visitStatus';
 
-const MAX_FIX_ACCURACY_METERS = 100;
+export const MAX_FIX_ACCURACY_METERS = 100;
 const MAX_FIX_AGE_SECONDS = 60;
 const EARLY_START_THRESHOLD_MINUTES = 30;
 

@@ -59,6 +59,8 @@ const visitPlanSchema = z.object({
   /** `scheduledStart` before the visit was last moved. */
   previousScheduledStart: defaultToNull(instantSchema),
   cancellationReason: defaultToNull(z.string()),
+  /** If true, the visit is cancelled only for as long as its client is paused. */
+  isPaused: z.boolean().default(false),
   seriesId: defaultToNull(idSchema),
   /** The occurrence of the series that this visit was generated for. */
   seriesDate: defaultToNull(localDateSchema),

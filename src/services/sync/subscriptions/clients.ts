@@ -5,7 +5,8 @@ import { CARE_PLANS } from '@/src/domain/clients/carePlan';
 import { CLIENTS } from '@/src/domain/clients/client';
 import { CLIENT_ACCESS, isAccessValid } from '@/src/domain/clients/clientAccess';
 import { HANDOVER_NOTES } from '@/src/domain/clients/handoverNote';
-import { logTypeSchema, OBSERVATION_LOGS } from '@/src/domain/logs/observationLog';
+import { LOG_FEEDS } from '@/src/domain/logs/logFeeds';
+import { OBSERVATION_LOGS } from '@/src/domain/logs/observationLog';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
 import { combineSubscriptions } from '../../combineSubscriptions';
@@ -21,8 +22,6 @@ import { updateTable } from './updateTable';
 // The most records of each kind that are cached for one client.
 const MAX_ASSESSMENTS = 50;
 const MAX_HANDOVER_NOTES = 5;
-const MAX_WEIGHT_LOGS = 30;
-const MAX_OTHER_LOGS = 60;
 
 /** Caches every client that the staff member may read, with their documents and recent logs. */
 export function subscribeToClients(context: SubscriptionContext): Unsubscribe {
@@ -86,20 +85,14 @@ function subscribeToClient(context: SubscriptionContext, clientId: string): Unsu
       maxCount: MAX_HANDOVER_NOTES,
       isInScope,
     }),
-    // Weights are rare and are compared across six months, so daily logs must not displace them.
-    followFeed(context, {
-      tableName: 'observationLogs',
-      source: query(logs, where('type', '==', 'weight')),
-      timeField: 'receivedAt',
-      maxCount: MAX_WEIGHT_LOGS,
-      isInScope: (log) => isInScope(log) && log.type === 'weight',
-    }),
-    followFeed(context, {
-      tableName: 'observationLogs',
-      source: query(logs, where('type', 'in', logTypeSchema.exclude(['weight']).options)),
-      timeField: 'receivedAt',
-      maxCount: MAX_OTHER_LOGS,
-      isInScope: (log) => isInScope(log) && log.type !== 'weight',
-    }),
+    ...LOG_FEEDS.map(({ types, maxCount }) =>
+      followFeed(context, {
+        tableName: 'observationLogs',
+        source: query(logs, where('type', 'in', types)),
+        timeField: 'receivedAt',
+        maxCount,
+        isInScope: (log) => isInScope(log) && types.includes(log.type),
+      }),
+    ),
   );
 }

@@ -1,0 +1,101 @@
+import { signOut } from 'firebase/auth';
+import { describe, expect, it } from 'vitest';
+
+import { waitUntil } from '@/dev/fixtures/waitUntil';
+import { writeStaff } from '@/functions/src/accounts/writeStaff';
+import { requireEntity } from '@/functions/src/shared/snapshots';
+import { STAFF } from '@/src/domain/staff/staff';
+
+import {
+  createOfflineScenario,
+  createSyncScenario,
+  LOG_TEXT,
+  readLogTexts,
+  reconnectAndDrain,
+  recordNote,
+  type SyncScenario,
+} from './support/syncScenario';
+
+function setCarerActive(
+  { agency: { database }, carer }: SyncScenario,
+  active: boolean,
+): Promise<void> {
+  return database.firestore.runTransaction(async (transaction) => {
+    const staff = requireEntity(await transaction.get(database.getCollection(STAFF).doc(carer.id)));
+    writeStaff(transaction, database, { ...staff, active });
+  });
+}
+
+/** Queues a note offline, deactivates the carer, and waits until the phone has signed them out. */
+async function deactivateWithQueuedNote(): Promise<SyncScenario> {
+  const scenario = await createOfflineScenario();
+  await recordNote(scenario);
+  await setCarerActive(scenario, false);
+  scenario.phone.setAirplaneMode(false);
+  await waitUntil(() => scenario.phone.getProcess().services.auth.currentUser === null);
+  return scenario;
+}
+
+describe('sign-out', () => {
+  it('deletes every stored row and the encryption key', async () => {
+    const { phone } = await createSyncScenario();
+
+    await phone.getProcess().sessionManager.signOut();
+
+    expect(await phone.device.keyValueStore.getKeys()).toEqual([]);
+    expect(phone.device.secureStore.getKeys()).toEqual([]);
+  });
+});
+
+describe('deactivation', () => {
+  it('leaves only the queue in storage', async () => {
+    const { phone } = await deactivateWithQueuedNote();
+
+    expect(await phone.device.keyValueStore.getKeys()).toEqual([
+      expect.stringContaining('/queue/'),
+    ]);
+  });
+
+  it('sends the queue once the carer is enabled again', async () => {
+    const scenario = await deactivateWithQueuedNote();
+
+    await setCarerActive(scenario, true);
+    await scenario.phone.signIn(scenario.carer);
+    await reconnectAndDrain(scenario.phone);
+
+    expect(await readLogTexts(scenario)).toEqual([LOG_TEXT]);
+  });
+});
+
+describe('lost credentials', () => {
+  it('keep the queue for the next sign-in', async () => {
+    const scenario = await createOfflineScenario();
+    const { services, sessionManager } = scenario.phone.getProcess();
+    await recordNote(scenario);
+    await signOut(services.auth);
+    await waitUntil(() => sessionManager.store.getState().status === 'signedOut');
+
+    scenario.phone.setAirplaneMode(false);
+    await scenario.phone.signIn(scenario.carer);
+    await reconnectAndDrain(scenario.phone);
+
+    expect(await readLogTexts(scenario)).toEqual([LOG_TEXT]);
+  });
+});
+
+describe('a second carer on the same phone', () => {
+  it('sees nothing of the first', async () => {
+    const { agency, phone } = await deactivateWithQueuedNote();
+
+    await phone.signIn(await agency.addStaff({ displayName: 'Tom Reid' }));
+    await waitUntil(() => phone.getSyncState().lastSyncedAt !== null);
+
+    const { records, pendingActions } = phone.getSyncState();
+    expect([records.visits, records.clients, records.observationLogs, pendingActions]).toEqual([
+      {},
+      {},
+      {},
+      [],
+    ]);
+  });
+});
