@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/screens/shell/NotFoundScreen';
+export { AlertsScreen as default } from '@/src/screens/alerts-inbox/AlertsScreen';

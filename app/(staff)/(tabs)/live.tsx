@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/screens/shell/NotFoundScreen';
+export { LiveBoardScreen as default } from '@/src/screens/live-board/LiveBoardScreen';

@@ -1,0 +1,1 @@
+export { LiveMapScreen as default } from '@/src/screens/live-board/LiveMapScreen';

@@ -1,0 +1,1 @@
+export { VisitRecordScreen as default } from '@/src/screens/visit-records/VisitRecordScreen';

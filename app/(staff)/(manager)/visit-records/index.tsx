@@ -1,0 +1,1 @@
+export { VisitRecordsScreen as default } from '@/src/screens/visit-records/VisitRecordsScreen';

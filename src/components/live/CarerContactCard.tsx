@@ -1,0 +1,29 @@
+import { Row } from '@/src/design-system/layout';
+import { ROLE_LABELS } from '@/src/domain/staff/staff';
+import { useRecord } from '@/src/hooks/useRecords';
+
+import { Avatar } from '../shared/Avatar';
+import { Card } from '../shared/Card';
+import { ListItem } from '../shared/ListItem';
+import { CallStaffButton } from './CallStaffButton';
+import { MessageStaffButton } from './MessageStaffButton';
+
+export function CarerContactCard({ staffId }: { staffId: string | null }) {
+  const staff = useRecord('staffDirectory', staffId);
+  if (!staff) return null;
+
+  return (
+    <Card>
+      <ListItem
+        isCompact
+        leading={<Avatar name={staff.displayName} />}
+        title={staff.displayName}
+        subtitle={ROLE_LABELS[staff.role]}
+      />
+      <Row gap="sm" wrap>
+        <CallStaffButton isCompact isExpanded variant="secondary" staffId={staff.id} />
+        {staff.active && <MessageStaffButton isCompact isExpanded staffId={staff.id} />}
+      </Row>
+    </Card>
+  );
+}

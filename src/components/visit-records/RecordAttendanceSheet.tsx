@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+
+import { toLocalDate, toLocalTime } from '@/src/domain/time/zonedTime';
+import { getExpectedDeparture } from '@/src/domain/visit-records/attendanceTimes';
+import { RECORD_ATTENDANCE } from '@/src/domain/visit-records/visitRemedies';
+import { MANAGER_ENTRY_LABELS, type Visit } from '@/src/domain/visits/visit';
+import { useCallable } from '@/src/hooks/useCallable';
+import { useTimeZone } from '@/src/hooks/useProfile';
+
+import { SubmitButton } from '../data/SubmitButton';
+import { ControlledDateInput } from '../form/ControlledDateInput';
+import { ControlledTextInput } from '../form/ControlledTextInput';
+import { ControlledTimeInput } from '../form/ControlledTimeInput';
+import { FieldRow } from '../form/FieldRow';
+import { CarerSelectInput } from '../rota/CarerSelectInput';
+import { ModalSheet } from '../shared/ModalSheet';
+import { useSnackbar } from '../shared/Snackbar';
+
+interface RecordAttendanceSheetProps {
+  visit: Visit;
+  initialArrival?: Date;
+  onClose: () => void;
+}
+
+export function RecordAttendanceSheet({
+  visit,
+  initialArrival = visit.scheduledStart,
+  onClose,
+}: RecordAttendanceSheetProps) {
+  const timeZone = useTimeZone();
+  const showSnackbar = useSnackbar();
+  const { sendRequest, failure } = useCallable(RECORD_ATTENDANCE);
+  const initialDeparture = getExpectedDeparture(visit, initialArrival);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(RECORD_ATTENDANCE.inputSchema),
+    defaultValues: {
+      visitId: visit.id,
+      carerId: visit.carerId ?? '',
+      arrivalDate: toLocalDate(initialArrival, timeZone),
+      arrivalTime: toLocalTime(initialArrival, timeZone),
+      departureDate: toLocalDate(initialDeparture, timeZone),
+      departureTime: toLocalTime(initialDeparture, timeZone),
+      reason: '',
+    },
+  });
+  const carer = useController({ control, name: 'carerId' });
+
+  const recordAttendance = handleSubmit(async (input) => {
+    const result = await sendRequest(input);
+    if (result.isSuccess) {
+      showSnackbar({ message: 'Attendance recorded' });
+      onClose();
+      return;
+    }
+    const { field, userMessage } = result.failure;
+    if (field === 'arrivalTime' || field === 'departureTime')
+      setError(field, { message: userMessage });
+  });
+
+  return (
+    <ModalSheet
+      title="Record attendance"
+      subtitle={`These times are final. They are paid, and marked “${MANAGER_ENTRY_LABELS.attendance_recorded}”.`}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          label="Save attendance"
+          failure={failure?.field ? null : failure}
+          onPress={() => recordAttendance()}
+        />
+      }
+    >
+      <CarerSelectInput
+        label="Carer"
+        value={carer.field.value}
+        onChange={carer.field.onChange}
+        error={carer.fieldState.error?.message}
+      />
+      <FieldRow>
+        <ControlledDateInput control={control} name="arrivalDate" label="Arrived on" />
+        <ControlledTimeInput control={control} name="arrivalTime" label="Arrived at" />
+      </FieldRow>
+      <FieldRow>
+        <ControlledDateInput control={control} name="departureDate" label="Left on" />
+        <ControlledTimeInput control={control} name="departureTime" label="Left at" />
+      </FieldRow>
+      <ControlledTextInput
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Why couldn’t the carer start it?"
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { subHours, subMinutes } from 'date-fns';
+import { describe, expect, it } from 'vitest';
+
+import { buildVisit } from '@/dev/fixtures/builders';
+
+import { getDueVisitsCutoff, groupUnfinishedVisits } from '../boardVisits';
+
+const DAY_START = new Date('2027-01-12T00:00Z');
+const NOW = new Date('2027-01-12T10:00Z');
+const NO_VISITS = { in_progress: [], late: [], missed: [] };
+
+describe('groupUnfinishedVisits', () => {
+  it('omits a visit 14 minutes after scheduledStart', () => {
+    const visit = buildVisit({ scheduledStart: subMinutes(NOW, 14) });
+
+    expect(groupUnfinishedVisits([visit], DAY_START, NOW)).toEqual(NO_VISITS);
+  });
+
+  it('groups a visit stored as scheduled under late at the threshold', () => {
+    const visit = buildVisit({ scheduledStart: subMinutes(NOW, 15) });
+
+    expect(groupUnfinishedVisits([visit], DAY_START, NOW)).toEqual({ ...NO_VISITS, late: [visit] });
+  });
+
+  it('groups a visit stored as late under missed after scheduledEnd', () => {
+    const visit = buildVisit({ status: 'late', scheduledStart: subMinutes(NOW, 46) });
+
+    expect(groupUnfinishedVisits([visit], DAY_START, NOW)).toEqual({
+      ...NO_VISITS,
+      missed: [visit],
+    });
+  });
+
+  it('omits a visit that was missed before dayStart', () => {
+    const visit = buildVisit({ scheduledStart: subHours(DAY_START, 2) });
+
+    expect(groupUnfinishedVisits([visit], DAY_START, NOW)).toEqual(NO_VISITS);
+  });
+
+  it('includes a missed overnight visit on the day of its scheduledEnd', () => {
+    const visit = buildVisit({ scheduledStart: subMinutes(DAY_START, 15) });
+
+    expect(groupUnfinishedVisits([visit], DAY_START, NOW).missed).toEqual([visit]);
+  });
+
+  it('includes a visit that has been in progress since an earlier day', () => {
+    const visit = buildVisit({ status: 'in_progress', scheduledStart: subHours(DAY_START, 30) });
+
+    expect(groupUnfinishedVisits([visit], DAY_START, NOW).in_progress).toEqual([visit]);
+  });
+
+  it('lists a visit once while two listeners report it as missed', () => {
+    const visit = buildVisit({ status: 'late', scheduledStart: subHours(NOW, 1) });
+
+    const groups = groupUnfinishedVisits([visit, { ...visit, status: 'missed' }], DAY_START, NOW);
+
+    expect(groups.missed).toHaveLength(1);
+  });
+});
+
+describe('getDueVisitsCutoff', () => {
+  it.each(['10:00:01', '10:14:59', '10:15:00'])('returns 10:15 at %s', (time) => {
+    expect(getDueVisitsCutoff(new Date(`2027-01-12T${time}Z`))).toEqual(
+      new Date('2027-01-12T10:15Z'),
+    );
+  });
+});

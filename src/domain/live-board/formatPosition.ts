@@ -1,0 +1,43 @@
+import { differenceInMinutes } from 'date-fns';
+import { compact } from 'es-toolkit';
+
+import type { Client } from '../clients/client';
+import { splitAddress } from '../clients/formatClient';
+import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
+import { formatMeters, formatMiles } from '../geo/formatDistance';
+import type { Position } from '../geo/positionFix';
+import { formatDuration } from '../time/format';
+
+const MAX_DISTANCE_IN_METERS = 1000;
+
+/** Describes `position` by the address of `client`, or by coordinates that can be read out. */
+export function formatLocation(position: Coordinates, client: Client | undefined): string {
+  if (!client) return formatCoordinates(position);
+
+  const meters = getDistanceMeters(position, client);
+  if (meters <= client.geofenceMeters) return client.address;
+  const distance = meters < MAX_DISTANCE_IN_METERS ? formatMeters(meters) : formatMiles(meters);
+  return `${distance} from ${splitAddress(client.address).street}`;
+}
+
+/** "53.82680, -1.50310", which is precise to about a metre. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** "Position 1 min old · battery 18%". */
+export function formatPhoneStatus(
+  position: Position | null,
+  batteryPercent: number | null,
+  now: Date,
+): string {
+  return compact([
+    position ? formatPositionAge(position, now) : 'No position sent',
+    batteryPercent !== null && `battery ${batteryPercent}%`,
+  ]).join(' · ');
+}
+
+function formatPositionAge(position: Position, now: Date): string {
+  const minutes = differenceInMinutes(now, position.at);
+  return minutes < 1 ? 'Position just now' : `Position ${formatDuration(minutes)} old`;
+}

@@ -1,0 +1,51 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useSession } from '@/src/context/SessionContext';
+import { getDueVisitsCutoff, groupUnfinishedVisits } from '@/src/domain/live-board/boardVisits';
+import type { Visit } from '@/src/domain/visits/visit';
+import { useFetchedData } from '@/src/hooks/useFetchedData';
+import { useLiveQuery } from '@/src/hooks/useLiveQuery';
+import {
+  buildDueVisitsQuery,
+  buildMissedVisitsQuery,
+  countCompletedVisits,
+} from '@/src/services/firestore/queries/liveBoard';
+
+import { useDayStart } from './useDayStart';
+
+/** Listens to the visits that are due or missed, and counts the completed ones on the server. */
+export function useBoardVisits(visitsInProgress: readonly Visit[], now: Date) {
+  const { database } = useSession();
+  const dayStart = useDayStart();
+  const missedQuery = useLiveQuery(buildMissedVisitsQuery(database, dayStart));
+  const dueQuery = useLiveQuery(buildDueVisitsQuery(database, dayStart, getDueVisitsCutoff(now)));
+
+  // The cutoff moves every quarter of an hour. The board keeps its visits while the new query loads.
+  const [dueVisits, setDueVisits] = useState(dueQuery.data);
+  if (dueQuery.data && dueQuery.data !== dueVisits) setDueVisits(dueQuery.data);
+
+  const visits = [...visitsInProgress, ...(dueVisits ?? []), ...(missedQuery.data ?? [])];
+  const completedCountQuery = useFetchedData({
+    // A visit leaves `visits` when it is completed, so the count is fetched again at that moment.
+    queryKey: [
+      'completedVisitCount',
+      dayStart,
+      visits
+        .map((visit) => visit.id)
+        .sort()
+        .join(),
+    ],
+    queryFn: () => countCompletedVisits(database, dayStart),
+    placeholderData: keepPreviousData,
+  });
+
+  const queries = [missedQuery, dueQuery, completedCountQuery];
+  const completedCount = completedCountQuery.data;
+  const isLoaded =
+    dueVisits && !dueQuery.hasError && missedQuery.data && completedCount !== undefined;
+  const board = isLoaded
+    ? { unfinishedVisits: groupUnfinishedVisits(visits, dayStart, now), completedCount }
+    : undefined;
+  return { board, queries };
+}

@@ -1,0 +1,17 @@
+import { noop } from 'es-toolkit';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useServices } from '@/src/context/ServicesContext';
+
+/** Stops the display from sleeping, because alerts reach only an app that is running. */
+export function useKeepAwakeWhileFocused(): void {
+  const { display } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      // Android rejects either call once its activity is gone, when there is no window to affect.
+      display.setKeepAwake(true).catch(noop);
+      return () => void display.setKeepAwake(false).catch(noop);
+    }, [display]),
+  );
+}

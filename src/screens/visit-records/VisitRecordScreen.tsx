@@ -1,0 +1,105 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
+import { CarerContactCard } from '@/src/components/live/CarerContactCard';
+import { ClientLinkItem } from '@/src/components/live/ClientLinkItem';
+import { Button } from '@/src/components/shared/Button';
+import { Card } from '@/src/components/shared/Card';
+import { EmptyState } from '@/src/components/shared/EmptyState';
+import { ListCard } from '@/src/components/shared/ListCard';
+import { Screen } from '@/src/components/shared/Screen';
+import { SectionHeader } from '@/src/components/shared/SectionHeader';
+import { ListSkeleton } from '@/src/components/shared/Skeleton';
+import { RemedySheet } from '@/src/components/visit-records/RemedySheet';
+import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
+import { Text } from '@/src/design-system/Text';
+import { formatVisitTime } from '@/src/domain/visit-records/formatVisitTime';
+import { getRecordActions, type Remedy } from '@/src/domain/visit-records/recordActions';
+import { VISITS, type Visit } from '@/src/domain/visits/visit';
+import { getVisitStatus } from '@/src/domain/visits/visitStatus';
+import { useClientById } from '@/src/hooks/useClientsById';
+import { useLiveDocument } from '@/src/hooks/useLiveDocument';
+import { useNow } from '@/src/hooks/useNow';
+import { useTimeZone } from '@/src/hooks/useProfile';
+
+import { RecordActivity } from './RecordActivity';
+import { RecordFooter } from './RecordFooter';
+import { RecordNotices } from './RecordNotices';
+import { RecordTasks } from './RecordTasks';
+import { RecordTimes } from './RecordTimes';
+import { RejectedUpdates } from './RejectedUpdates';
+
+export function VisitRecordScreen() {
+  const { visitId } = useLocalSearchParams<{ visitId: string }>();
+  const visitQuery = useLiveDocument(VISITS, visitId);
+  if (visitQuery.data) return <VisitRecord visit={visitQuery.data} />;
+
+  return (
+    <Screen title="Visit record">
+      {visitQuery.data === null ? (
+        <EmptyState
+          icon="calendar-xmark"
+          tone="neutral"
+          title="This visit no longer exists"
+          message="It may have been taken off the rota, or erased with a client’s records."
+          action={{
+            label: 'See all visit records',
+            onPress: () => router.dismissTo('/visit-records'),
+          }}
+        />
+      ) : (
+        <QueryPlaceholder queries={[visitQuery]} />
+      )}
+    </Screen>
+  );
+}
+
+function VisitRecord({ visit }: { visit: Visit }) {
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const client = useClientById(visit.clientId);
+  const [remedy, setRemedy] = useState<Remedy | null>(null);
+  const actions = getRecordActions(visit, now);
+
+  return (
+    <Screen
+      title="Visit record"
+      subtitle={formatVisitTime(visit, now, timeZone)}
+      headerActions={<VisitStatusChip status={getVisitStatus(visit, now)} />}
+      footer={
+        actions.length > 0 && <RecordFooter visit={visit} actions={actions} onSelect={setRemedy} />
+      }
+    >
+      <RecordNotices visit={visit} />
+      {client ? (
+        <ListCard>
+          <ClientLinkItem client={client} />
+        </ListCard>
+      ) : (
+        <ListSkeleton rowCount={1} />
+      )}
+      <RecordTimes visit={visit} client={client} now={now} />
+      <CarerContactCard staffId={visit.carerId} />
+      <RejectedUpdates visit={visit} now={now} />
+      {visit.note !== null && (
+        <>
+          <SectionHeader title="Carer’s note" />
+          <Card>
+            <Text selectable>{visit.note}</Text>
+          </Card>
+        </>
+      )}
+      <RecordTasks visit={visit} />
+      <RecordActivity visit={visit} now={now} />
+      {actions.includes('cancel') && (
+        <Button
+          variant="dangerText"
+          label="Cancel this visit"
+          onPress={() => setRemedy('cancel')}
+        />
+      )}
+      {remedy && <RemedySheet remedy={remedy} visit={visit} onClose={() => setRemedy(null)} />}
+    </Screen>
+  );
+}
