@@ -8,7 +8,6 @@ import { DrawnMap } from '@/src/components/map/DrawnMap';
 import { toLocalTime } from '@/src/domain/time/zonedTime';
 import type { UnlockResult } from '@/src/platform/deviceLock';
 import type { Services } from '@/src/platform/services';
-import { createFirestorePushGateway } from '@/src/services/notifications/firestorePushGateway';
 import { createSessionManager } from '@/src/services/session/sessionManager';
 import type { SyncState } from '@/src/services/sync/syncStore';
 
@@ -48,12 +47,12 @@ const device = createFakeDevice({
   secureBackingStore: createSessionBackingStore('secure:'),
 });
 const firebase = connectToEmulators({ appName: 'preview', persistence: browserSessionPersistence });
+device.pushGateway.connectToFirestore(firebase.firestore);
 const services: Services = {
   ...device,
   ...firebase,
   deviceLock: { ...device.deviceLock, requestUnlock: unlockPrompt.requestAnswer },
   files: createBrowserFiles(),
-  pushGateway: createFirestorePushGateway(firebase.firestore),
   components: { DateTimePicker: FakeDateTimePicker, MapView: DrawnMap, SheetTextInput: TextInput },
 };
 const sessionManager = createSessionManager(services);
@@ -118,4 +117,7 @@ const panelElement = document.documentElement.appendChild(document.createElement
 panelElement.id = 'control-panel';
 AppRegistry.registerComponent('controlPanel', () => ControlPanelRoot);
 // react-native-web takes an element where React Native's types require a tag.
-AppRegistry.runApplication('controlPanel', { rootTag: panelElement as unknown as RootTag });
+AppRegistry.runApplication('controlPanel', {
+  rootTag: panelElement as unknown as RootTag,
+  initialProps: {},
+});
