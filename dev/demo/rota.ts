@@ -1,25 +1,49 @@
-import { range } from 'es-toolkit';
+import { createSeries } from '@/functions/src/rota/createSeries';
+import { ALL_DAY, AVAILABILITY } from '@/src/domain/availability/availability';
+import { getAbsenceId } from '@/src/domain/rota/absence';
+import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
+import { addLocalDays } from '@/src/domain/time/zonedTime';
 
-import { addLocalDays, toTimeRange } from '@/src/domain/time/zonedTime';
-
+import { writeEntities } from '../fixtures/agency';
+import { buildSeriesDetails } from '../fixtures/rotaBuilders';
 import type { DemoAgency } from './demoAgency';
-import { REGULAR_VISITS } from './rounds';
+import { MEAL_TASKS, REGULAR_VISITS } from './rounds';
 
-/** Seeds the visits from tomorrow onwards. */
+/** Seeds recurring visits from tomorrow, when Tom is absent, Sara is rushed and a visit has no carer. */
 export async function seedRota(demo: DemoAgency): Promise<void> {
-  await demo.addVisits(
-    range(1, 15).flatMap((dayOffset) =>
-      REGULAR_VISITS.map(({ carer, client, start, end, tasks }) => {
-        const date = addLocalDays(demo.today, dayOffset);
-        const timeRange = toTimeRange(date, start, end, demo.organisation.timeZone);
-        return {
-          carerId: demo.staff[carer].id,
-          clientId: demo.clients[client].id,
-          scheduledStart: timeRange.start,
-          scheduledEnd: timeRange.end,
-          tasks,
-        };
+  const { staff, clients } = demo;
+  const tomorrow = addLocalDays(demo.today, 1);
+  const buildPlan = (startTime: string, endTime: string) => ({
+    ...getPlannedSchedule(tomorrow, { startTime, endTime }, demo.organisation.timeZone),
+    tasks: MEAL_TASKS,
+  });
+
+  await demo.addVisits([
+    { carerId: staff.sara.id, clientId: clients.rita.id, ...buildPlan('13:30', '14:15') },
+    { carerId: null, clientId: clients.dennis.id, ...buildPlan('12:30', '13:15') },
+  ]);
+  await createSeries(
+    demo.getContext(demo.now),
+    REGULAR_VISITS.map(({ carer, client, start, end, tasks }, index) =>
+      buildSeriesDetails({
+        id: `${carer}-${client}-${index}`,
+        carerId: staff[carer].id,
+        clientId: clients[client].id,
+        startDate: tomorrow,
+        startTime: start,
+        endTime: end,
+        tasks,
       }),
     ),
   );
+  await writeEntities(demo.database.getCollection(AVAILABILITY), [
+    {
+      ...ALL_DAY,
+      id: getAbsenceId(staff.tom.id, tomorrow),
+      staffId: staff.tom.id,
+      date: tomorrow,
+      kind: 'unavailable',
+      markedBy: staff.priya.id,
+    },
+  ]);
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/screens/shell/NotFoundScreen';
+export { RotaScreen as default } from '@/src/screens/rota/RotaScreen';

@@ -18,6 +18,21 @@ export interface Assignment {
   clientId: string;
 }
 
+/** Returns those of `assignments` that have a `clientAccess` document. */
+export async function filterAssignmentsWithAccess(
+  transaction: Transaction,
+  { database }: OrgContext,
+  assignments: readonly Assignment[],
+): Promise<Assignment[]> {
+  if (assignments.length === 0) return [];
+  const snapshots = await transaction.getAll(
+    ...assignments.map(({ carerId, clientId }) =>
+      database.getSubcollection(CLIENT_ACCESS, carerId).doc(clientId),
+    ),
+  );
+  return assignments.filter((_, index) => snapshots[index]?.exists);
+}
+
 /** Reads the visits that can still grant the carer access to the client. */
 export async function readAssignmentVisits(
   transaction: Transaction,

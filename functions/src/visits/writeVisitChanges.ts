@@ -1,11 +1,16 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, groupBy, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { VisitChange } from '@/src/domain/visits/rotaChange';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
 import type { OrgContext } from '../shared/context';
-import { readAssignmentVisits, writeClientAccess, type Assignment } from './clientAccess';
+import {
+  filterAssignmentsWithAccess,
+  readAssignmentVisits,
+  writeClientAccess,
+  type Assignment,
+} from './clientAccess';
 import { writeRotaNotifications } from './rotaNotifications';
 
 /**
@@ -23,13 +28,20 @@ export async function writeVisitChanges(
   const previousVisits = compact(changes.map((change) => change.before));
   const nextVisits = compact(changes.map((change) => change.after));
   const changedIds = new Set([...previousVisits, ...nextVisits].map((visit) => visit.id));
+  const createdIds = new Set(changes.filter(({ before }) => !before).map(({ after }) => after?.id));
 
+  const assignments = getAssignments([...previousVisits, ...nextVisits]);
+  const existingAssignments = await filterAssignmentsWithAccess(transaction, context, assignments);
+  const nextVisitsByKey = groupBy(nextVisits, toKey);
   const accessUpdates = await Promise.all(
-    getAssignments([...previousVisits, ...nextVisits]).map(async (assignment) => {
-      const storedVisits = await readAssignmentVisits(transaction, context, assignment);
+    assignments.map(async (assignment) => {
+      // Without a clientAccess document, no stored visit grants access, so the query is skipped.
+      const storedVisits = existingAssignments.includes(assignment)
+        ? await readAssignmentVisits(transaction, context, assignment)
+        : [];
       const visits = [
         ...storedVisits.filter((visit) => !changedIds.has(visit.id)),
-        ...nextVisits.filter((visit) => toKey(visit) === toKey(assignment)),
+        ...(nextVisitsByKey[toKey(assignment)] ?? []),
       ];
       return { assignment, visits };
     }),
@@ -49,7 +61,10 @@ export async function writeVisitChanges(
   for (const visit of visitsById.values()) {
     const isUnchangedCompletedVisit = !changedIds.has(visit.id) && visit.status === 'completed';
     if (isUnchangedCompletedVisit) continue;
-    transaction.set(visitCollection.doc(visit.id), withPairedCarer(visit, visitsById));
+    const visitRef = visitCollection.doc(visit.id);
+    // A creation fails rather than overwrite a visit that has the same id.
+    if (createdIds.has(visit.id)) transaction.create(visitRef, withPairedCarer(visit, visitsById));
+    else transaction.set(visitRef, withPairedCarer(visit, visitsById));
   }
   for (const { before, after } of changes) {
     if (before && !after) transaction.delete(visitCollection.doc(before.id));

@@ -1,0 +1,1 @@
+export { ClientScheduleScreen as default } from '@/src/screens/client-schedule/ClientScheduleScreen';

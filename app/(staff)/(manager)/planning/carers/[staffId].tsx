@@ -1,0 +1,1 @@
+export { CarerDayScreen as default } from '@/src/screens/rota/CarerDayScreen';

@@ -1,0 +1,1 @@
+export { CoverAllScreen as default } from '@/src/screens/cover/CoverAllScreen';

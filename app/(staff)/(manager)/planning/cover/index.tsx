@@ -1,0 +1,1 @@
+export { FindCoverScreen as default } from '@/src/screens/cover/FindCoverScreen';

@@ -1,0 +1,1 @@
+export { EditVisitScreen as default } from '@/src/screens/visit-form/EditVisitScreen';

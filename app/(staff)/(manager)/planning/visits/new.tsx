@@ -1,0 +1,1 @@
+export { NewVisitScreen as default } from '@/src/screens/visit-form/NewVisitScreen';

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { formatSeriesEditResult } from '@/src/domain/rota/formatSeries';
+import { CANCEL_VISIT, cancellationSchema } from '@/src/domain/rota/rotaCallables';
+import { formatLongDay, formatTimeRange } from '@/src/domain/time/format';
+import { toLocalDate } from '@/src/domain/time/zonedTime';
+import type { Visit } from '@/src/domain/visits/visit';
+import { useCallable } from '@/src/hooks/useCallable';
+import { useGetStaffName } from '@/src/hooks/useGetStaffName';
+import { useTimeZone } from '@/src/hooks/useProfile';
+
+import { SubmitButton } from '../data/SubmitButton';
+import { ChoiceChips } from '../form/ChoiceChips';
+import { ControlledTextInput } from '../form/ControlledTextInput';
+import { Button } from '../shared/Button';
+import { InlineMessage } from '../shared/InlineMessage';
+import { ModalSheet } from '../shared/ModalSheet';
+import { useSnackbar } from '../shared/Snackbar';
+import { EditScopeInput } from './EditScopeInput';
+
+const COMMON_REASONS = ['Client cancelled', 'Family visiting', 'Appointment', 'Booked by mistake'];
+
+export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) {
+  const timeZone = useTimeZone();
+  const getStaffName = useGetStaffName();
+  const showSnackbar = useSnackbar();
+  const { sendRequest, failure } = useCallable(CANCEL_VISIT);
+  const [initialRevision] = useState(visit.revision);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(cancellationSchema),
+    defaultValues: { scope: 'visit', reason: '' },
+  });
+  const [scope, reason] = useWatch({ control, name: ['scope', 'reason'] });
+  const isSingleVisit = scope === 'visit';
+
+  const cancelVisit = handleSubmit(async (values) => {
+    const result = await sendRequest({ ...values, visitId: visit.id, revision: initialRevision });
+    if (!result.isSuccess) return;
+    const message = isSingleVisit ? 'Visit cancelled' : 'Visits cancelled';
+    showSnackbar({ message: formatSeriesEditResult(message, result.output) });
+    onClose();
+  });
+
+  const day = formatLongDay(toLocalDate(visit.scheduledStart, timeZone));
+  return (
+    <ModalSheet
+      title="Cancel this visit?"
+      subtitle={`${day} · ${formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone)}`}
+      hasUnsavedText={Boolean(reason && !COMMON_REASONS.includes(reason))}
+      onClose={onClose}
+      footer={
+        <>
+          <SubmitButton
+            variant="danger"
+            label={isSingleVisit ? 'Cancel visit' : 'Cancel this and following'}
+            failure={failure}
+            onPress={() => cancelVisit()}
+          />
+          <Button variant="text" label="Keep it" onPress={onClose} />
+        </>
+      }
+    >
+      {visit.seriesId !== null && (
+        <EditScopeInput
+          value={scope}
+          onChange={(value) => setValue('scope', value)}
+          followingHint="Later visits that were changed separately stay planned."
+        />
+      )}
+      <ChoiceChips
+        label="Why is it cancelled?"
+        options={COMMON_REASONS.map((label) => ({ label, value: label }))}
+        value={reason ?? null}
+        onChange={(value) => setValue('reason', value)}
+      />
+      <ControlledTextInput
+        control={control}
+        name="reason"
+        label="Reason (optional)"
+        placeholder="Or type your own"
+      />
+      {visit.pairedCarerId !== null && (
+        <InlineMessage
+          icon="user-group"
+          message={`${getStaffName(visit.pairedCarerId)} is the other carer. Their visit stays until you cancel it too.`}
+        />
+      )}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,79 @@
+import { addHours, max } from 'date-fns';
+import { keyBy, unionBy } from 'es-toolkit';
+import { useMemo } from 'react';
+
+import { useSession } from '@/src/context/SessionContext';
+import { buildRotaDay, type RotaDay, type RotaStaff } from '@/src/domain/rota/rotaDay';
+import type { LocalDate } from '@/src/domain/schema/fields';
+import { getDayRange } from '@/src/domain/time/zonedTime';
+import {
+  buildRotaAvailabilityQuery,
+  buildRotaClientsQuery,
+  buildRotaStaffQuery,
+  buildRotaVisitsQuery,
+} from '@/src/services/firestore/queries/rota';
+
+import type { QueryState } from './queryState';
+import { useLiveQuery } from './useLiveQuery';
+import { useNow } from './useNow';
+import { useProfile } from './useProfile';
+import { useRecords } from './useRecords';
+
+interface RotaDayState {
+  rotaDay: RotaDay | undefined;
+  /** For a `QueryPlaceholder` while `rotaDay` is undefined. */
+  queries: QueryState<unknown>[];
+}
+
+/** Listens to the whole agency's rota for `date`. Screens that show the same date share the reads. */
+export function useRotaDay(date: LocalDate): RotaDayState {
+  const { database } = useSession();
+  const { organisation } = useProfile();
+  const now = useNow(60_000);
+  const dayRange = getDayRange(date, organisation.timeZone);
+
+  const formerStaff = useRecords('staffDirectory', (entry) => !entry.active);
+  const staff = useLiveQuery(buildRotaStaffQuery(database));
+  const clients = useLiveQuery(buildRotaClientsQuery(database));
+  const availability = useLiveQuery(buildRotaAvailabilityQuery(database, date));
+  const visits = useLiveQuery(buildRotaVisitsQuery(database, dayRange));
+
+  // An overnight visit can clash with the next day's visits, or with the journey to one.
+  const lastEnd = max([dayRange.start, ...(visits.data ?? []).map((visit) => visit.scheduledEnd)]);
+  const overnightRange = { start: dayRange.end, end: addHours(lastEnd, 1) };
+  const isOvernight = overnightRange.end > overnightRange.start;
+  const nextVisits = useLiveQuery(
+    isOvernight ? buildRotaVisitsQuery(database, overnightRange) : null,
+  );
+
+  const rotaDay = useMemo(() => {
+    const nextDayVisits = isOvernight ? nextVisits.data : [];
+    if (!staff.data || !clients.data || !availability.data || !visits.data || !nextDayVisits) {
+      return undefined;
+    }
+    // Former staff only have past visits, for which the travel mode is not used.
+    const otherStaff = formerStaff.map((entry): RotaStaff => ({ ...entry, travelMode: 'car' }));
+    const records = {
+      date,
+      organisation,
+      staff: unionBy<RotaStaff, string>(staff.data, otherStaff, ({ id }) => id),
+      visits: unionBy(visits.data, nextDayVisits, ({ id }) => id),
+      availability: availability.data,
+      clientsById: keyBy(clients.data, ({ id }) => id),
+    };
+    return buildRotaDay(records, now);
+  }, [
+    availability.data,
+    clients.data,
+    date,
+    formerStaff,
+    isOvernight,
+    nextVisits.data,
+    now,
+    organisation,
+    staff.data,
+    visits.data,
+  ]);
+
+  return { rotaDay, queries: [staff, clients, availability, visits, nextVisits] };
+}

@@ -1,0 +1,144 @@
+import { describe, expect, it } from 'vitest';
+
+import { createVisitScenario } from '@/dev/fixtures/visitScenario';
+import { getEntities } from '@/functions/src/shared/snapshots';
+import { ALL_DAY, AVAILABILITY, type Availability } from '@/src/domain/availability/availability';
+import { MARK_ABSENCE, REMOVE_ABSENCE } from '@/src/domain/rota/absence';
+import { ASSIGN_VISITS } from '@/src/domain/rota/rotaCallables';
+import { VISITS, type Visit } from '@/src/domain/visits/visit';
+
+import { createRotaScenario } from './support/rotaScenario';
+
+const STALE = { code: 'functions/aborted' };
+
+const { agency, manager, getDate, addVisit, readAccess } = await createRotaScenario();
+const foreign = await createVisitScenario();
+
+function assignVisits(visits: Visit[], carerId: string) {
+  const assignments = visits.map(({ id, revision }) => ({ visitId: id, revision, carerId }));
+  return manager.callFunction(ASSIGN_VISITS, { assignments });
+}
+
+function markAbsence(staffId: string, startOffset: number, endOffset = startOffset) {
+  const dates = { startDate: getDate(startOffset), endDate: getDate(endOffset) };
+  return manager.callFunction(MARK_ABSENCE, { staffId, ...dates, ...ALL_DAY });
+}
+
+async function readAvailability(staffId: string): Promise<Availability[]> {
+  const query = agency.database.getCollection(AVAILABILITY).where('staffId', '==', staffId);
+  return getEntities(await query.orderBy('date').get());
+}
+
+describe('markAbsence', () => {
+  it('writes an unavailable entry for each day, marked by the manager', async () => {
+    const carer = await agency.addStaff();
+
+    await markAbsence(carer.id, 1, 2);
+
+    expect(await readAvailability(carer.id)).toMatchObject([
+      { date: getDate(1), kind: 'unavailable', markedBy: agency.manager.id },
+      { date: getDate(2), kind: 'unavailable', markedBy: agency.manager.id },
+    ]);
+  });
+
+  it('refuses more than 28 days', async () => {
+    await expect(markAbsence(agency.manager.id, 1, 29)).rejects.toMatchObject({
+      details: { userMessage: 'Mark up to 28 days at a time' },
+    });
+  });
+});
+
+it('removeAbsence removes the rest of one absence and keeps a later one', async () => {
+  const carer = await agency.addStaff();
+  await markAbsence(carer.id, 1, 3);
+  await markAbsence(carer.id, 5);
+
+  await manager.callFunction(REMOVE_ABSENCE, { staffId: carer.id, date: getDate(2) });
+
+  expect(await readAvailability(carer.id)).toMatchObject([
+    { date: getDate(1) },
+    { date: getDate(5) },
+  ]);
+});
+
+describe('assignVisits', () => {
+  it('protects the assignment from later edits to the series', async () => {
+    const { visit } = await addVisit();
+    const { id: carerId } = await agency.addStaff();
+
+    await assignVisits([visit], carerId);
+
+    expect(await agency.readVisit(visit.id)).toMatchObject({ carerId, isEditedIndividually: true });
+  });
+
+  it('moves clientAccess to the covering carer', async () => {
+    const { visit, carerId, clientId } = await addVisit();
+    const coveringCarer = await agency.addStaff();
+
+    await assignVisits([visit], coveringCarer.id);
+
+    expect(await readAccess(carerId, clientId)).toBeUndefined();
+    expect(await readAccess(coveringCarer.id, clientId)).toBeDefined();
+  });
+
+  it('accepts a repeated request', async () => {
+    const { visit, carerId } = await addVisit({ carerId: null });
+    await assignVisits([visit], carerId);
+
+    await expect(assignVisits([visit], carerId)).resolves.toBeUndefined();
+  });
+
+  it('assigns nothing if another manager has changed one of the visits', async () => {
+    const { visit, carerId, clientId } = await addVisit({ carerId: null });
+    const changedVisit = await agency.addVisit({ carerId: null, clientId });
+    await agency.database
+      .getCollection(VISITS)
+      .doc(changedVisit.id)
+      .update({ revision: 2, updatedBy: 'other-manager' });
+
+    await expect(assignVisits([visit, changedVisit], carerId)).rejects.toMatchObject(STALE);
+
+    expect(await agency.readVisit(visit.id)).toEqual(visit);
+  });
+
+  it('refuses a visit that has started', async () => {
+    const { visit } = await addVisit({ status: 'in_progress' });
+
+    await expect(assignVisits([visit], agency.manager.id)).rejects.toMatchObject(STALE);
+  });
+
+  it('refuses a carer who has gained a visit at the same time', async () => {
+    const { visit } = await addVisit();
+    const { carerId: busyCarerId } = await addVisit();
+
+    await expect(assignVisits([visit], busyCarerId)).rejects.toMatchObject(STALE);
+  });
+
+  it('refuses a carer who has become unavailable', async () => {
+    const { visit, carerId } = await addVisit({ carerId: null });
+    await markAbsence(carerId, 1);
+
+    await expect(assignVisits([visit], carerId)).rejects.toMatchObject(STALE);
+  });
+});
+
+it.each<[string, (ownVisit: Visit) => Promise<unknown>]>([
+  ['assignVisits of its visit', () => assignVisits([foreign.visit], agency.manager.id)],
+  ['assignVisits to its carer', (visit) => assignVisits([visit], foreign.carer.id)],
+  ['markAbsence', () => markAbsence(foreign.carer.id, 1)],
+  [
+    'removeAbsence',
+    () => manager.callFunction(REMOVE_ABSENCE, { staffId: foreign.carer.id, date: getDate(1) }),
+  ],
+])(
+  "another organisation's id makes %s fail and change nothing",
+  async (_description, sendRequest) => {
+    const { visit } = await addVisit();
+
+    await expect(sendRequest(visit)).rejects.toMatchObject({ code: 'functions/not-found' });
+
+    expect(await agency.readVisit(visit.id)).toEqual(visit);
+    expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
+    expect(await readAvailability(foreign.carer.id)).toEqual([]);
+  },
+);

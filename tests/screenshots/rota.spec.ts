@@ -1,0 +1,122 @@
+import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
+import { createAgency } from '@/dev/fixtures/agency';
+import { addLocalDays } from '@/src/domain/time/zonedTime';
+
+import { expect, test } from '../e2e/support/fixture';
+import type { Phone } from '../e2e/support/phone';
+
+function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+async function captureWhenVisible(
+  phone: Phone,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(phone.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await phone.capture(name);
+}
+
+test('the rota, an absence and its cover', async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  const phone = await openPhone();
+  await phone.signIn(demo.staff.priya.email);
+
+  await phone.goToRoute(`/rota?date=${addLocalDays(demo.today, 1)}`);
+  await captureWhenVisible(phone, /need cover/, 'day');
+  await phone.page.getByRole('button', { name: /Tom Reid/ }).scrollIntoViewIfNeeded();
+  await phone.capture('day-clashes');
+
+  await pressButton(phone, /Sara Noor/);
+  await captureWhenVisible(phone, /to get to Rita/, 'carer-day');
+  await pressButton(phone, 'Mark absent');
+  await captureWhenVisible(phone, 'Last day off', 'absence-sheet');
+
+  await pressButton(phone, 'Confirm absence');
+  await captureWhenVisible(phone, 'Best matches', 'find-cover');
+  await phone.page.getByText('Unavailable all day').last().scrollIntoViewIfNeeded();
+  await phone.capture('find-cover-not-free');
+
+  await pressButton(phone, 'Cover all');
+  await captureWhenVisible(phone, 'Confirm 4 visits', 'cover-all');
+  await pressButton(phone, /09:30–10:15/);
+  await captureWhenVisible(phone, 'Leave uncovered', 'cover-all-choice');
+
+  await phone.page.getByRole('dialog').getByRole('radio').nth(1).click();
+  await pressButton(phone, 'Confirm 4 visits');
+  await captureWhenVisible(phone, 'All covered', 'covered');
+  await pressButton(phone, 'Done');
+  await captureWhenVisible(phone, 'Marked absent all day', 'carer-absent');
+});
+
+test("planning and pausing a client's visits", async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(demo.staff.priya.email);
+
+  await phone.goToRoute(`/clients/${demo.clients.margaret.id}/schedule`);
+  await captureWhenVisible(phone, 'Recurring visits', 'client-schedule');
+
+  await phone.goToRoute(`/planning/visits/new?date=${addLocalDays(demo.today, 2)}`);
+  await pressButton(phone, 'Save visit');
+  await captureWhenVisible(phone, 'Choose a time', 'new-visit-errors');
+  await pressButton(phone, /^Client/);
+  await captureWhenVisible(phone, 'Alan Firth', 'client-picker');
+  await page.getByRole('radio', { name: /Alan Firth/ }).click();
+  await pressButton(phone, /^Start/);
+  await phone.pickTime('10:30');
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await pressButton(phone, /^Carer/);
+  await page.getByRole('radio', { name: /Amy Khan/ }).click();
+  await captureWhenVisible(phone, /Amy is with Margaret/, 'new-visit');
+  await pressButton(phone, 'Common tasks');
+  await page.getByRole('checkbox', { name: 'Prompt medication' }).click();
+  await phone.capture('common-tasks');
+  await pressButton(phone, 'Done');
+  await page.getByRole('button', { name: 'Add a task' }).scrollIntoViewIfNeeded();
+  await phone.capture('new-visit-clash');
+  await pressButton(phone, 'Save visit');
+
+  await pressButton(phone, /Every day.*Amy Khan/);
+  await captureWhenVisible(phone, 'Apply to', 'edit-following');
+  await page.getByRole('radio', { name: 'This visit' }).click();
+  await phone.capture('edit-visit');
+  await pressButton(phone, /Add a second carer/);
+  await captureWhenVisible(phone, 'Choose later', 'second-carer');
+  await pressButton(phone, 'Add second carer');
+  await pressButton(phone, 'Cancel this visit');
+  await captureWhenVisible(phone, 'Why is it cancelled?', 'cancel-sheet');
+  await pressButton(phone, 'Cancel visit');
+  await captureWhenVisible(phone, 'This visit was cancelled', 'cancelled');
+  await pressButton(phone, 'Done');
+
+  await pressButton(phone, 'Pause visits');
+  await captureWhenVisible(phone, 'First day away', 'pause-sheet');
+  await pressButton(phone, 'Confirm pause');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureWhenVisible(phone, 'Resume visits', 'client-paused');
+});
+
+test('a new agency, and no connection', async ({ openPhone }) => {
+  const agency = await createAgency();
+  const client = await agency.addClient({ name: 'Wilhelmina Featherstonehaugh-Cholmondeley' });
+  const phone = await openPhone();
+  await phone.signIn(agency.manager.email);
+
+  await phone.goToRoute('/rota');
+  await captureWhenVisible(phone, 'No carers yet', 'empty');
+  await phone.goToRoute(`/clients/${client.id}/schedule`);
+  await captureWhenVisible(phone, 'No visits planned', 'client-schedule-empty');
+
+  await agency.addVisits(
+    [agency.manager.id, null].map((carerId) => ({ carerId, clientId: client.id })),
+  );
+  await phone.goToRoute('/planning/cover');
+  await captureWhenVisible(phone, 'Nobody is free at this time.', 'nobody-free');
+
+  await phone.setControls({ connection: 'offline' });
+  await phone.goToRoute('/rota?date=2030-01-01');
+  await captureWhenVisible(phone, 'This needs a connection', 'offline');
+});
