@@ -12,6 +12,7 @@ import { createNativeBattery } from '@/src/platform/native/battery';
 import { createNativeClock } from '@/src/platform/native/clock';
 import { createNativeConnectivity } from '@/src/platform/native/connectivity';
 import { createNativeCrypto } from '@/src/platform/native/crypto';
+import { defineBackgroundTasks } from '@/src/platform/native/defineBackgroundTasks';
 import { createNativeDeviceLock } from '@/src/platform/native/deviceLock';
 import { createNativeDisplay } from '@/src/platform/native/display';
 import { createNativeExternalApps } from '@/src/platform/native/externalApps';
@@ -77,6 +78,7 @@ const services: Services = {
   },
 };
 const sessionManager = createSessionManager(services);
+defineBackgroundTasks(services, sessionManager);
 
 function PhoneRoot() {
   return (
