@@ -16,9 +16,9 @@ const minInstances = defineInt('ALERT_MIN_INSTANCES', {
 /** Handles the alerts that phones raise and those that the server raises. */
 export const onAlertCreated = onDocumentCreated(
   { document: 'orgs/{orgId}/alerts/{alertId}', retry: true, minInstances },
-  (event) =>
-    notifyManagersOfAlert(
-      createOrgDatabase(getFirestore(), event.params.orgId),
-      alertSchema.parse(event.data?.data()),
-    ),
+  async ({ data, params }) => {
+    if (!data?.exists) return;
+    const database = createOrgDatabase(getFirestore(), params.orgId);
+    await notifyManagersOfAlert(database, alertSchema.parse(data.data()));
+  },
 );

@@ -52,7 +52,11 @@ export function createSosController(
     const visit = findVisitInProgress(Object.values(sync.store.getState().records.visits));
     // Not awaited: an alert is queued synchronously, and the promise waits only for storage.
     void sync.dispatchAction(
-      createAlertRequest(SOS_DETAILS, { ...readings, visit, isOnDuty: true }),
+      createAlertRequest(SOS_DETAILS, {
+        ...readings,
+        visit,
+        isOnDuty: shift.refreshDuty() !== null,
+      }),
     );
     const action = sync.store.getState().pendingActions.at(-1);
     if (!action)

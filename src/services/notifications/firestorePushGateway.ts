@@ -1,16 +1,10 @@
 import { subSeconds } from 'date-fns';
-import {
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Firestore,
-  type Query,
-} from 'firebase/firestore';
+import { withTimeout } from 'es-toolkit';
+import { limit, orderBy, query, where, type Firestore, type Query } from 'firebase/firestore';
 
 import { NOTIFICATIONS, type StaffNotification } from '@/src/domain/notifications/notification';
 import type { PushGateway, PushListener, PushRecipient } from '@/src/platform/pushGateway';
+import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
 import { createDatabase } from '../firestore/database';
 import { listenToServerQuery } from '../firestore/listenToServerQuery';
@@ -19,6 +13,7 @@ import { listenWithRetry } from '../firestore/listenWithRetry';
 const MAX_NOTIFICATIONS = 20;
 /** Concurrent writes can become visible out of `createdAt` order, so consecutive queries overlap. */
 const QUERY_OVERLAP_SECONDS = 60;
+const POLL_TIMEOUT_MS = 20_000;
 
 /**
  * Delivers by listening to the recipient's notification documents, so it cannot wake a closed app.
@@ -72,9 +67,20 @@ export function createFirestorePushGateway(firestore: Firestore): PushGateway {
     async pollNotifications() {
       const recipient = registeredRecipient;
       if (!recipient) return;
-      const snapshot = await getDocsFromServer(buildQuery(recipient));
-      const notifications = snapshot.docs.map((document) => document.data());
-      await deliverNotifications(recipient, notifications);
+      await deliverNotifications(recipient, await fetchFromServer(buildQuery(recipient)));
     },
   };
+}
+
+/** Waits while the SDK reconnects. `getDocsFromServer` would reject after one failed attempt. */
+async function fetchFromServer(source: Query<StaffNotification>): Promise<StaffNotification[]> {
+  let unsubscribe: Unsubscribe | undefined;
+  const result = new Promise<StaffNotification[]>((resolve, reject) => {
+    unsubscribe = listenToServerQuery(source, resolve, reject);
+  });
+  try {
+    return await withTimeout(() => result, POLL_TIMEOUT_MS);
+  } finally {
+    unsubscribe?.();
+  }
 }

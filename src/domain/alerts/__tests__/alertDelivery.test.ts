@@ -1,0 +1,68 @@
+import { addSeconds } from 'date-fns';
+import { describe, expect, it } from 'vitest';
+
+import { buildAction, buildVisit } from '@/dev/fixtures/builders';
+import { buildAlertRequest } from '@/dev/fixtures/requests';
+import { buildAlert } from '@/dev/fixtures/safetyBuilders';
+
+import {
+  getAlertDeliveries,
+  needsPhoneFallback,
+  type DeliverySources,
+  type DeliveryStatus,
+} from '../alertDelivery';
+
+const ACTION = buildAction(buildAlertRequest('fall', buildVisit()));
+const SERVER_ALERT = buildAlert({ id: ACTION.id });
+const UNSENT: DeliverySources = {
+  alerts: { [ACTION.id]: { ...SERVER_ALERT, receivedAt: null } },
+  pendingActions: [ACTION],
+  rejectedActions: [],
+  isOnline: true,
+};
+
+describe('getAlertDeliveries', () => {
+  it.each<[DeliveryStatus, string, Partial<DeliverySources>]>([
+    ['sending', 'during the first attempt', {}],
+    ['queued', 'offline', { isOnline: false }],
+    ['queued', 'after a failed attempt', { pendingActions: [{ ...ACTION, attempts: 1 }] }],
+    ['sent', 'once the action is confirmed', { pendingActions: [] }],
+    ['sent', "once the server's copy arrives", { alerts: { [ACTION.id]: SERVER_ALERT } }],
+    [
+      'acknowledged',
+      'once a manager responds',
+      { alerts: { [ACTION.id]: { ...SERVER_ALERT, status: 'acknowledged' } } },
+    ],
+    [
+      'failed',
+      'after a rejection',
+      {
+        alerts: {},
+        pendingActions: [],
+        rejectedActions: [{ action: ACTION, reason: 'not_allowed' }],
+      },
+    ],
+  ])('returns %s %s', (expectedStatus, _, overrides) => {
+    const deliveries = getAlertDeliveries({ ...UNSENT, ...overrides });
+
+    expect(deliveries).toMatchObject([{ status: expectedStatus }]);
+  });
+});
+
+describe('needsPhoneFallback', () => {
+  it.each([
+    { status: 'sent', isOnline: true, ageSeconds: 59, expected: false },
+    { status: 'sent', isOnline: true, ageSeconds: 60, expected: true },
+    { status: 'sent', isOnline: false, ageSeconds: 0, expected: true },
+    { status: 'queued', isOnline: true, ageSeconds: 0, expected: true },
+    { status: 'failed', isOnline: true, ageSeconds: 0, expected: true },
+    { status: 'acknowledged', isOnline: false, ageSeconds: 60, expected: false },
+  ] as const)(
+    'returns $expected for $status after $ageSeconds s with isOnline $isOnline',
+    ({ status, isOnline, ageSeconds, expected }) => {
+      const now = addSeconds(SERVER_ALERT.createdAt, ageSeconds);
+
+      expect(needsPhoneFallback({ alert: SERVER_ALERT, status }, isOnline, now)).toBe(expected);
+    },
+  );
+});

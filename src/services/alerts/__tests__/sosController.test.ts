@@ -1,0 +1,111 @@
+import { noop } from 'es-toolkit';
+import { describe, expect, it, vi } from 'vitest';
+
+import { buildVisit } from '@/dev/fixtures/builders';
+import type { ActionRequest } from '@/src/domain/sync/pendingAction';
+
+import { buildFix, createTrackingSimulation } from '../../tracking/__tests__/trackingSimulation';
+import { createSosController } from '../sosController';
+
+const COUNTDOWN_MS = 3000;
+
+async function createSosSimulation() {
+  const simulation = await createTrackingSimulation();
+  const { device, queue, shift, syncStore, tracker } = simulation;
+  simulation.setVisits([buildVisit({ id: 'current', status: 'in_progress' })]);
+  const sync = {
+    store: syncStore,
+    dispatchAction: (request: ActionRequest) => queue.enqueueAction(request),
+  };
+  return {
+    ...simulation,
+    sos: createSosController(device, { sync, shift, tracker }),
+    getAlerts: () => Object.values(syncStore.getState().records.alerts),
+  };
+}
+
+describe('SosController', () => {
+  it('raises nothing before three seconds', async () => {
+    const { sos, getAlerts } = await createSosSimulation();
+
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS - 1);
+
+    expect(getAlerts()).toEqual([]);
+  });
+
+  it('raises an SOS with the visit, position and battery level after three seconds', async () => {
+    const { device, sos, getAlerts } = await createSosSimulation();
+    device.location.setPosition({ lat: 53.9 });
+
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    expect(getAlerts()).toMatchObject([
+      { category: 'sos', visitId: 'current', position: { lat: 53.9 }, batteryPercent: 80 },
+    ]);
+  });
+
+  it('raises nothing after a cancellation', async () => {
+    const { device, sos, getAlerts } = await createSosSimulation();
+    sos.startCountdown();
+
+    sos.cancelCountdown();
+    device.appLifecycle.setState('background');
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    expect(getAlerts()).toEqual([]);
+  });
+
+  it('raises one SOS after a double tap', async () => {
+    const { sos, getAlerts } = await createSosSimulation();
+
+    sos.startCountdown();
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(3 * COUNTDOWN_MS);
+
+    expect(getAlerts()).toHaveLength(1);
+  });
+
+  it.each(['inactive', 'background'] as const)(
+    'raises at once when the app is %s',
+    async (state) => {
+      const { device, sos, getAlerts } = await createSosSimulation();
+      sos.startCountdown();
+
+      device.appLifecycle.setState(state);
+
+      expect(getAlerts()).toHaveLength(1);
+    },
+  );
+
+  it('waits for neither a fix nor the battery level', async () => {
+    const { device, sos, getAlerts } = await createSosSimulation();
+    vi.spyOn(device.battery, 'getPercent').mockReturnValue(new Promise(noop));
+
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    expect(getAlerts()).toMatchObject([{ position: null, batteryPercent: null }]);
+  });
+
+  it('uses the last tracked position if no fix arrives', async () => {
+    const { sos, tracker, getAlerts } = await createSosSimulation();
+    await tracker.recordFixes([{ ...buildFix(), lat: 53.9 }]);
+
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    expect(getAlerts()).toMatchObject([{ position: { lat: 53.9 } }]);
+  });
+
+  it('keeps the carer on duty after the visit ends', async () => {
+    const { sos, shift, setVisits } = await createSosSimulation();
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    setVisits([]);
+
+    expect(shift.store.getState().duty).toEqual({ visitId: null, endsAt: null });
+  });
+});
