@@ -4,7 +4,11 @@ import { STAFF, STAFF_DIRECTORY, type Staff } from '@/src/domain/staff/staff';
 
 import { getMembershipRef, type OrgDatabase } from '../shared/database';
 
-/** Writes `staff` together with its two copies: the directory entry and the membership. */
+/**
+ * Writes `staff` together with its two copies: the directory entry and the membership. `staff` must
+ * be new or read in `transaction`, because `linkAccount` clears `authSubject` when the membership
+ * moves to another organisation.
+ */
 export function writeStaff(transaction: Transaction, database: OrgDatabase, staff: Staff): void {
   const { id, orgId, displayName, role, active, authSubject } = staff;
 

@@ -7,8 +7,8 @@ import { VISITS } from '@/src/domain/visits/visit';
 import { writeAuditEvent } from '../shared/audit';
 import { createManagerCallable } from '../shared/callable';
 import type { OrgDatabase } from '../shared/database';
-import { assertNoEditConflict, createRefusal } from '../shared/refusal';
-import { requireEntity } from '../shared/snapshots';
+import { readForEdit } from '../shared/readForEdit';
+import { createRefusal } from '../shared/refusal';
 
 export const saveSettings = createManagerCallable(
   SAVE_SETTINGS,
@@ -16,9 +16,11 @@ export const saveSettings = createManagerCallable(
     const { database, managerId } = context;
 
     return database.firestore.runTransaction(async (transaction) => {
-      const stored = requireEntity(await transaction.get(database.organisationRef));
-      assertNoEditConflict(stored, revision, managerId);
-      if (settings.timeZone !== stored.timeZone) await assertNoVisits(transaction, database);
+      const stored = await readForEdit(transaction, database.organisationRef, {
+        revision,
+        managerId,
+      });
+      if (settings.timeZone !== stored?.timeZone) await assertNoVisits(transaction, database);
 
       transaction.update(database.organisationRef, {
         ...settings,

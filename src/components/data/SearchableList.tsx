@@ -9,8 +9,6 @@ import { CardList } from '../shared/CardList';
 import { EmptyState } from '../shared/EmptyState';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
-const SEARCH_DELAY_MS = 200;
-
 interface SearchableListProps<Entity> {
   searchLabel: string;
   /** Shown between the search input and the list. */
@@ -30,7 +28,7 @@ export function SearchableList<Entity extends { id: string }>({
   emptyState,
 }: SearchableListProps<Entity>) {
   const [inputText, setInputText] = useState('');
-  const searchText = useDebouncedValue(inputText.trim(), SEARCH_DELAY_MS);
+  const searchText = useDebouncedValue(inputText.trim());
   const entities = usePagedQuery(buildQuery(searchText));
 
   function renderEmptyState(): ReactNode {

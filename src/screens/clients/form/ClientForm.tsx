@@ -77,6 +77,8 @@ export function ClientForm({ client }: { client: Client | null }) {
         label="Address with postcode"
         multiline
         isCompact
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -8,7 +8,7 @@ import { fitRegion, type MapRegion } from '@/src/domain/geo/mapRegion';
 import type { PinEditor } from './useClientPin';
 
 const UNITED_KINGDOM: MapRegion = { lat: 54.3, lng: -3.2, latDelta: 9.5, lngDelta: 10 };
-const TOWN_SPAN_METERS = 2000;
+const TOWN_SPAN_METERS = 1000;
 /** The span of the map around a known position, in geofence radii. */
 const SPAN_TO_RADIUS_RATIO = 2.7;
 

@@ -1,0 +1,149 @@
+import type { Locator } from '@playwright/test';
+
+import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
+import { createAgency } from '@/dev/fixtures/agency';
+import { CLIENTS } from '@/src/domain/clients/client';
+
+import { expect, test } from '../e2e/support/fixture';
+
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+test('a new agency', async ({ openPhone }) => {
+  const agency = await createAgency();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(agency.manager.email);
+  await page.getByRole('tab', { name: 'Admin' }).click();
+
+  await page.getByRole('button', { name: 'Check your on-call number' }).click();
+  await expect(page.getByRole('button', { name: 'Time zone' })).toBeEnabled();
+  await phone.capture('settings');
+  await page.getByRole('button', { name: 'Save settings' }).click();
+
+  await page.getByRole('button', { name: 'Invite your carers' }).click();
+  await page.getByLabel('Full name').fill('Wilhelmina Featherstonehaugh-Cholmondeley');
+  await page.getByLabel('E-mail address').fill(agency.manager.email);
+  await page.getByRole('button', { name: 'Create invitation' }).click();
+  await expect(page.getByText('Priya Shah already has this e-mail address.')).toBeVisible();
+  await phone.capture('staff-form');
+
+  await page.getByLabel('E-mail address').fill(`wilhelmina.${agency.manager.email}`);
+  await page.getByRole('button', { name: 'Create invitation' }).click();
+  await expect(page.getByRole('button', { name: 'Share invitation' })).toBeVisible();
+  await phone.capture('staff-invited');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('2 of 4')).toBeVisible();
+  await phone.capture('checklist');
+
+  await page.getByRole('button', { name: 'Clients', exact: true }).click();
+  await expect(page.getByText('No clients yet')).toBeVisible();
+  await phone.capture('clients-empty');
+
+  await page.getByRole('button', { name: 'Add client' }).click();
+  await expect(page.getByText('No pin yet')).toBeVisible();
+  await phone.capture('client-form-empty');
+
+  await page.getByLabel('Full name').fill('Margaret Ellis');
+  await page.getByLabel('Address with postcode').fill('14 Alder Grove');
+  await expect(page.getByText('No postcode or town found')).toBeVisible();
+  await phone.capture('client-form-unknown');
+
+  await page.getByLabel('Address with postcode').fill('14 Alder Grove, Leeds');
+  await expect(page.getByText('Only found Leeds, England')).toBeVisible();
+  await page.getByRole('button', { name: 'Save client' }).click();
+  await phone.capture('client-form-town');
+
+  await page.getByRole('img', { name: 'Pin on the client’s home' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(120, 380, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByText('Pin placed by hand')).toBeVisible();
+  await phone.capture('client-form-placed');
+
+  await phone.setControls({ connection: 'offline' });
+  await expect(page.getByRole('button', { name: 'Save client' })).toBeDisabled();
+  await phone.capture('client-form-offline');
+});
+
+test('the clients and staff of a running agency', async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(demo.manager.email);
+  await page.getByRole('tab', { name: 'Admin' }).click();
+
+  await expect(page.getByText('1 client needs a map pin')).toBeVisible();
+  await phone.capture('menu');
+
+  await page.getByRole('button', { name: 'Staff', exact: true }).click();
+  await expect(page.getByRole('button', { name: /^Chloe Bennett/ })).toBeVisible();
+  await phone.capture('staff-list');
+
+  await page.getByRole('button', { name: /^Tom Reid/ }).click({ position: { x: 20, y: 20 } });
+  await expect(page.getByRole('button', { name: 'Send a message' })).toBeVisible();
+  await phone.capture('staff');
+
+  await page.getByRole('button', { name: 'Sign out a lost phone' }).click();
+  await phone.capture('staff-lost-phone');
+  await page.getByRole('button', { name: 'Go back' }).click();
+
+  await page.getByRole('button', { name: 'Deactivate account' }).click();
+  await expect(page.getByText(/future visits will need a carer/)).toBeVisible();
+  await phone.capture('staff-deactivate');
+  await page.getByRole('button', { name: 'Deactivate', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await phone.capture('staff-deactivated');
+
+  await phone.goToRoute('/clients');
+  await expect(page.getByRole('button', { name: /^Alan Firth/ })).toBeVisible();
+  await phone.capture('clients');
+
+  await page.getByRole('searchbox').fill('zed');
+  await expect(page.getByText('Nobody found')).toBeVisible();
+  await phone.capture('clients-no-match');
+
+  await page.getByRole('searchbox').fill('hirst');
+  await page.getByRole('button', { name: /^Stanley Hirst/ }).click();
+  await expect(page.getByRole('button', { name: 'Place pin' })).toBeVisible();
+  await phone.capture('client-needs-pin');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('searchbox').fill('ellis');
+  await page.getByRole('button', { name: /^Margaret Ellis/ }).click();
+  await expect(page.getByRole('button', { name: 'Plan a visit' })).toBeVisible();
+  await phone.capture('client');
+
+  await page.getByRole('button', { name: 'Edit client' }).click();
+  await page.getByLabel('Address with postcode').fill('41 Alder Grove, Leeds LS8 2PQ');
+  await phone.capture('client-form-address-changed');
+  await page.getByRole('button', { name: 'Keep this pin' }).click();
+  await scrollToTop(page.getByRole('heading', { name: 'About them' }));
+  await phone.capture('client-form-warnings');
+  await scrollToTop(page.getByRole('heading', { name: 'Getting in' }));
+  await phone.capture('client-form-contacts');
+
+  await demo.database.getCollection(CLIENTS).doc(demo.clients.margaret.id).update({
+    address: '14a Alder Grove, Leeds LS8 2PQ',
+    revision: 2,
+    updatedBy: demo.staff.helen.id,
+  });
+  await expect(page.getByText('14a Alder Grove', { exact: true })).toBeAttached();
+  await page.getByRole('button', { name: 'Save client' }).click();
+  await phone.capture('client-form-conflict');
+  await page.getByRole('button', { name: 'Save mine' }).click();
+
+  await page.getByRole('button', { name: 'Archive client' }).click();
+  await expect(page.getByText(/future visits will be cancelled/)).toBeVisible();
+  await phone.capture('client-archive');
+  await page.getByRole('button', { name: 'Archive', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await scrollToTop(page.getByText(/^Archived\./));
+  await phone.capture('client-archived');
+
+  await phone.goToRoute('/clients/unknown');
+  await expect(page.getByText('This record no longer exists')).toBeVisible();
+  await phone.capture('client-missing');
+});
