@@ -3,6 +3,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 /** Packages that publish JSX, Flow or ES modules, which Jest cannot load untransformed. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
+  'jose',
   'react-native',
   '@react-native',
   'expo',

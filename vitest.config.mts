@@ -3,6 +3,12 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // Each of these has hundreds of modules, which every test file would otherwise load one by one.
+    deps: {
+      optimizer: {
+        ssr: { enabled: true, include: ['date-fns', 'es-toolkit', 'libphonenumber-js', 'zod'] },
+      },
+    },
     projects: [
       {
         extends: true,

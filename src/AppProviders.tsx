@@ -1,7 +1,6 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
-import { UiProviders } from './components/UiProviders';
 import { ServicesContext } from './context/ServicesContext';
 import { SessionManagerContext } from './context/SessionContext';
 import type { Services } from './platform/services';
@@ -27,9 +26,7 @@ export function AppProviders({
 
   return (
     <ServicesContext value={services}>
-      <SessionManagerContext value={sessionManager}>
-        <UiProviders>{!isLoading && children}</UiProviders>
-      </SessionManagerContext>
+      <SessionManagerContext value={sessionManager}>{!isLoading && children}</SessionManagerContext>
     </ServicesContext>
   );
 }

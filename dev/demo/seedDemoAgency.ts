@@ -5,6 +5,7 @@ import { toLocalDate } from '@/src/domain/time/zonedTime';
 
 import { createAgency } from '../fixtures/agency';
 import { buildClient, buildOrganisation, buildStaff } from '../fixtures/builders';
+import { seedAdmin } from './admin';
 import { seedAvailability } from './availability';
 import { seedCareRecords } from './careRecords';
 import { DEMO_CLIENTS } from './clients';
@@ -50,7 +51,7 @@ export async function seedDemoAgency({
   await seedTodayVisits(demo);
   await seedRota(demo);
   await Promise.all(
-    [seedCareRecords, seedSafety, seedAvailability, seedMessages, seedPay].map((seed) =>
+    [seedAdmin, seedCareRecords, seedSafety, seedAvailability, seedMessages, seedPay].map((seed) =>
       seed(demo),
     ),
   );

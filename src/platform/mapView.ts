@@ -22,6 +22,8 @@ export interface MapViewProps {
   markers: MapMarker[];
   geofence?: { center: Coordinates; radiusMeters: number };
   route?: { from: Coordinates; to: Coordinates };
+  /** Disables panning and zooming, for a map inside scrolling content. */
+  isCameraLocked?: boolean;
   onPress?: (position: Coordinates) => void;
   onRegionChange?: (region: MapRegion) => void;
 }

@@ -11,7 +11,7 @@ import type { Staff } from '@/src/domain/staff/staff';
 
 import { TestDateTimePicker } from './TestDateTimePicker';
 
-const COMPONENTS = {
+export const COMPONENTS = {
   DateTimePicker: TestDateTimePicker,
   MapView: DrawnMap,
   SheetTextInput: TextInput,

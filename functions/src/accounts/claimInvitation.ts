@@ -8,7 +8,7 @@ import { createSignedInCallable, type Caller } from '../shared/callable';
 import { createOrgDatabase, getMembershipRef, getOrganisations } from '../shared/database';
 import { getEntities, requireEntity } from '../shared/snapshots';
 import { buildActiveStaffQuery } from './activeStaffQuery';
-import { writeStaff } from './writeStaff';
+import { linkAccount } from './linkAccount';
 
 export const claimInvitation = createSignedInCallable(CLAIM_INVITATION, async (_input, caller) => {
   const firestore = getFirestore();
@@ -41,7 +41,5 @@ async function claimByEmail(
   const invitation = candidates.find((candidate) => candidate.authSubject === null);
   if (!invitation) return null;
 
-  const staff = { ...invitation, authSubject: uid, joinedAt: new Date() };
-  writeStaff(transaction, createOrgDatabase(firestore, staff.orgId), staff);
-  return staff;
+  return linkAccount(transaction, firestore, uid, invitation);
 }

@@ -17,11 +17,11 @@ export function assertNoEditConflict(
   stored: Revisioned | undefined,
   formRevision: number,
   managerId: string,
+  nextStep = 'Open it again to see their changes.',
 ): void {
   if (stored && hasEditConflict(stored, formRevision, managerId)) {
     throw createRefusal('aborted', `Expected revision ${formRevision}, found ${stored.revision}`, {
-      userMessage:
-        'Someone else changed this while you were editing, so nothing was saved. Open it again to see their changes.',
+      userMessage: `Someone else changed this while you were editing, so nothing was saved. ${nextStep}`,
     });
   }
 }

@@ -11,7 +11,10 @@ import { createOrgDatabase } from '../shared/database';
 export const onActionReceiptCreated = onDocumentCreated(
   { document: 'orgs/{orgId}/actionReceipts/{actionId}', retry: true },
   async (event) => {
-    const { rejectionReason, visitId, staffId } = actionReceiptSchema.parse(event.data?.data());
+    // The emulator also emits this event when a transaction reads a missing receipt.
+    if (!event.data?.exists) return;
+
+    const { rejectionReason, visitId, staffId } = actionReceiptSchema.parse(event.data.data());
     if (!rejectionReason || !visitId) return;
 
     const database = createOrgDatabase(getFirestore(), event.params.orgId);

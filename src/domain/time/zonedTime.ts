@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, format, getISODay } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addDays, addMinutes, format, formatISO, getISODay, parseISO } from 'date-fns';
 
 import type { LocalDate, LocalTime } from '../schema/fields';
 
@@ -16,15 +16,15 @@ export function formatInTimeZone(instant: Date, timeZone: string, pattern: strin
 
 /** Formats `date` with a date-fns `pattern`. The device's time zone has no effect. */
 export function formatLocalDate(date: LocalDate, pattern: string): string {
-  return format(toUtcMidnight(date), pattern);
+  return format(parseISO(date), pattern);
 }
 
 export function toLocalDate(instant: Date, timeZone: string): LocalDate {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return toWallClockIso(instant, timeZone).slice(0, 10);
 }
 
 export function toLocalTime(instant: Date, timeZone: string): LocalTime {
-  return formatInTimeZone(instant, timeZone, 'HH:mm');
+  return toWallClockIso(instant, timeZone).slice(11, 16);
 }
 
 /** Returns the instant at which clocks in `timeZone` show `date` and `time`. */
@@ -61,12 +61,12 @@ export function getDayRange(date: LocalDate, timeZone: string): TimeRange {
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return format(addDays(toUtcMidnight(date), dayCount), 'yyyy-MM-dd');
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: LocalDate): number {
-  return getISODay(toUtcMidnight(date));
+  return getISODay(parseISO(date));
 }
 
 /** Returns the Monday of the week that contains `date`. */
@@ -80,6 +80,7 @@ export function getWeekDates(date: LocalDate): LocalDate[] {
   return Array.from({ length: 7 }, (_, dayIndex) => addLocalDays(weekStart, dayIndex));
 }
 
-function toUtcMidnight(date: LocalDate): TZDate {
-  return new TZDate(`${date}T00:00:00Z`, 'UTC');
+/** Makes one Intl call where a TZDate makes six. Intl is a slow polyfill on a phone. */
+function toWallClockIso(instant: Date, timeZone: string): string {
+  return addMinutes(instant, tzOffset(timeZone, instant)).toISOString();
 }

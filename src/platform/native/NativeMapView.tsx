@@ -44,7 +44,15 @@ export function NativeMapView(props: MapViewProps) {
   return <GoogleMap key={isDark ? 'dark' : 'light'} {...props} />;
 }
 
-function GoogleMap({ region, markers, geofence, route, onPress, onRegionChange }: MapViewProps) {
+function GoogleMap({
+  region,
+  markers,
+  geofence,
+  route,
+  isCameraLocked = false,
+  onPress,
+  onRegionChange,
+}: MapViewProps) {
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => toNativeRegion(region));
@@ -67,6 +75,8 @@ function GoogleMap({ region, markers, geofence, route, onPress, onRegionChange }
       initialRegion={initialRegion}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       moveOnMarkerPress={false}
+      scrollEnabled={!isCameraLocked}
+      zoomEnabled={!isCameraLocked}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}

@@ -1,11 +1,20 @@
 import { Stack } from 'expo-router';
 
+import { UiProviders } from '@/src/components/UiProviders';
 import { useSessionState } from '@/src/context/SessionContext';
 
 import { StorageErrorScreen } from '../sign-in/StorageErrorScreen';
 import { useStackScreenOptions } from './useStackScreenOptions';
 
 export function RootLayout() {
+  return (
+    <UiProviders>
+      <RootStack />
+    </UiProviders>
+  );
+}
+
+function RootStack() {
   const { status } = useSessionState();
   const screenOptions = useStackScreenOptions();
   if (status === 'storageError') return <StorageErrorScreen />;

@@ -41,7 +41,7 @@ export function TabsLayout() {
         <TabBar
           {...props}
           tabs={isManager ? managerTabs : carerTabs}
-          accessory={<TabAccessory />}
+          accessory={<TabAccessory tabName={props.state.routes[props.state.index]?.name} />}
         />
       )}
     >

@@ -6,18 +6,13 @@ import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { getHandoverEntries } from '@/src/domain/clients/handoverEntries';
-import { formatRelativeDateTime } from '@/src/domain/time/format';
-import { useGetStaffName } from '@/src/hooks/useGetStaffName';
-import { useNow } from '@/src/hooks/useNow';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useFormatByline } from '@/src/hooks/useFormatByline';
 import { useRecords } from '@/src/hooks/useRecords';
 
 const MAX_VISIBLE_NOTES = 3;
 
 export function HandoverNotes({ clientId }: { clientId: string }) {
-  const { staff, organisation } = useProfile();
-  const now = useNow(60_000);
-  const getStaffName = useGetStaffName();
+  const formatByline = useFormatByline();
   const isForClient = (record: { clientId: string }) => record.clientId === clientId;
   const entries = getHandoverEntries({
     handoverNotes: useRecords('handoverNotes', isForClient),
@@ -30,15 +25,12 @@ export function HandoverNotes({ clientId }: { clientId: string }) {
     <>
       <SectionHeader title="Latest notes" />
       <Card gap="md">
-        {entries.slice(0, MAX_VISIBLE_NOTES).map(({ id, text, recordedAt, authorId }, index) => (
-          <Fragment key={id}>
+        {entries.slice(0, MAX_VISIBLE_NOTES).map((entry, index) => (
+          <Fragment key={entry.id}>
             {index > 0 && <Divider />}
             <Column gap="xs">
-              <Text>{text}</Text>
-              <Text variant="meta">
-                {formatRelativeDateTime(recordedAt, now, organisation.timeZone)} ·{' '}
-                {authorId === staff.id ? 'You' : getStaffName(authorId)}
-              </Text>
+              <Text>{entry.text}</Text>
+              <Text variant="meta">{formatByline(entry)}</Text>
             </Column>
           </Fragment>
         ))}

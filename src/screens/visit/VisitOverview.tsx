@@ -1,3 +1,4 @@
+import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
 import { Screen } from '@/src/components/shared/Screen';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
@@ -35,6 +36,7 @@ export function VisitOverview({ visit, client }: VisitWithClient) {
       <ClientSummaryCard visit={visit} client={client} />
       <VisitLinks visit={visit} />
       <TaskList visit={visit} />
+      <RaiseAlertButton visit={visit} />
       <HandoverNotes clientId={client.id} />
       <ClientContacts client={client} />
     </Screen>

@@ -90,6 +90,7 @@ export function createSessionManager(services: CoreServices): SessionManager {
   async function endSession(session: Session, loss: AuthorisationLoss | null): Promise<void> {
     if (getSession() !== session) return;
     setState({ status: 'signedOut', reason: loss });
+    await session.endBackgroundWork();
     await stopSession(session);
     if (loss) await session.storage.removeByPrefix(CACHE_KEY_PREFIX);
     else await deleteEncryptedStore(services, session.staffId);

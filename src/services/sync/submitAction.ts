@@ -23,6 +23,9 @@ export async function submitAction(
   const receipt = await readServerDocument(database.getDocument(ACTION_RECEIPTS, action.id));
   if (receipt) return receipt.rejectionReason;
 
+  // The first denial may have come from credentials that were restored before the read.
+  if (await commitAction(database, action)) return null;
+
   const rejectionReason = await findRejectionReason(database, action);
   await commitTransaction(database.firestore, (transaction) => {
     writeActionReceipt(transaction, database, action, rejectionReason);

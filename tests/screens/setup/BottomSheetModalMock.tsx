@@ -1,4 +1,5 @@
 import type { BottomSheetModal, BottomSheetModalProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -40,13 +41,13 @@ export function BottomSheetModalMock({
 
   if (!isPresented) return null;
   return (
-    <View>
+    <Portal>
       {Backdrop && <Backdrop animatedIndex={animatedIndex} animatedPosition={animatedPosition} />}
       <View>
         {Handle && <Handle animatedIndex={animatedIndex} animatedPosition={animatedPosition} />}
         <View>{children}</View>
         {Footer && <Footer animatedFooterPosition={animatedPosition} />}
       </View>
-    </View>
+    </Portal>
   );
 }

@@ -27,6 +27,8 @@ jest.mock('@gorhom/bottom-sheet', () => {
     __esModule: true,
     ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
     BottomSheetModal: BottomSheetModalMock,
+    BottomSheetModalProvider:
+      jest.requireActual<typeof import('@gorhom/portal')>('@gorhom/portal').PortalProvider,
     BottomSheetFooter: View,
     BottomSheetHandle: View,
   };

@@ -1,4 +1,10 @@
+import { beforeEach } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 
 // A query can wait for the cold start of several functions in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Listeners and timers update the app between steps, as on a phone, so React must not expect `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
