@@ -1,5 +1,6 @@
 import { addHours, max } from 'date-fns';
 import { keyBy, unionBy } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
@@ -18,6 +19,7 @@ import { useLiveQuery } from './useLiveQuery';
 import { useNow } from './useNow';
 import { useProfile } from './useProfile';
 import { useRecords } from './useRecords';
+import { useStableValue } from './useStableValue';
 
 interface RotaDayState {
   rotaDay: RotaDay | undefined;
@@ -30,6 +32,7 @@ export function useRotaDay(date: LocalDate): RotaDayState {
   const { database } = useSession();
   const { organisation } = useProfile();
   const now = useNow(60_000);
+  const isFocused = useIsFocused();
   const dayRange = getDayRange(date, organisation.timeZone);
 
   const formerStaff = useRecords('staffDirectory', (entry) => !entry.active);
@@ -46,14 +49,14 @@ export function useRotaDay(date: LocalDate): RotaDayState {
     isOvernight ? buildRotaVisitsQuery(database, overnightRange) : null,
   );
 
-  const rotaDay = useMemo(() => {
+  const latestRecords = useMemo(() => {
     const nextDayVisits = isOvernight ? nextVisits.data : [];
     if (!staff.data || !clients.data || !availability.data || !visits.data || !nextDayVisits) {
-      return undefined;
+      return null;
     }
     // Former staff only have past visits, for which the travel mode is not used.
     const otherStaff = formerStaff.map((entry): RotaStaff => ({ ...entry, travelMode: 'car' }));
-    const records = {
+    return {
       date,
       organisation,
       staff: unionBy<RotaStaff, string>(staff.data, otherStaff, ({ id }) => id),
@@ -61,7 +64,6 @@ export function useRotaDay(date: LocalDate): RotaDayState {
       availability: availability.data,
       clientsById: keyBy(clients.data, ({ id }) => id),
     };
-    return buildRotaDay(records, now);
   }, [
     availability.data,
     clients.data,
@@ -69,11 +71,14 @@ export function useRotaDay(date: LocalDate): RotaDayState {
     formerStaff,
     isOvernight,
     nextVisits.data,
-    now,
     organisation,
     staff.data,
     visits.data,
   ]);
+
+  // Every check-in and task result changes a visit, so a hidden screen does not rebuild its rota.
+  const records = useStableValue(latestRecords, (left, right) => left === right || !isFocused);
+  const rotaDay = useMemo(() => (records ? buildRotaDay(records, now) : undefined), [now, records]);
 
   return { rotaDay, queries: [staff, clients, availability, visits, nextVisits] };
 }

@@ -25,10 +25,10 @@ test('the rota, an absence and its cover', async ({ openPhone }) => {
 
   await phone.goToRoute(`/rota?date=${addLocalDays(demo.today, 1)}`);
   await captureWhenVisible(phone, /need cover/, 'day');
-  await phone.page.getByRole('button', { name: /Tom Reid/ }).scrollIntoViewIfNeeded();
+  await phone.page.getByRole('button', { name: /Tom Reid 3 visits/ }).scrollIntoViewIfNeeded();
   await phone.capture('day-clashes');
 
-  await pressButton(phone, /Sara Noor/);
+  await pressButton(phone, /Sara Noor 4 visits/);
   await captureWhenVisible(phone, /to get to Rita/, 'carer-day');
   await pressButton(phone, 'Mark absent');
   await captureWhenVisible(phone, 'Last day off', 'absence-sheet');

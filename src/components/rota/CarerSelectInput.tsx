@@ -12,11 +12,20 @@ interface CarerSelectInputProps extends Partial<PickerFieldProps> {
   value: string | null;
   onChange: (staffId: string) => void;
   excludedStaffId?: string | null;
+  /** Also lists deactivated staff, for filtering past visits. */
+  isInactiveListed?: boolean;
 }
 
-/** Chooses an active staff member. Managers are listed too, because they can be assigned visits. */
-export function CarerSelectInput({ excludedStaffId, ...inputProps }: CarerSelectInputProps) {
-  const staff = useRecords('staffDirectory', ({ id, active }) => active && id !== excludedStaffId);
+/** Chooses a staff member. Managers are listed too, because they can be assigned visits. */
+export function CarerSelectInput({
+  excludedStaffId,
+  isInactiveListed = false,
+  ...inputProps
+}: CarerSelectInputProps) {
+  const staff = useRecords(
+    'staffDirectory',
+    ({ id, active }) => (active || isInactiveListed) && id !== excludedStaffId,
+  );
   const selectedStaff = useRecord('staffDirectory', inputProps.value);
   const options = staff.map(({ id, displayName, role }) => ({
     value: id,

@@ -15,8 +15,10 @@ import { Screen } from '@/src/components/shared/Screen';
 import { spacing } from '@/src/design-system/tokens';
 import { hasRotaRow } from '@/src/domain/rota/rotaDay';
 import { getTimelineScale } from '@/src/domain/rota/timeline';
+import { getHorizonDate } from '@/src/domain/rota/visitSeries';
 import { formatCount } from '@/src/domain/text/format';
 import { formatLongDay } from '@/src/domain/time/format';
+import { useToday } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import { useRotaDay } from '@/src/hooks/useRotaDay';
 import { useRouteDate } from '@/src/hooks/useRouteDate';
@@ -31,6 +33,7 @@ const ROWS_PER_SCREEN = 7;
 
 export function RotaScreen() {
   const date = useRouteDate();
+  const today = useToday();
   const timeZone = useTimeZone();
   const { rotaDay, queries } = useRotaDay(date);
   const [searchText, setSearchText] = useState('');
@@ -83,8 +86,13 @@ export function RotaScreen() {
           <>
             <WeekSelector
               date={date}
-              onSelect={(selectedDate) => router.setParams({ date: selectedDate })}
+              onSelect={(selectedDate) =>
+                router.setParams({ date: selectedDate === today ? undefined : selectedDate })
+              }
             />
+            {date > getHorizonDate(today) && (
+              <InlineMessage message="Recurring visits appear four weeks ahead." />
+            )}
             {rotaDay && <CoverNotice rotaDay={rotaDay} />}
             {(allRows.length > ROWS_PER_SCREEN || isClashFilterOn) && clashingRows.length > 0 && (
               <InlineMessage

@@ -15,6 +15,7 @@ import {
   isAwaitingStart,
   VISIT_STATUS_LABELS,
 } from '@/src/domain/visits/visitStatus';
+import { useClientById } from '@/src/hooks/useClientsById';
 import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 import { useNow } from '@/src/hooks/useNow';
 
@@ -31,6 +32,7 @@ export function EditVisitScreen() {
 
 function VisitEditor({ visit }: { visit: Visit }) {
   const now = useNow(60_000);
+  const client = useClientById(visit.clientId);
   const seriesQuery = useLiveDocument(VISIT_SERIES, visit.seriesId);
   const series = visit.seriesId ? seriesQuery.data : null;
 
@@ -47,7 +49,11 @@ function VisitEditor({ visit }: { visit: Visit }) {
     return <EditVisitForm key={visit.id} visit={visit} series={series} />;
 
   return (
-    <Screen title="Edit visit" footer={<Button label="Done" onPress={navigateBack} />}>
+    <Screen
+      title="Edit visit"
+      subtitle={client?.name}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
       <EmptyState
         icon={hasStarted(status) ? 'clipboard-check' : 'calendar-xmark'}
         tone={VISIT_STATUS_TONES[status]}

@@ -1,15 +1,14 @@
 import { useController, useWatch } from 'react-hook-form';
 
-import { ChoiceChips } from '@/src/components/form/ChoiceChips';
 import { DateInput } from '@/src/components/form/DateInput';
 import { Field } from '@/src/components/form/Field';
 import type { Option } from '@/src/components/shared/option';
 import { SegmentedControl } from '@/src/components/shared/SegmentedControl';
-import { WEEKDAY_OPTIONS } from '@/src/domain/rota/formatSeries';
 import type { Recurrence } from '@/src/domain/rota/visitSeries';
 import { getIsoWeekday } from '@/src/domain/time/zonedTime';
 
 import type { VisitForm } from './useVisitForm';
+import { WeekdayInput } from './WeekdayInput';
 
 type Interval = Recurrence['intervalWeeks'] | 'once';
 
@@ -48,10 +47,7 @@ export function RecurrenceFields({ form: { control }, isRequired = false }: Recu
       </Field>
       {recurrence && (
         <>
-          <ChoiceChips
-            isMultiple
-            label="Days"
-            options={WEEKDAY_OPTIONS}
+          <WeekdayInput
             value={recurrence.weekdays}
             onChange={(weekdays) => field.onChange({ ...recurrence, weekdays })}
             error={errors?.weekdays?.message}

@@ -5,7 +5,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useDiscardWarning } from '@/src/components/form/useDiscardWarning';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
-import { playErrorHaptic } from '@/src/design-system/haptics';
 import { visitPlanSchema, type VisitPlan } from '@/src/domain/rota/rotaCallables';
 
 export type VisitForm = UseFormReturn<VisitPlan>;
@@ -28,5 +27,10 @@ export function useVisitForm(
     if (navigation.isFocused()) navigateBack();
   }
 
-  return { form, submitForm: () => form.handleSubmit(saveAndLeave, playErrorHaptic)() };
+  // The field with the error may have scrolled out of view.
+  function reportInvalidFields(): void {
+    showSnackbar({ tone: 'danger', message: 'Not saved yet. Check the marked fields.' });
+  }
+
+  return { form, submitForm: () => form.handleSubmit(saveAndLeave, reportInvalidFields)() };
 }
