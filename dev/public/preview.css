@@ -162,3 +162,8 @@ body > div[style*='safe-area-inset'] {
     display: none;
   }
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

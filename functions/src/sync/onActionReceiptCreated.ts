@@ -5,7 +5,8 @@ import { actionReceiptSchema } from '@/src/domain/sync/actionReceipt';
 import { REJECTION_MESSAGES } from '@/src/domain/sync/rejection';
 
 import { getActiveManagerIds, notifyStaff } from '../notifications/notify';
-import { createOrgDatabase } from '../shared/database';
+import { loadOrgContext } from '../shared/context';
+import { writeRejectionReview } from '../timesheets/writeRejectionReview';
 
 /** Tells the managers about rejected actions, once for each visit and carer. */
 export const onActionReceiptCreated = onDocumentCreated(
@@ -14,10 +15,13 @@ export const onActionReceiptCreated = onDocumentCreated(
     // The emulator also emits this event when a transaction reads a missing receipt.
     if (!event.data?.exists) return;
 
-    const { rejectionReason, visitId, staffId } = actionReceiptSchema.parse(event.data.data());
+    const receipt = actionReceiptSchema.parse(event.data.data());
+    const { rejectionReason, visitId, staffId } = receipt;
     if (!rejectionReason || !visitId) return;
 
-    const database = createOrgDatabase(getFirestore(), event.params.orgId);
+    const context = await loadOrgContext(getFirestore(), event.params.orgId);
+    const { database } = context;
+    await writeRejectionReview(context, receipt);
     await notifyStaff(database, await getActiveManagerIds(database), {
       id: `rejected-${visitId}-${staffId}`,
       kind: 'action_rejected',

@@ -11,6 +11,7 @@ interface InputFrameProps {
   isInvalid?: boolean;
   isDisabled?: boolean;
   isFullHeight?: boolean;
+  isPill?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function InputFrame({
   isInvalid,
   isDisabled,
   isFullHeight,
+  isPill,
   children,
 }: InputFrameProps) {
   const styles = useStyles();
@@ -31,6 +33,7 @@ export function InputFrame({
         isInvalid && styles.invalid,
         isDisabled && styles.disabled,
         isFullHeight && styles.fullHeight,
+        isPill && styles.pill,
       ]}
     >
       {children}
@@ -49,6 +52,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.surface,
   },
   fullHeight: { flex: 1 },
+  pill: { borderRadius: radius.hero },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: tones.danger.text },
   disabled: { backgroundColor: colors.surfaceVariant },

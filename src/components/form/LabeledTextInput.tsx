@@ -35,6 +35,8 @@ export interface LabeledTextInputProps
   isCompact?: boolean;
   /** Makes a `multiline` input fill its parent. */
   isFullHeight?: boolean;
+  /** A rounded input with a lower maximum height, for a composer above the keyboard. */
+  isPill?: boolean;
 }
 
 export function LabeledTextInput({
@@ -48,6 +50,7 @@ export function LabeledTextInput({
   isDisabled = false,
   isCompact = false,
   isFullHeight = false,
+  isPill = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -72,6 +75,7 @@ export function LabeledTextInput({
         isFocused={isFocused}
         isInvalid={Boolean(error)}
         isDisabled={isDisabled}
+        isPill={isPill}
         isFullHeight={isFullHeight}
       >
         {icon !== undefined && (
@@ -98,6 +102,7 @@ export function LabeledTextInput({
           style={[
             styles.input,
             inputProps.multiline && [styles.multiline, !isCompact && styles.tall],
+            isPill && styles.pill,
             isFullHeight && styles.fullHeight,
           ]}
           {...inputProps}
@@ -134,6 +139,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  pill: { maxHeight: 136 },
   tall: { minHeight: 102 },
   fullHeight: { alignSelf: 'stretch', maxHeight: '100%' },
   icon: { paddingLeft: INPUT_PADDING },

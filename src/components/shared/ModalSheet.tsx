@@ -14,6 +14,7 @@ import { radius, spacing } from '@/src/design-system/tokens';
 
 import { IsInSheetContext } from './IsInSheetContext';
 import { OverlayLayer, useOverlay } from './OverlayStack';
+import { useHideSnackbarOnMount } from './Snackbar';
 import { TitleBar } from './TitleBar';
 import { Touchable } from './Touchable';
 import { useConfirmDiscard } from './useConfirmDiscard';
@@ -62,6 +63,7 @@ function PresentedSheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMounted = useCallback(() => sheetRef.current !== null, []);
   const { scrollViewRef, contentRef, scrollToFocusedInput } = useScrollToFocusedInput();
+  useHideSnackbarOnMount();
 
   async function confirmAndClose() {
     if (!hasUnsavedText || (await confirmDiscard())) onClose();

@@ -41,6 +41,7 @@ interface SnackbarOptions {
 type ShowSnackbar = (options: SnackbarOptions) => void;
 
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
+const HideSnackbarContext = createContext<() => void>(noop);
 const SetBottomOffsetContext = createContext<(bottomOffset: number) => void>(noop);
 
 /** Returns `showSnackbar`. A new message replaces the current one. */
@@ -48,6 +49,12 @@ export function useSnackbar(): ShowSnackbar {
   const showSnackbar = use(ShowSnackbarContext);
   if (!showSnackbar) throw new Error('useSnackbar requires UiProviders');
   return showSnackbar;
+}
+
+/** Hides the current message when the caller mounts, so that it covers none of the caller's buttons. */
+export function useHideSnackbarOnMount(): void {
+  const hideSnackbar = use(HideSnackbarContext);
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
 }
 
 /** Keeps the snackbar `bottomOffset` above the window's bottom while the caller's route has focus. */
@@ -70,6 +77,8 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
     setSnackbar({ message, tone });
   }, []);
 
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
+
   useEffect(() => {
     if (!snackbar) return;
     const durationMs = snackbar.tone === 'success' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS;
@@ -79,7 +88,9 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SetBottomOffsetContext value={setBottomOffset}>{children}</SetBottomOffsetContext>
+      <HideSnackbarContext value={hideSnackbar}>
+        <SetBottomOffsetContext value={setBottomOffset}>{children}</SetBottomOffsetContext>
+      </HideSnackbarContext>
       {snackbar && (
         <KeyboardStickyView style={[styles.container, { bottom: bottomOffset + spacing.md }]}>
           <Snackbar key={snackbar.message} {...snackbar} />

@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns';
 
-import type { PendingAction } from '@/src/domain/sync/pendingAction';
+import { isUserUpdate, type PendingAction } from '@/src/domain/sync/pendingAction';
 import type { RejectionReason } from '@/src/domain/sync/rejection';
 import type { Clock } from '@/src/platform/clock';
 
@@ -27,9 +27,9 @@ export function startActionSender(
     });
     // Storage may have been wiped, or opened by a newer session, while the request was in flight.
     if (isStopped) return;
-    await (rejectionReason
-      ? queue.rejectAction(action, rejectionReason)
-      : queue.confirmAction(action));
+    // A rejected read receipt loses nothing that the user recorded, so it is not reported.
+    if (rejectionReason && isUserUpdate(action)) await queue.rejectAction(action, rejectionReason);
+    else await queue.confirmAction(action);
   }
 
   function countFailedAttempt(actionId: string): void {

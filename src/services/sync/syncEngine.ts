@@ -1,5 +1,6 @@
 import type { ActionRequest, PendingAction } from '@/src/domain/sync/pendingAction';
 import type { CoreServices } from '@/src/platform/services';
+import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
 import type { Database } from '../firestore/database';
 import { startActionSender } from './actionSender';
@@ -7,6 +8,7 @@ import { startConnectionMonitor } from './connectionMonitor';
 import type { LocalState } from './localState';
 import { measureClockOffsetMs } from './measureClockOffset';
 import { submitAction } from './submitAction';
+import { followThread } from './subscriptions/conversations';
 import { subscribeToRecords } from './subscriptions/subscribeToRecords';
 import { expireRecords, type SyncStore } from './syncStore';
 
@@ -17,6 +19,8 @@ export interface SyncEngine {
   /** Stores and shows an action without waiting for the network. Rejects if storage is full. */
   dispatchAction(request: ActionRequest): Promise<PendingAction>;
   dismissRejectedActions(actionIds: readonly string[]): Promise<void>;
+  /** Keeps the recent messages of an open conversation cached. */
+  followThread(conversationId: string): Unsubscribe;
   /** Resolves once every pending action is sent or an attempt has failed. */
   sendPendingActions(): Promise<void>;
   /** Reconnects the listeners, measures the clock and sends the pending actions. */
@@ -52,7 +56,8 @@ export function startSyncEngine(
     void updateClockOffset();
     void sender.flush();
   });
-  const unsubscribe = subscribeToRecords({ database, store, clock, staffId, isCacheIntact });
+  const subscriptionContext = { database, store, clock, staffId, isCacheIntact };
+  const unsubscribe = subscribeToRecords(subscriptionContext);
   const maintenanceTimer = setInterval(runMaintenance, MAINTENANCE_INTERVAL_MS);
   void updateClockOffset();
 
@@ -60,6 +65,7 @@ export function startSyncEngine(
     store,
     dispatchAction: (request) => queue.enqueueAction(request),
     dismissRejectedActions: (actionIds) => queue.dismissRejectedActions(actionIds),
+    followThread: (conversationId) => followThread(subscriptionContext, conversationId),
     sendPendingActions: () => sender.flush(),
     async refresh() {
       await Promise.all([connectionMonitor.reconnect(), updateClockOffset(), sender.flush()]);

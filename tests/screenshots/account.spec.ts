@@ -1,0 +1,61 @@
+import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
+import { NEXT_VISIT_ID } from '@/dev/demo/todayVisits';
+import { VISITS } from '@/src/domain/visits/visit';
+
+import { expect, test } from '../e2e/support/fixture';
+
+test('sign-in and its failures', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await expect(page.getByText('Welcome')).toBeVisible();
+  await phone.capture('sign-in');
+
+  await phone.submitSignIn('nobody@example.com');
+  await expect(page.getByText('Account not enabled – contact your manager')).toBeVisible();
+  await phone.capture('sign-in-not-enabled');
+
+  await phone.setControls({ connection: 'offline' });
+  await phone.submitSignIn('nobody@example.com');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await phone.capture('sign-in-unreachable');
+
+  await phone.goToRoute('/no-such-screen');
+  await expect(page.getByText('Not found')).toBeVisible();
+  await phone.capture('not-found');
+});
+
+test('unsent and rejected updates', async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(demo.staff.amy.email);
+  await page.getByRole('button', { name: 'Open visit' }).click();
+  await expect(page.getByText('You are at the address')).toBeVisible();
+
+  await phone.setControls({ connection: 'offline' });
+  await page.getByRole('button', { name: 'Start visit' }).click();
+  await page.getByRole('checkbox', { name: 'Prepare breakfast' }).click();
+  await phone.capture('offline-visit');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await phone.capture('offline-today');
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await phone.capture('carer');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await phone.capture('sign-out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('2 updates not sent yet')).toBeVisible();
+  await phone.capture('sign-out-unsent');
+
+  await page.getByRole('button', { name: 'Stay signed in' }).click();
+  await phone.goToRoute('/sync');
+  await phone.capture('sync-queued');
+
+  await demo.database.getCollection(VISITS).doc(NEXT_VISIT_ID).update({ status: 'cancelled' });
+  phone.allowConsoleMessage(/permission-denied|403/);
+  await phone.setControls({ connection: 'online' });
+  await expect(page.getByText('The office has all that you recorded.')).toBeVisible();
+  await phone.capture('sync-rejected');
+});
