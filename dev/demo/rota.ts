@@ -1,4 +1,3 @@
-import { createSeries } from '@/functions/src/rota/createSeries';
 import { ALL_DAY, AVAILABILITY } from '@/src/domain/availability/availability';
 import { getAbsenceId } from '@/src/domain/rota/absence';
 import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
@@ -6,6 +5,7 @@ import { addLocalDays } from '@/src/domain/time/zonedTime';
 
 import { writeEntities } from '../fixtures/agency';
 import { buildSeriesDetails } from '../fixtures/rotaBuilders';
+import { addVisitSeries } from '../fixtures/rotaRecords';
 import type { DemoAgency } from './demoAgency';
 import { MEAL_TASKS, REGULAR_VISITS } from './rounds';
 
@@ -22,8 +22,8 @@ export async function seedRota(demo: DemoAgency): Promise<void> {
     { carerId: staff.sara.id, clientId: clients.rita.id, ...buildPlan('13:30', '14:15') },
     { carerId: null, clientId: clients.dennis.id, ...buildPlan('12:30', '13:15') },
   ]);
-  await createSeries(
-    demo.getContext(demo.now),
+  await addVisitSeries(
+    demo,
     REGULAR_VISITS.map(({ carer, client, start, end, tasks }, index) =>
       buildSeriesDetails({
         id: `${carer}-${client}-${index}`,

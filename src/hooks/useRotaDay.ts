@@ -54,8 +54,12 @@ export function useRotaDay(date: LocalDate): RotaDayState {
     if (!staff.data || !clients.data || !availability.data || !visits.data || !nextDayVisits) {
       return null;
     }
-    // Former staff only have past visits, for which the travel mode is not used.
-    const otherStaff = formerStaff.map((entry): RotaStaff => ({ ...entry, travelMode: 'car' }));
+    // Former staff only have past visits, for which these fields are not used.
+    const otherStaff = formerStaff.map((entry): RotaStaff => ({
+      ...entry,
+      joinedAt: null,
+      travelMode: 'car',
+    }));
     return {
       date,
       organisation,

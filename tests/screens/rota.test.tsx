@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
-import { createSeries } from '@/functions/src/rota/createSeries';
+import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { formatShortDay } from '@/src/domain/rota/formatSeries';
 import { addLocalDays, toInstant, toLocalDate } from '@/src/domain/time/zonedTime';
@@ -18,7 +18,7 @@ import { enterText, pickValue, pressButton, pressControl } from '../support/user
 async function createScenario() {
   const agency = await createAgency();
   const [amy, tom, client] = await Promise.all([
-    agency.addStaff({ displayName: 'Amy Khan' }),
+    agency.addStaff({ displayName: 'Amy Khan', joinedAt: new Date() }),
     agency.addStaff({ displayName: 'Tom Reid' }),
     agency.addClient({ name: 'Margaret Ellis' }),
   ]);
@@ -157,7 +157,7 @@ describe('Visit form', () => {
     const { agency, amy, tom, client, today } = await createScenario();
     const dates = { startDate: addLocalDays(today, 1), endDate: addLocalDays(today, 3) };
     const series = buildSeriesDetails({ carerId: tom.id, clientId: client.id, ...dates });
-    await createSeries(agency.getContext(), [series]);
+    await addVisitSeries(agency, [series]);
     await launchAppAs(agency.manager, `/clients/${client.id}/schedule`);
 
     await pressButton(new RegExp(formatShortDay(addLocalDays(today, 2))));

@@ -30,6 +30,9 @@ test('the rota, an absence and its cover', async ({ openPhone }) => {
 
   await pressButton(phone, /Sara Noor 4 visits/);
   await captureWhenVisible(phone, /to get to Rita/, 'carer-day');
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, /Amy Khan 4 visits/);
   await pressButton(phone, 'Mark absent');
   await captureWhenVisible(phone, 'Last day off', 'absence-sheet');
 
@@ -40,7 +43,7 @@ test('the rota, an absence and its cover', async ({ openPhone }) => {
 
   await pressButton(phone, 'Cover all');
   await captureWhenVisible(phone, 'Confirm 4 visits', 'cover-all');
-  await pressButton(phone, /09:30–10:15/);
+  await pressButton(phone, /08:00–08:30 · Harold/);
   await captureWhenVisible(phone, 'Leave uncovered', 'cover-all-choice');
 
   await phone.page.getByRole('dialog').getByRole('radio').nth(1).click();

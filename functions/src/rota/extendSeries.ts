@@ -5,7 +5,9 @@ import { toLocalDate } from '@/src/domain/time/zonedTime';
 
 import type { OrgContext } from '../shared/context';
 import { getEntities } from '../shared/snapshots';
-import { getSeriesConditions, SERIES_PER_TRANSACTION, writeSeriesUpdates } from './seriesRecords';
+import { getSeriesConditions, writeSeriesUpdates } from './seriesRecords';
+
+const SERIES_PER_TRANSACTION = 25;
 
 /** Generates every series' visits up to the horizon. It also makes up for days on which it failed. */
 export async function extendSeries(context: OrgContext): Promise<void> {

@@ -12,9 +12,6 @@ import { createRefusal } from '../shared/refusal';
 import { getEntities, requireEntity } from '../shared/snapshots';
 import { writeVisitChanges } from '../visits/writeVisitChanges';
 
-/** A daily series has 29 visits, so a transaction writes at most about 500 documents. */
-export const SERIES_PER_TRANSACTION = 16;
-
 interface SeriesFromVisit {
   series: VisitSeries;
   seriesDate: LocalDate;

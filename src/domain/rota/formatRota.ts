@@ -25,8 +25,8 @@ export function formatClash(
   if (clash.kind === 'overlap') {
     return `With ${clientName} ${formatTimeRange(scheduledStart, scheduledEnd, timeZone)}`;
   }
-  const gap = clash.gapMinutes === 0 ? 'no time' : formatDuration(clash.gapMinutes);
-  return `Needs ${formatDuration(clash.travelMinutes)} to get ${clash.direction} ${clientName}, has ${gap}`;
+  const gap = clash.gapMinutes === 0 ? 'no' : formatDuration(clash.gapMinutes);
+  return `Needs ${formatDuration(clash.travelMinutes)} to get ${clash.direction} ${clientName} (${gap} gap)`;
 }
 
 /** "4 visits · 3 h", or why there are none. */

@@ -29,8 +29,8 @@ export interface Candidate {
 
 /**
  * Returns the active staff other than the visit's own carer, best first: free before clashing,
- * then by availability, carers before managers, most past visits to the client, and least added
- * travel. `pastVisits` are recent completed visits, to this client or any other.
+ * signed in before only invited, then by availability, carers before managers, most past visits to
+ * the client, and least added travel. `pastVisits` are recent completed visits to any client.
  */
 export function rankCarers(
   visit: Visit,
@@ -50,6 +50,7 @@ export function rankCarers(
 
   return sortBy(candidates, [
     (candidate) => !isFree(candidate),
+    (candidate) => candidate.staff.joinedAt === null,
     (candidate) => AVAILABILITY_LEVELS.indexOf(candidate.availabilityLevel),
     (candidate) => candidate.staff.role === 'manager',
     (candidate) => -candidate.pastVisitCount,

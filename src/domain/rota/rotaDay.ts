@@ -16,7 +16,10 @@ import {
 } from './clashes';
 import { isEditable } from './visitEdits';
 
-export type RotaStaff = Pick<Staff, 'id' | 'displayName' | 'role' | 'active' | 'travelMode'>;
+export type RotaStaff = Pick<
+  Staff,
+  'id' | 'displayName' | 'role' | 'active' | 'joinedAt' | 'travelMode'
+>;
 
 /** `visits` and `availability` may extend into the next day, where an overnight visit can clash. */
 export interface RotaRecords {

@@ -38,11 +38,13 @@ export interface SeriesUpdate {
   changes: VisitChange[];
 }
 
-export function toNewSeries(details: SeriesDetails, managerId: string): VisitSeries {
+export type NewSeries = SeriesDetails & { pairedSeriesId?: string };
+
+export function toNewSeries(details: NewSeries, managerId: string): VisitSeries {
   return {
     ...details,
     ...getNextRevision(undefined, managerId),
-    pairedSeriesId: null,
+    pairedSeriesId: details.pairedSeriesId ?? null,
     nextGenerationDate: details.startDate,
   };
 }

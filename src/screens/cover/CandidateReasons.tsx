@@ -17,6 +17,7 @@ export function CandidateReasons({ candidate }: { candidate: Candidate }) {
   return (
     <Row gap="xs" wrap>
       <Chip {...AVAILABILITY_CHIPS[availabilityLevel]} />
+      {staff.joinedAt === null && <Chip label="Not signed in yet" tone="warning" />}
       {staff.role === 'manager' && <Chip label={ROLE_LABELS.manager} />}
       <Chip
         label={formatPastVisits(pastVisitCount)}

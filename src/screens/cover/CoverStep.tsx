@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { Button } from '@/src/components/shared/Button';
-import { IconButton } from '@/src/components/shared/IconButton';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { Screen } from '@/src/components/shared/Screen';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
@@ -65,12 +64,7 @@ export function CoverStep({
     <Screen
       title="Find cover"
       subtitle={subtitle}
-      headerActions={
-        <>
-          <Button variant="text" label="Skip" onPress={onSkip} />
-          <IconButton icon="pen" label="Edit visit" onPress={openVisitForm} />
-        </>
-      }
+      headerActions={<Button variant="text" label="Skip" onPress={onSkip} />}
       footer={
         selection && (
           <SubmitButton
@@ -81,7 +75,11 @@ export function CoverStep({
         )
       }
     >
-      <CoverVisitCard visit={visit} client={rotaDay.clientsById[visit.clientId]} />
+      <CoverVisitCard
+        visit={visit}
+        client={rotaDay.clientsById[visit.clientId]}
+        onEdit={openVisitForm}
+      />
       {notice}
       {!pastVisits.data && <QueryPlaceholder queries={[pastVisits]} />}
       {pastVisits.data && !selection && (

@@ -1,6 +1,9 @@
 import { compact } from 'es-toolkit';
 
 import { HeroCard } from '@/src/components/shared/HeroCard';
+import { Touchable } from '@/src/components/shared/Touchable';
+import { Icon } from '@/src/design-system/Icon';
+import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Client } from '@/src/domain/clients/client';
 import { splitAddress } from '@/src/domain/clients/formatClient';
@@ -10,7 +13,13 @@ import type { Visit } from '@/src/domain/visits/visit';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
-export function CoverVisitCard({ visit, client }: { visit: Visit; client: Client | undefined }) {
+interface CoverVisitCardProps {
+  visit: Visit;
+  client: Client | undefined;
+  onEdit: () => void;
+}
+
+export function CoverVisitCard({ visit, client, onEdit }: CoverVisitCardProps) {
   const timeZone = useTimeZone();
   const getStaffName = useGetStaffName();
   const { scheduledStart, scheduledEnd, carerId, pairedCarerId } = visit;
@@ -21,13 +30,20 @@ export function CoverVisitCard({ visit, client }: { visit: Visit; client: Client
   ]);
 
   return (
-    <HeroCard gap="xs">
-      <Text variant="label">
-        {formatInTimeZone(scheduledStart, timeZone, 'EEEE d')} ·{' '}
-        {formatTimeRange(scheduledStart, scheduledEnd, timeZone)}
-      </Text>
-      <Text variant="title">{client?.name ?? 'Visit'}</Text>
-      <Text variant="meta">{details.join(' · ')}</Text>
-    </HeroCard>
+    <Touchable accessibilityHint="Edits the visit" onPress={onEdit}>
+      <HeroCard gap="xs">
+        <Text variant="label">
+          {formatInTimeZone(scheduledStart, timeZone, 'EEEE d')} ·{' '}
+          {formatTimeRange(scheduledStart, scheduledEnd, timeZone)}
+        </Text>
+        <Row gap="sm">
+          <Text variant="title" flex={1}>
+            {client?.name ?? 'Visit'}
+          </Text>
+          <Icon name="pen" size="small" color="muted" />
+        </Row>
+        <Text variant="meta">{details.join(' · ')}</Text>
+      </HeroCard>
+    </Touchable>
   );
 }

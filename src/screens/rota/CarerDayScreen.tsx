@@ -105,7 +105,9 @@ function CarerDayDetails({ carerDay, rotaDay }: { carerDay: CarerDay; rotaDay: R
           icon="calendar-day"
           title="No visits"
           message={`${getFirstName(staff.displayName)} has nothing planned on this day.`}
-          action={canPlan ? { label: 'Add a visit', onPress: openVisitForm } : undefined}
+          action={
+            canPlan && !absence ? { label: 'Add a visit', onPress: openVisitForm } : undefined
+          }
         />
       )}
       {isAbsenceSheetOpen && (

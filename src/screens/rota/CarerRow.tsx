@@ -28,8 +28,10 @@ export function CarerRow({ carerDay, scale, onPress }: CarerRowProps) {
     <Touchable onPress={onPress} style={styles.row}>
       <Row gap="md">
         <Avatar name={displayName} size="small" />
-        <Row flex={1} justify="between" wrap style={styles.heading}>
-          <Text variant="bodyStrong">{displayName}</Text>
+        <Row flex={1} justify="between" wrap>
+          <Text variant="bodyStrong" style={styles.name}>
+            {displayName}
+          </Text>
           <Text variant="meta">{formatWorkload(carerDay)}</Text>
         </Row>
       </Row>
@@ -47,5 +49,5 @@ export function CarerRow({ carerDay, scale, onPress }: CarerRowProps) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
-  heading: { columnGap: spacing.sm },
+  name: { paddingRight: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { afterAll } from 'vitest';
 import { createAgency } from '@/dev/fixtures/agency';
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 import { signInAs } from '@/dev/fixtures/signedInUser';
-import { createSeries } from '@/functions/src/rota/createSeries';
+import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { CLIENT_ACCESS } from '@/src/domain/clients/clientAccess';
 import {
@@ -53,7 +53,7 @@ export async function createRotaScenario() {
       endDate: getDate(3),
       ...overrides,
     });
-    await createSeries(agency.getContext(), [series]);
+    await addVisitSeries(agency, [series]);
     const readOccurrence = (dayOffset: number) =>
       agency.readVisit(getSeriesVisitId(series.id, getDate(dayOffset)));
     return { ...people, series, readOccurrence };

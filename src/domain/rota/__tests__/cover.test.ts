@@ -61,6 +61,12 @@ describe('rankCarers', () => {
     expect(getRanking({ availability })).toEqual(['dan', 'amy']);
   });
 
+  it('prefers a carer who has signed in to one who is only invited', () => {
+    const staff = [buildStaff({ id: 'amy' }), buildStaff({ id: 'dan', joinedAt: new Date() })];
+
+    expect(getRanking({ staff })).toEqual(['dan', 'amy']);
+  });
+
   it('prefers a carer to a manager', () => {
     const staff = [buildStaff({ id: 'priya', role: 'manager' }), buildStaff({ id: 'dan' })];
 
