@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/screens/shell/NotFoundScreen';
+export { DiaryScreen as default } from '@/src/screens/diary/DiaryScreen';

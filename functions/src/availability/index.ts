@@ -1,1 +1,1 @@
-export {};
+export { onAvailabilityWritten } from './reportConflict';

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
 import { defineCollection } from '../schema/collection';
-import { idSchema, localDateSchema, localTimeSchema } from '../schema/fields';
+import { idSchema, localDateSchema, localTimeSchema, type LocalDate } from '../schema/fields';
 import { toTimeRange, type TimeRange } from '../time/zonedTime';
 
 export const ALL_DAY = { start: '00:00', end: '23:59' };
+/** The most entries that one staff member's phone caches. */
+export const MAX_AVAILABILITY_ENTRIES = 500;
 
 export const availabilitySchema = z.object({
   id: idSchema,
@@ -27,4 +29,23 @@ export function getAvailabilityRange(
 ): TimeRange {
   const end = entry.end === ALL_DAY.end ? '00:00' : entry.end;
   return toTimeRange(entry.date, entry.start, end, timeZone);
+}
+
+export const AVAILABILITY_KIND_LABELS: Record<Availability['kind'], string> = {
+  available: 'Available',
+  unavailable: 'Unavailable',
+};
+
+export function coversWholeDay({ start, end }: Pick<Availability, 'start' | 'end'>): boolean {
+  return start === ALL_DAY.start && end === ALL_DAY.end;
+}
+
+export function canEditAvailability(entry: Availability, today: LocalDate): boolean {
+  return entry.markedBy === null && entry.date >= today;
+}
+
+/** "Available 07:00–14:00", "Unavailable all day" or "Absent all day". */
+export function formatAvailability(entry: Availability): string {
+  const label = entry.markedBy ? 'Absent' : AVAILABILITY_KIND_LABELS[entry.kind];
+  return coversWholeDay(entry) ? `${label} all day` : `${label} ${entry.start}–${entry.end}`;
 }

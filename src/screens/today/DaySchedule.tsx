@@ -9,6 +9,7 @@ import { useTable } from '@/src/hooks/useRecords';
 import { CompletedVisitsCard } from './CompletedVisitsCard';
 import { CurrentVisitCard } from './CurrentVisitCard';
 import { NoVisitsLeft } from './NoVisitsLeft';
+import { RotaChangesCard } from './RotaChangesCard';
 import { VisitSection } from './VisitSection';
 
 interface DayScheduleProps {
@@ -36,6 +37,7 @@ export function DaySchedule({ schedule, progressLabel, now }: DayScheduleProps) 
       {plannedVisits.length > 0 && (
         <StepProgressBar steps={plannedVisits.map(getProgressStep)} label={progressLabel} />
       )}
+      <RotaChangesCard now={now} />
       {currentVisit ? (
         <CurrentVisitCard
           visit={currentVisit}

@@ -1,14 +1,12 @@
 import { limit, query, where } from 'firebase/firestore';
 
-import { AVAILABILITY } from '@/src/domain/availability/availability';
+import { AVAILABILITY, MAX_AVAILABILITY_ENTRIES } from '@/src/domain/availability/availability';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
 import type { SubscriptionContext } from './context';
 import { mirrorQuery } from './mirrorQuery';
 import { getQueryWindow } from './queryWindow';
-
-const MAX_ENTRIES = 500;
 
 export function subscribeToAvailability(context: SubscriptionContext): Unsubscribe {
   const { timeZone } = context.store.getState().profile.organisation;
@@ -20,7 +18,7 @@ export function subscribeToAvailability(context: SubscriptionContext): Unsubscri
         context.database.getCollection(AVAILABILITY),
         where('staffId', '==', context.staffId),
         where('date', '>=', toLocalDate(getQueryWindow(context).start, timeZone)),
-        limit(MAX_ENTRIES),
+        limit(MAX_AVAILABILITY_ENTRIES),
       ),
   });
 }

@@ -1,0 +1,1 @@
+export { NewAvailabilityScreen as default } from '@/src/screens/availability/AvailabilityScreens';
