@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/screens/shell/NotFoundScreen';
+export { MessagesScreen as default } from '@/src/screens/messages/MessagesScreen';

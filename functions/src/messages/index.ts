@@ -1,1 +1,2 @@
-export {};
+export { onMessageCreated } from './deliverMessage';
+export { onReadReceiptWritten } from './applyReadReceipt';
