@@ -60,6 +60,11 @@ export function EditCarePlanScreen() {
     latest && latest.version > baseVersion && latest.body !== body.trim() ? latest : null;
   const closeSheet = () => setOpenSheet(null);
 
+  function changeBody(text: string): void {
+    const isUnchanged = latestQuery.data !== undefined && text === saved.body;
+    setDraft(isUnchanged ? null : { body: text, baseVersion });
+  }
+
   async function saveVersion(): Promise<void> {
     setIsSubmitted(true);
     if (!input.success) return;
@@ -125,7 +130,7 @@ export function EditCarePlanScreen() {
         hint={draft ? DRAFT_HINT : FORMATTING_HINT}
         isDisabled={isPending}
         value={body}
-        onChangeText={(text) => setDraft(text === saved.body ? null : { body: text, baseVersion })}
+        onChangeText={changeBody}
         error={isSubmitted || draft ? input.error?.issues[0]?.message : undefined}
       />
       {openSheet === 'preview' && (

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { DrawnMap } from '@/src/components/map/DrawnMap';
+import { AdaptiveMap } from '@/src/components/map/AdaptiveMap';
 import { MapScaffold } from '@/src/components/map/MapScaffold';
 import { ClientPin, UserPin } from '@/src/components/map/pins';
 import { Avatar } from '@/src/components/shared/Avatar';
@@ -9,7 +9,6 @@ import { IconButton } from '@/src/components/shared/IconButton';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailableScreen';
-import { useServices } from '@/src/context/ServicesContext';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useIsOnline } from '@/src/hooks/useSyncState';
 import { useVisitWithClient, type VisitWithClient } from '@/src/hooks/useVisitWithClient';
@@ -28,7 +27,6 @@ export function VisitMapScreen() {
 }
 
 function VisitMap({ visit, client }: VisitWithClient) {
-  const { components } = useServices();
   const externalApps = useExternalApps();
   const isOnline = useIsOnline();
   const origin = useRouteOrigin();
@@ -36,13 +34,11 @@ function VisitMap({ visit, client }: VisitWithClient) {
 
   const { position } = origin;
   const destination = { lat: client.lat, lng: client.lng };
-  // Google's tiles are blank without a connection.
-  const MapView = isOnline ? components.MapView : DrawnMap;
 
   return (
     <MapScaffold
       map={
-        <MapView
+        <AdaptiveMap
           region={region}
           geofence={{ center: destination, radiusMeters: client.geofenceMeters }}
           route={position ? { from: position, to: destination } : undefined}

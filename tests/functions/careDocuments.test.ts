@@ -1,0 +1,184 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+
+import { createAgency, type Agency } from '@/dev/fixtures/agency';
+import { readClientRecords } from '@/dev/fixtures/careRecords';
+import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
+import { getEntities } from '@/functions/src/shared/snapshots';
+import { AUDIT_EVENTS } from '@/src/domain/audit/auditEvent';
+import { ASSESSMENTS, SAVE_ASSESSMENT, type Assessment } from '@/src/domain/clients/assessment';
+import { CARE_PLANS, MAX_CARE_PLAN_LENGTH, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
+
+let agency: Agency;
+let manager: SignedInUser;
+let secondManager: SignedInUser;
+let outsideManager: SignedInUser;
+let clientId: string;
+let assessmentId: string;
+
+beforeAll(async () => {
+  agency = await createAgency();
+  manager = await signInAs(agency.manager);
+  secondManager = await signInAs(await agency.addStaff({ role: 'manager' }));
+  outsideManager = await signInAs((await createAgency()).manager);
+});
+
+beforeEach(async () => {
+  clientId = (await agency.addClient()).id;
+  assessmentId = randomUUID();
+});
+
+afterAll(() => Promise.all([manager, secondManager, outsideManager].map((user) => user.close())));
+
+async function readAuditSummaries(): Promise<string[]> {
+  const events = await agency.database
+    .getCollection(AUDIT_EVENTS)
+    .where('clientId', '==', clientId)
+    .get();
+  return getEntities(events)
+    .map(({ summary }) => summary)
+    .sort();
+}
+
+describe('saveCarePlan', () => {
+  const saveCarePlan = (body: string, baseVersion: number, user = manager) =>
+    user.callFunction(SAVE_CARE_PLAN, { clientId, body, baseVersion });
+  const readVersions = () => readClientRecords(agency, CARE_PLANS, clientId);
+
+  it('keeps each edit as a new version', async () => {
+    await saveCarePlan('First', 0);
+
+    await saveCarePlan('Second', 1);
+
+    expect(await readVersions()).toMatchObject([
+      { version: 1, body: 'First' },
+      { version: 2, body: 'Second', updatedBy: agency.manager.id },
+    ]);
+  });
+
+  it('writes an audit event', async () => {
+    await saveCarePlan('First', 0);
+
+    expect(await readAuditSummaries()).toEqual(['Saved version 1 of a care plan']);
+  });
+
+  it('adds no version for a repeated request', async () => {
+    await saveCarePlan('First', 0);
+
+    await saveCarePlan('First', 0);
+
+    expect(await readVersions()).toHaveLength(1);
+  });
+
+  it('refuses an outdated baseVersion', async () => {
+    await saveCarePlan('First', 0);
+
+    await expect(saveCarePlan('Other', 0, secondManager)).rejects.toMatchObject({
+      code: 'functions/aborted',
+      details: { field: 'baseVersion' },
+    });
+  });
+
+  it('accepts one of two simultaneous edits', async () => {
+    const results = await Promise.allSettled([
+      saveCarePlan('One', 0),
+      saveCarePlan('Other', 0, secondManager),
+    ]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
+  it("gives two clients' first versions different ids", async () => {
+    const otherClient = await agency.addClient();
+
+    await saveCarePlan('First', 0);
+    await manager.callFunction(SAVE_CARE_PLAN, {
+      clientId: otherClient.id,
+      body: 'First',
+      baseVersion: 0,
+    });
+
+    const plans = [
+      ...(await readVersions()),
+      ...(await readClientRecords(agency, CARE_PLANS, otherClient.id)),
+    ];
+    expect(new Set(plans.map(({ id }) => id)).size).toBe(2);
+  });
+
+  it('refuses a body over the length limit', async () => {
+    await expect(saveCarePlan('a'.repeat(MAX_CARE_PLAN_LENGTH + 1), 0)).rejects.toMatchObject({
+      details: { userMessage: 'Use 20,000 characters or fewer' },
+    });
+  });
+
+  it("refuses another organisation's client", async () => {
+    await expect(saveCarePlan('First', 0, outsideManager)).rejects.toMatchObject({
+      code: 'functions/not-found',
+    });
+
+    expect(await readVersions()).toEqual([]);
+  });
+});
+
+describe('saveAssessment', () => {
+  const saveAssessment = (overrides: Partial<Assessment> = {}, user = manager) =>
+    user.callFunction(SAVE_ASSESSMENT, {
+      id: assessmentId,
+      clientId,
+      revision: 0,
+      title: 'Falls risk',
+      body: 'High risk.',
+      completedAt: '2025-11-06',
+      archived: false,
+      ...overrides,
+    });
+  const readAssessments = () => readClientRecords(agency, ASSESSMENTS, clientId);
+
+  it('creates one assessment for a repeated request', async () => {
+    await saveAssessment();
+
+    await saveAssessment();
+
+    expect(await readAssessments()).toMatchObject([{ title: 'Falls risk', body: 'High risk.' }]);
+  });
+
+  it('names each kind of change in the audit log', async () => {
+    await saveAssessment();
+    await saveAssessment({ revision: 1, body: 'Low risk.' });
+    await saveAssessment({ revision: 2, archived: true });
+    await saveAssessment({ revision: 3, archived: false });
+
+    expect(await readAuditSummaries()).toEqual([
+      'Added an assessment',
+      'Archived an assessment',
+      'Edited an assessment',
+      'Restored an assessment',
+    ]);
+  });
+
+  it("does not overwrite another manager's edit", async () => {
+    await saveAssessment();
+    await saveAssessment({ revision: 1, body: 'Low risk.' }, secondManager);
+
+    await expect(saveAssessment({ revision: 1 })).rejects.toMatchObject({
+      code: 'functions/aborted',
+    });
+
+    expect(await readAssessments()).toMatchObject([{ body: 'Low risk.' }]);
+  });
+
+  it('refuses a future date', async () => {
+    await expect(saveAssessment({ completedAt: '2999-01-01' })).rejects.toMatchObject({
+      details: { field: 'completedAt' },
+    });
+  });
+
+  it("refuses another organisation's client", async () => {
+    await expect(saveAssessment({}, outsideManager)).rejects.toMatchObject({
+      code: 'functions/not-found',
+    });
+
+    expect(await readAssessments()).toEqual([]);
+  });
+});
