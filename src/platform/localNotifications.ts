@@ -9,6 +9,8 @@ export interface LocalNotification {
   body: string;
   /** The route that a tap opens. */
   route: string;
+  /** Suppresses the sound and the vibration. */
+  isSilent?: boolean;
 }
 
 /** The device's notification centre. */

@@ -53,6 +53,14 @@ describe('notifyManagersOfAlert', () => {
     expect(await readNotifications(agency, agency.manager)).toEqual([]);
   });
 
+  it('ignores an alert that is created already resolved', async () => {
+    const agency = await createAgency();
+
+    await notifyManagersOfAlert(agency.database, buildAlert({ status: 'resolved' }));
+
+    expect(await readNotifications(agency, agency.manager)).toEqual([]);
+  });
+
   it('notifies once when the trigger is repeated', async () => {
     const agency = await createAgency();
     const alert = buildAlert();

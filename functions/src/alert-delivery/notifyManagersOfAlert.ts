@@ -10,6 +10,7 @@ import type { OrgDatabase } from '../shared/database';
  * left out: their phone must stay silent during their own SOS.
  */
 export async function notifyManagersOfAlert(database: OrgDatabase, alert: Alert): Promise<void> {
+  if (alert.status !== 'open') return;
   const [managerIds, carerName] = await Promise.all([
     getActiveManagerIds(database),
     getCarerName(database, alert),

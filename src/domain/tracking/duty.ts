@@ -26,9 +26,7 @@ export function getDuty({ shiftStartedAt, visits, alerts }: DutySources, now: Da
   const visitInProgress = findVisitInProgress(visits);
   if (visitInProgress) return { visitId: visitInProgress.id, endsAt: null };
   if (!shiftStartedAt) return null;
-  if (alerts.some((alert) => isOngoingSos(alert, shiftStartedAt))) {
-    return { visitId: null, endsAt: null };
-  }
+  if (hasOngoingSos(alerts, shiftStartedAt)) return { visitId: null, endsAt: null };
 
   const endsAt = getShiftEnd(shiftStartedAt, visits);
   return now < endsAt ? { visitId: null, endsAt } : null;
@@ -43,9 +41,12 @@ export function isUnacknowledgedSos({ category, status }: Alert): boolean {
   return category === 'sos' && status === 'open';
 }
 
-/** An SOS that was acknowledged before the shift and never resolved does not extend it. */
-function isOngoingSos({ category, status, ackAt }: Alert, shiftStartedAt: Date): boolean {
-  return category === 'sos' && status !== 'resolved' && (!ackAt || ackAt >= shiftStartedAt);
+/** Ignores an SOS that was acknowledged before `shiftStartedAt` and never resolved. */
+export function hasOngoingSos(alerts: readonly Alert[], shiftStartedAt: Date): boolean {
+  return alerts.some(
+    ({ category, status, ackAt }) =>
+      category === 'sos' && status !== 'resolved' && (!ackAt || ackAt >= shiftStartedAt),
+  );
 }
 
 function getShiftEnd(shiftStartedAt: Date, visits: readonly Visit[]): Date {

@@ -3,40 +3,49 @@ import { Platform } from 'react-native';
 
 import type { LocalNotification, LocalNotifications } from '../localNotifications';
 
-const CHANNEL_ID = 'alerts';
-const IMMEDIATE_TRIGGER = { channelId: CHANNEL_ID };
-/** iOS truncates a trigger's date to whole seconds, so a date sooner than this can be in the past. */
-const MIN_SCHEDULE_DELAY_MS = 2_000;
-
-function createDateTrigger(showAt: Date): Notifications.NotificationTriggerInput {
-  // A past date throws on iOS and never fires on Android.
-  if (showAt.getTime() - Date.now() < MIN_SCHEDULE_DELAY_MS) return IMMEDIATE_TRIGGER;
-  return {
-    type: Notifications.SchedulableTriggerInputTypes.DATE,
-    date: showAt,
-    channelId: CHANNEL_ID,
-  };
-}
-
-/** Idempotent. Android 13 and later show the permission prompt only after a channel exists. */
-async function createAndroidChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** On Android the channel, not the notification, decides the sound and the vibration. */
+const ANDROID_CHANNELS = {
+  alerts: {
     name: 'Alerts, messages and reminders',
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
-  });
+  },
+  silent: {
+    name: 'Updates during your SOS',
+    importance: Notifications.AndroidImportance.LOW,
+    enableVibrate: false,
+  },
+};
+type ChannelId = keyof typeof ANDROID_CHANNELS;
+
+/** iOS truncates a trigger's date to whole seconds, so a date sooner than this can be in the past. */
+const MIN_SCHEDULE_DELAY_MS = 2_000;
+
+function createTrigger(
+  channelId: ChannelId,
+  showAt?: Date,
+): Notifications.NotificationTriggerInput {
+  // A past date throws on iOS and never fires on Android.
+  if (!showAt || showAt.getTime() - Date.now() < MIN_SCHEDULE_DELAY_MS) return { channelId };
+  return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: showAt, channelId };
+}
+
+/** Idempotent. Android 13 and later show the permission prompt only after a channel exists. */
+async function createAndroidChannel(channelId: ChannelId): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(channelId, ANDROID_CHANNELS[channelId]);
 }
 
 async function submitNotification(
-  { id, title, body, route }: LocalNotification,
-  trigger: Notifications.NotificationTriggerInput,
+  { id, title, body, route, isSilent = false }: LocalNotification,
+  showAt?: Date,
 ): Promise<void> {
-  await createAndroidChannel();
+  const channelId = isSilent ? 'silent' : 'alerts';
+  await createAndroidChannel(channelId);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { route } },
-    trigger,
+    content: { title, body, sound: !isSilent, data: { route } },
+    trigger: createTrigger(channelId, showAt),
   });
 }
 
@@ -61,15 +70,14 @@ export function createNativeLocalNotifications(): LocalNotifications {
     },
 
     async requestPermission() {
-      await createAndroidChannel();
+      await createAndroidChannel('alerts');
       const { granted } = await Notifications.requestPermissionsAsync();
       return granted ? 'granted' : 'denied';
     },
 
-    showNotification: (notification) => submitNotification(notification, IMMEDIATE_TRIGGER),
+    showNotification: (notification) => submitNotification(notification),
 
-    scheduleNotification: (notification, showAt) =>
-      submitNotification(notification, createDateTrigger(showAt)),
+    scheduleNotification: (notification, showAt) => submitNotification(notification, showAt),
 
     async cancelNotification(id) {
       await Notifications.cancelScheduledNotificationAsync(id);

@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useIsLocked } from '@/src/context/LockContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { useSession } from '@/src/context/SessionContext';
 
@@ -9,6 +10,7 @@ export function NotificationRouter() {
   const { localNotifications } = useServices();
   const { notifications, sos } = useSession();
   const pathname = usePathname();
+  const visibleRoute = useIsLocked() ? null : pathname;
 
   useEffect(
     () =>
@@ -20,9 +22,9 @@ export function NotificationRouter() {
   );
 
   useEffect(() => {
-    notifications.setVisibleRoute(pathname);
+    notifications.setVisibleRoute(visibleRoute);
     return () => notifications.setVisibleRoute(null);
-  }, [notifications, pathname]);
+  }, [notifications, visibleRoute]);
 
   return null;
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { SyncNotice } from '@/src/components/sync/SyncNotice';
 import { OverlayProviders } from '@/src/components/UiProviders';
+import { useIsLocked } from '@/src/context/LockContext';
 import { ScreenNoticeContext } from '@/src/context/ScreenNoticeContext';
 import { SessionContext } from '@/src/context/SessionContext';
 import type { Session } from '@/src/services/session/session';
@@ -27,7 +28,7 @@ export function SessionProviders({ session, children }: PropsWithChildren<{ sess
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>
-        <SosProvider>
+        <SosProvider isClientDataHidden={useIsLocked()}>
           <ScreenNoticeContext value={SYNC_NOTICE}>
             <OverlayProviders>{children}</OverlayProviders>
           </ScreenNoticeContext>

@@ -12,7 +12,7 @@ import { getVisitStatus } from '@/src/domain/visits/visitStatus';
 import { useNow } from '@/src/hooks/useNow';
 
 const REASON_APPEARANCES = [
-  { value: 'pin_wrong', icon: 'map-pin', tone: 'info' },
+  { value: 'pin_wrong', icon: 'location-dot', tone: 'teal' },
   { value: 'no_gps', icon: 'satellite-dish', tone: 'purple' },
   { value: 'arrived_after_end', icon: 'clock', tone: 'warning' },
 ] as const;
@@ -38,7 +38,7 @@ export function CannotStartSheet({ visit, onClose }: { visit: Visit; onClose: ()
   return (
     <ModalSheet
       title="I can’t start this visit"
-      subtitle="Carry on with care. A manager will put the record right."
+      subtitle="Carry on with care. A manager will correct the record."
       onClose={onClose}
       footer={<Button label="Send alert" onPress={submitForm} />}
     >
@@ -61,7 +61,7 @@ export function CannotStartSheet({ visit, onClose }: { visit: Visit; onClose: ()
         tone={position ? 'neutral' : 'warning'}
         message={
           position
-            ? 'Your location is sent too, so send this from the door.'
+            ? 'Includes your location, so stay at the door.'
             : 'Your location isn’t available. You can send this without it.'
         }
       />

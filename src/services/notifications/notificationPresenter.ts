@@ -10,10 +10,14 @@ export interface NotificationPresenter {
   stop(): void;
 }
 
-/** Registers `recipient` for push, and shows what arrives as local notifications. */
+/**
+ * Registers `recipient` for push, and shows what arrives as local notifications. They are silent
+ * while `isSosOngoing`, because a sound could reveal the user's SOS to someone nearby.
+ */
 export function startNotificationPresenter(
   services: Pick<DeviceServices, 'appLifecycle' | 'localNotifications' | 'pushGateway'>,
   recipient: PushRecipient,
+  isSosOngoing: () => boolean,
 ): NotificationPresenter {
   const { appLifecycle, localNotifications, pushGateway } = services;
   let visibleRoute: string | null = null;
@@ -22,7 +26,13 @@ export function startNotificationPresenter(
     const isOnScreen = route === visibleRoute && appLifecycle.getState() === 'active';
     if (kind === 'message' && isOnScreen) return;
     try {
-      await localNotifications.showNotification({ id, title, body, route });
+      await localNotifications.showNotification({
+        id,
+        title,
+        body,
+        route,
+        isSilent: isSosOngoing(),
+      });
     } catch (error) {
       console.warn(`showNotification failed for a notification of kind ${kind}`, error);
     }

@@ -57,7 +57,8 @@ export async function openSession(
   const sync = startSyncEngine(services, database, localState);
   const tracker = startTracker(services, { syncStore: sync.store, shift, pingQueue });
   const sos = createSosController(services, { sync, shift, tracker });
-  const notifications = startNotificationPresenter(services, { orgId, staffId, deliveryLog });
+  const recipient = { orgId, staffId, deliveryLog };
+  const notifications = startNotificationPresenter(services, recipient, shift.isSosOngoing);
   const stopVisitReminder = startVisitReminder(services, sync.store);
 
   return {

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { instantSchema } from '@/src/domain/schema/fields';
-import { getDuty, type Duty } from '@/src/domain/tracking/duty';
+import { getDuty, hasOngoingSos, type Duty } from '@/src/domain/tracking/duty';
 import type { DeviceServices } from '@/src/platform/services';
 
 import { combineSubscriptions } from '../combineSubscriptions';
@@ -28,6 +28,8 @@ export interface ShiftController {
   endShift(): void;
   /** Returns the duty at this instant, after ending an expired shift. It needs no timer. */
   refreshDuty(): Duty | null;
+  /** Returns whether an SOS of this shift is unresolved. */
+  isSosOngoing: () => boolean;
   stop(): Promise<void>;
 }
 
@@ -84,6 +86,11 @@ export async function openShiftController(
       applyShiftStart(store.getState().shiftStartedAt ?? estimateServerTime(syncStore, clock));
     },
     endShift: () => applyShiftStart(null),
+    isSosOngoing() {
+      const { shiftStartedAt } = store.getState();
+      const alerts = Object.values(syncStore.getState().records.alerts);
+      return shiftStartedAt !== null && hasOngoingSos(alerts, shiftStartedAt);
+    },
     stop() {
       clearInterval(expiryTimer);
       unsubscribe();

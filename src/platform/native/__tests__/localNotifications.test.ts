@@ -5,7 +5,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { createNativeLocalNotifications } from '../localNotifications';
 
 const expoNotifications = vi.hoisted(() => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { LOW: 4, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: vi.fn<(listener: (response: object) => void) => void>(),
   clearLastNotificationResponse: vi.fn(),
@@ -67,6 +67,14 @@ it('shows a notification at once if its time has passed', async () => {
   await createNativeLocalNotifications().scheduleNotification(NOTIFICATION, new Date(0));
 
   expect(getLastTrigger()).toEqual({ channelId: 'alerts' });
+});
+
+it('shows a silent notification without a sound, on the silent channel', async () => {
+  await createNativeLocalNotifications().showNotification({ ...NOTIFICATION, isSilent: true });
+
+  expect(expoNotifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    { content: { sound: false }, trigger: { channelId: 'silent' } },
+  ]);
 });
 
 it('reports the tap that launched the app', () => {

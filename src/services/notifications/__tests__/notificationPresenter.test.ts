@@ -9,11 +9,14 @@ import { buildNotification } from './buildNotification';
 
 const MESSAGE = buildNotification();
 
-async function createDeviceAtRoute(route: string): Promise<FakeDevice> {
+async function createDeviceAtRoute(
+  route: string,
+  { isSosOngoing = false } = {},
+): Promise<FakeDevice> {
   const device = createFakeDevice();
   const deliveryLog = await openDeliveryLog(await openEncryptedStore(device, 'manager'));
   const recipient = { orgId: 'org', staffId: 'manager', deliveryLog };
-  startNotificationPresenter(device, recipient).setVisibleRoute(route);
+  startNotificationPresenter(device, recipient, () => isSosOngoing).setVisibleRoute(route);
   return device;
 }
 
@@ -33,6 +36,16 @@ describe('NotificationPresenter', () => {
     await device.pushGateway.deliverNotification(MESSAGE);
 
     expect(device.localNotifications.getShownNotifications()).toMatchObject([{ id: MESSAGE.id }]);
+  });
+
+  it.each([true, false])('sets isSilent to isSosOngoing %s', async (isSosOngoing) => {
+    const device = await createDeviceAtRoute('/today', { isSosOngoing });
+
+    await device.pushGateway.deliverNotification(MESSAGE);
+
+    expect(device.localNotifications.getShownNotifications()).toMatchObject([
+      { isSilent: isSosOngoing },
+    ]);
   });
 
   it('shows an SOS reminder although its alert is on screen', async () => {
