@@ -1,0 +1,123 @@
+import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
+import type { Agency } from '@/dev/fixtures/agency';
+import { createVisitScenario } from '@/dev/fixtures/visitScenario';
+import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
+
+import { expect, test } from '../e2e/support/fixture';
+
+async function updateAlerts({ database }: Agency, changes: Partial<Alert>): Promise<void> {
+  const alerts = await database.getCollection(ALERTS).get();
+  await Promise.all(alerts.docs.map(({ ref }) => ref.update(changes)));
+}
+
+test('a shift, and trouble at the door', async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.setControls({ notificationPermission: 'undetermined', position: 'away' });
+  await phone.signIn(demo.staff.amy.email);
+  await expect(page.getByText('Peter Nowak')).toBeVisible();
+  await phone.capture('off-shift');
+
+  await page.getByRole('button', { name: 'Allow' }).click();
+  await page.getByRole('button', { name: 'Start shift' }).click();
+  await expect(page.getByText('On shift · sharing your location')).toBeVisible();
+  await phone.capture('on-shift');
+
+  await phone.setControls({ notificationPermission: 'denied', position: 'denied' });
+  await expect(page.getByText('On shift · location is off')).toBeVisible();
+  await phone.capture('permissions-denied');
+
+  await phone.setControls({ notificationPermission: 'granted', position: 'away' });
+  await page.getByRole('button', { name: 'Open visit' }).click();
+  await expect(page.getByText(/^You are 420 m away/)).toBeVisible();
+  await phone.capture('visit');
+
+  await page.getByRole('button', { name: 'I can’t start this visit' }).click();
+  await page.getByRole('radio', { name: 'The map pin is wrong' }).click();
+  await phone.capture('cannot-start');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'No answer at the door' }).click();
+  await page.getByLabel('What have you tried?').fill('Knocked three times. Curtains are closed.');
+  await phone.capture('no-answer');
+
+  await page.getByRole('button', { name: 'Send alert' }).click();
+  await expect(page.getByText('Sent to your managers')).toBeVisible();
+  await phone.capture('no-answer-sent');
+});
+
+test('an alert during a visit', async ({ openPhone }) => {
+  const { agency, carer } = await createVisitScenario({ status: 'in_progress' });
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(carer.email);
+  await page.getByRole('button', { name: /^Current visit: Margaret/ }).click();
+  await page.getByRole('button', { name: 'Raise alert' }).click();
+  await page.getByRole('button', { name: 'Send alert' }).click();
+  await expect(page.getByText('Say what happened')).toBeVisible();
+  await phone.capture('sheet-errors');
+
+  await page.getByRole('radio', { name: 'Fall' }).click();
+  await page
+    .getByLabel('What happened?')
+    .fill('Slipped getting out of her chair. Awake and talking, sore left wrist.');
+  await phone.capture('sheet');
+
+  await page.getByRole('button', { name: 'Send alert' }).click();
+  await expect(page.getByText('Sent to your managers')).toBeVisible();
+  await page.evaluate(() => window.preview.device.clock.setOffsetMs(61_000));
+  await expect(page.getByText('No one has seen this yet')).toBeVisible();
+  await phone.capture('unanswered');
+
+  const { id: managerId } = agency.manager;
+  await updateAlerts(agency, {
+    status: 'resolved',
+    ackBy: managerId,
+    ackAt: new Date(),
+    resolvedBy: managerId,
+    resolvedAt: new Date(),
+    resolutionNote: 'GP is visiting at 14:00. Her daughter has been told.',
+  });
+  await expect(page.getByText('This alert is resolved')).toBeVisible();
+  await phone.capture('resolved');
+
+  await phone.goToRoute('/my-alerts/unknown');
+  await expect(page.getByText('This alert is not on this phone')).toBeVisible();
+  await phone.capture('unavailable');
+});
+
+test('an SOS with no signal', async ({ openPhone }) => {
+  const { agency, carer } = await createVisitScenario({ status: 'in_progress' });
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(carer.email);
+  await expect(page.getByRole('button', { name: /^Current visit: Margaret/ })).toBeVisible();
+
+  // A running countdown would end before every variant is captured.
+  await page.evaluate(async () => {
+    const session = await window.preview.sessionManager.restoreSession();
+    session?.sos.store.setState({ status: 'countdown', remainingSeconds: 3 });
+  });
+  await phone.capture('sos-countdown');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await phone.setControls({ connection: 'offline' });
+  await page.getByRole('button', { name: 'SOS', exact: true }).click();
+  await expect(page.getByText(/^Trying again in/)).toBeVisible();
+  await phone.capture('sos-queued');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await phone.capture('today-with-sos');
+
+  await page.getByRole('button', { name: /^Lone-worker SOS/ }).click();
+  await phone.setControls({ connection: 'online' });
+  await expect(page.getByText('Sent to your managers')).toBeVisible();
+  await updateAlerts(agency, {
+    status: 'acknowledged',
+    ackBy: agency.manager.id,
+    ackAt: new Date(),
+  });
+  await expect(page.getByText('Priya Shah has seen this')).toBeVisible();
+  await phone.capture('sos-acknowledged');
+});
