@@ -1,1 +1,4 @@
-export {};
+export { acceptTimesheetReview } from './acceptTimesheetReview';
+export { addTimesheetAdjustment } from './addTimesheetAdjustment';
+export { continuePayExport, startInvoiceExport, startPayrollExport } from './exportCallables';
+export { deleteRate, saveChargeRate, savePayRate } from './rates';

@@ -1,3 +1,6 @@
+import { compact } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { CLIENTS } from '@/src/domain/clients/client';
 import {
   estimateTravel,
@@ -6,6 +9,12 @@ import {
   type TravelSettings,
 } from '@/src/domain/geo/travel';
 import { createTimesheetLine, TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
+import {
+  createReview,
+  getLineFlags,
+  getReviewId,
+  TIMESHEET_REVIEWS,
+} from '@/src/domain/pay/timesheetReview';
 import { getTravelSettings } from '@/src/domain/staff/profile';
 import { STAFF } from '@/src/domain/staff/staff';
 import { isValidPreviousVisit } from '@/src/domain/visits/previousVisit';
@@ -15,7 +24,7 @@ import type { OrgContext } from '../shared/context';
 import type { OrgDatabase } from '../shared/database';
 import { requireEntity } from '../shared/snapshots';
 
-/** Creates the timesheet line of a completed visit. A second call changes nothing. */
+/** Creates the timesheet line of a completed visit, and its review if it needs one. Idempotent. */
 export async function writeTimesheetLine(
   { database, organisation }: OrgContext,
   visit: Visit,
@@ -34,12 +43,35 @@ export async function writeTimesheetLine(
   await database.firestore.runTransaction(async (transaction) => {
     const lineRef = database.getCollection(TIMESHEET_LINES).doc(line.id);
     if ((await transaction.get(lineRef)).exists) return;
-    transaction.create(lineRef, line);
+
+    const flags = getLineFlags(visit, line, await isCompletedTwice(transaction, database, visit));
+    const isUnderReview = flags.length > 0;
+    const reviews = database.getCollection(TIMESHEET_REVIEWS);
+    if (isUnderReview) {
+      const review = createReview({ ...line, kind: 'line', flags });
+      transaction.set(reviews.doc(review.id), review);
+    }
+    transaction.delete(reviews.doc(getReviewId({ ...line, kind: 'in_progress' })));
+    transaction.create(lineRef, { ...line, isUnderReview });
     transaction.update(database.getCollection(VISITS).doc(visit.id), {
       travelMeters: travel.meters,
       travelSeconds: travel.seconds,
     });
   });
+}
+
+/** Reads lines, not visits, so that only the second of an original and its rebooking is flagged. */
+async function isCompletedTwice(
+  transaction: Transaction,
+  database: OrgDatabase,
+  visit: Visit,
+): Promise<boolean> {
+  const lines = await Promise.all(
+    compact([visit.rebookedFromVisitId, visit.rebookedAsVisitId]).map((visitId) =>
+      transaction.get(database.getCollection(TIMESHEET_LINES).doc(visitId)),
+    ),
+  );
+  return lines.some((line) => line.exists);
 }
 
 /** The journey to the first visit of the day is commuting and counts zero. */

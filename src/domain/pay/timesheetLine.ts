@@ -1,27 +1,17 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
-import { travelModeSchema, type TravelEstimate, type TravelMode } from '../geo/travel';
+import type { TravelEstimate, TravelMode } from '../geo/travel';
 import { defineCollection } from '../schema/collection';
-import { defaultToNull, idSchema, instantSchema, localDateSchema } from '../schema/fields';
+import { idSchema, instantSchema } from '../schema/fields';
 import { toLocalDate } from '../time/zonedTime';
 import { getPlannedMinutes, getRoundedMinutes, type Visit } from '../visits/visit';
+import { timesheetEntrySchema } from './timesheetEntry';
 
 /** The pay figures of one completed visit. `id` is the visit's id. */
-export const timesheetLineSchema = z.object({
-  id: idSchema,
+export const timesheetLineSchema = timesheetEntrySchema.extend({
   visitId: idSchema,
-  staffId: idSchema,
-  clientId: idSchema,
-  /** The local date of `arrivedAt`, which decides the pay period. */
-  date: localDateSchema,
   arrivedAt: instantSchema,
   departedAt: instantSchema,
-  plannedMinutes: z.int(),
-  workedMinutes: z.int(),
-  travelMinutes: z.int(),
-  travelMeters: z.int(),
-  travelMode: travelModeSchema,
-  exportedAt: defaultToNull(instantSchema),
 });
 export type TimesheetLine = z.infer<typeof timesheetLineSchema>;
 
@@ -36,7 +26,7 @@ export function createTimesheetLine(
   if (!carerId || !arrivedAt || !departedAt) {
     throw new Error(`Visit ${visit.id} must have carerId, arrivedAt and departedAt`);
   }
-  return {
+  return timesheetLineSchema.parse({
     id: visit.id,
     visitId: visit.id,
     staffId: carerId,
@@ -49,6 +39,5 @@ export function createTimesheetLine(
     travelMinutes: Math.round(travel.seconds / 60),
     travelMeters: travel.meters,
     travelMode: travel.travelMode,
-    exportedAt: null,
-  };
+  } satisfies z.input<typeof timesheetLineSchema>);
 }
