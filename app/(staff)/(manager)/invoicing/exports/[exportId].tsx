@@ -1,0 +1,1 @@
+export { InvoiceExportScreen as default } from '@/src/screens/pay-exports/ExportScreen';

@@ -1,0 +1,1 @@
+export { InvoiceExportListScreen as default } from '@/src/screens/pay-exports/ExportListScreen';

@@ -1,0 +1,1 @@
+export { NewInvoiceExportScreen as default } from '@/src/screens/invoicing/NewInvoiceExportScreen';

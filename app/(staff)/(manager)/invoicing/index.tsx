@@ -1,0 +1,1 @@
+export { InvoicingScreen as default } from '@/src/screens/invoicing/InvoicingScreen';

@@ -1,0 +1,1 @@
+export { ChargeRatesScreen as default } from '@/src/screens/rates/ChargeRatesScreen';

@@ -1,0 +1,1 @@
+export { CarerTimesheetScreen as default } from '@/src/screens/timesheets/CarerTimesheetScreen';

@@ -1,0 +1,1 @@
+export { PayrollExportScreen as default } from '@/src/screens/pay-exports/ExportScreen';

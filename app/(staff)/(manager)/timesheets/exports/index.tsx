@@ -1,0 +1,1 @@
+export { PayrollExportListScreen as default } from '@/src/screens/pay-exports/ExportListScreen';

@@ -1,0 +1,1 @@
+export { PayRatesScreen as default } from '@/src/screens/rates/PayRatesScreen';

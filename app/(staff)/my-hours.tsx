@@ -1,0 +1,1 @@
+export { MyHoursScreen as default } from '@/src/screens/my-hours/MyHoursScreen';

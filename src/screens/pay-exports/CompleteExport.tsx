@@ -1,0 +1,133 @@
+import { useState } from 'react';
+
+import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
+import { Button } from '@/src/components/shared/Button';
+import { Card } from '@/src/components/shared/Card';
+import { Divider } from '@/src/components/shared/Divider';
+import { IconCircle } from '@/src/components/shared/IconCircle';
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { ListCard } from '@/src/components/shared/ListCard';
+import { ListItem } from '@/src/components/shared/ListItem';
+import { SectionHeader } from '@/src/components/shared/SectionHeader';
+import { useSnackbar } from '@/src/components/shared/Snackbar';
+import { Statistic, StatisticRow } from '@/src/components/shared/Statistic';
+import { useServices } from '@/src/context/ServicesContext';
+import { useSession } from '@/src/context/SessionContext';
+import { Text } from '@/src/design-system/Text';
+import type { ExportFile } from '@/src/domain/pay/exportFile';
+import { formatMoney } from '@/src/domain/pay/money';
+import type { PayExport } from '@/src/domain/pay/payExport';
+import { formatCount } from '@/src/domain/text/format';
+import { useFetchedData } from '@/src/hooks/useFetchedData';
+import { useFormatByline } from '@/src/hooks/useFormatByline';
+import { fetchExportContent } from '@/src/services/pay/loadExport';
+
+import { ProgressCard } from './ProgressCard';
+
+const EXPORT_TEXTS = {
+  payroll: {
+    recipients: 'Carers',
+    advice: 'These files never change. A late visit or adjustment goes into your next export.',
+  },
+  invoice: {
+    recipients: 'Invoices',
+    advice:
+      'In Xero, open your sales invoices, choose Import and pick the file. The amounts exclude tax.',
+  },
+};
+
+export function CompleteExport({ payExport }: { payExport: PayExport }) {
+  const { database } = useSession();
+  const formatByline = useFormatByline();
+  const [downloadProgress, setDownloadProgress] = useState(0);
+  const { kind, id, entryCount, createdAt, authorId } = payExport;
+  const content = useFetchedData({
+    queryKey: ['exportContent', kind, id],
+    queryFn: () => fetchExportContent(database, payExport, setDownloadProgress),
+  });
+  if (!content.data) {
+    return (
+      <QueryPlaceholder
+        queries={[content]}
+        skeleton={
+          <ProgressCard
+            title="Getting your files"
+            detail={formatCount(entryCount, 'line')}
+            progress={downloadProgress}
+          />
+        }
+      />
+    );
+  }
+
+  const { visitCount, recipientCount, totalPence, unpricedRowCount, files } = content.data;
+  return (
+    <>
+      <Card>
+        <ListItem
+          isCompact
+          leading={<IconCircle icon="check" tone="success" />}
+          title="Ready to share"
+          subtitle={formatByline({ recordedAt: createdAt, authorId })}
+        />
+        <Divider />
+        <StatisticRow>
+          <Statistic
+            label={EXPORT_TEXTS[kind].recipients}
+            value={recipientCount.toLocaleString('en-GB')}
+          />
+          <Statistic label="Visits" value={visitCount.toLocaleString('en-GB')} />
+          {totalPence !== null && <Statistic label="Total" value={formatMoney(totalPence)} />}
+        </StatisticRow>
+      </Card>
+      {unpricedRowCount > 0 && (
+        <InlineMessage
+          tone="warning"
+          message={`${formatCount(unpricedRowCount, 'line')} had no pay rate, so only time and miles are given.`}
+        />
+      )}
+      <SectionHeader title="Files" detail="CSV" />
+      <ListCard>
+        {files.map((file, index) => (
+          <FileItem key={file.name} file={file} isPrimary={index === 0} />
+        ))}
+      </ListCard>
+      <Text variant="meta" align="center">
+        {EXPORT_TEXTS[kind].advice}
+      </Text>
+    </>
+  );
+}
+
+function FileItem({ file, isPrimary }: { file: ExportFile; isPrimary: boolean }) {
+  const { files } = useServices();
+  const showSnackbar = useSnackbar();
+
+  async function shareFile(): Promise<void> {
+    try {
+      await files.shareFile({ name: file.name, mimeType: 'text/csv', text: file.buildText() });
+    } catch {
+      showSnackbar({
+        tone: 'danger',
+        message: 'Couldn’t share the file. Free some space and try again.',
+      });
+    }
+  }
+
+  return (
+    <ListItem
+      title={file.title}
+      subtitle={file.description}
+      action={
+        <Button
+          isCompact
+          variant={isPrimary ? 'primary' : 'secondary'}
+          icon="arrow-up-from-bracket"
+          label="Share"
+          aria-label={`Share ${file.title}`}
+          onPress={shareFile}
+        />
+      }
+    />
+  );
+}

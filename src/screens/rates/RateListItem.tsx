@@ -1,0 +1,64 @@
+import { Avatar } from '@/src/components/shared/Avatar';
+import { IconCircle } from '@/src/components/shared/IconCircle';
+import { ListItem } from '@/src/components/shared/ListItem';
+import { Column } from '@/src/design-system/layout';
+import { Text } from '@/src/design-system/Text';
+import type { Tone } from '@/src/design-system/themes';
+import { formatMoney } from '@/src/domain/pay/money';
+import type { Rate, RateStatus } from '@/src/domain/pay/rates';
+import { formatDateWithYear } from '@/src/domain/time/format';
+
+import type { RateItemProps } from './RateListScreen';
+
+const STATUS_APPEARANCES: Record<RateStatus, { prefix: string; tone: Tone }> = {
+  upcoming: { prefix: 'Starts', tone: 'info' },
+  current: { prefix: 'Since', tone: 'success' },
+  replaced: { prefix: 'Old, from', tone: 'neutral' },
+};
+
+interface RateListItemProps extends RateItemProps<Rate> {
+  name: string;
+  pencePerHour: number;
+  details: string;
+}
+
+export function RateListItem({
+  rate,
+  status,
+  name,
+  pencePerHour,
+  details,
+  onPress,
+}: RateListItemProps) {
+  const { prefix, tone } = STATUS_APPEARANCES[status];
+  return (
+    <ListItem
+      leading={
+        rate.personId ? (
+          <Avatar name={name} />
+        ) : (
+          <IconCircle icon="users" tone="info" size="large" />
+        )
+      }
+      title={name}
+      subtitle={
+        <>
+          <Text
+            variant="metaStrong"
+            tone={tone}
+          >{`${prefix} ${formatDateWithYear(rate.effectiveFrom)}`}</Text>
+          <Text variant="meta">{details}</Text>
+        </>
+      }
+      trailing={
+        <Column align="end">
+          <Text variant="section" color={status === 'replaced' ? 'muted' : 'text'}>
+            {formatMoney(pencePerHour)}
+          </Text>
+          <Text variant="meta">an hour</Text>
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { AdjustmentSheet } from '@/src/components/pay/AdjustmentSheet';
+import { PeriodScreen } from '@/src/components/pay/PeriodScreen';
+import { useRoutePeriod } from '@/src/components/pay/useRoutePeriod';
+import { Button } from '@/src/components/shared/Button';
+
+import { CarerSummaryList } from './CarerSummaryList';
+import { PayrollExportSheet } from './PayrollExportSheet';
+
+export function TimesheetsScreen() {
+  const [period, setPeriod] = useState(useRoutePeriod());
+  const [openSheet, setOpenSheet] = useState<'export' | 'adjustment' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <PeriodScreen
+      title="Timesheets"
+      period={period}
+      onChangePeriod={setPeriod}
+      footer={
+        <Button
+          icon="arrow-up-from-bracket"
+          label="Export for payroll"
+          onPress={() => setOpenSheet('export')}
+        />
+      }
+    >
+      <CarerSummaryList period={period} onAddAdjustment={() => setOpenSheet('adjustment')} />
+      {openSheet === 'export' && <PayrollExportSheet period={period} onClose={closeSheet} />}
+      {openSheet === 'adjustment' && <AdjustmentSheet onClose={closeSheet} />}
+    </PeriodScreen>
+  );
+}

@@ -1,0 +1,131 @@
+import { sumBy } from 'es-toolkit';
+import {
+  count,
+  getAggregateFromServer,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  sum,
+  type Query,
+} from 'firebase/firestore';
+
+import { PENDING_ENTRY_FIELDS, type ExportKind } from '@/src/domain/pay/payExport';
+import { splitPeriodForChart, type Period } from '@/src/domain/pay/period';
+import { TIMESHEET_ADJUSTMENTS } from '@/src/domain/pay/timesheetAdjustment';
+import { sumTotals, type TimesheetEntry, type Totals } from '@/src/domain/pay/timesheetEntry';
+import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
+import type { LocalDate } from '@/src/domain/schema/fields';
+
+import type { Database } from '../database';
+import { buildEntriesQuery, buildOpenReviewsQuery } from './pay';
+
+export interface PeriodTotals {
+  period: Period;
+  totals: Totals;
+}
+
+export interface InvoicingTotals {
+  totals: Totals;
+  invoicedVisitCount: number;
+}
+
+/** Describes the entries that an export would include. */
+export interface PendingSummary {
+  entryCount: number;
+  /** Null if `entryCount` is 0. */
+  earliestDate: LocalDate | null;
+}
+
+/** Returns the totals of the lines, followed by the totals of the adjustments. */
+export async function fetchTotalsByEntryKind(
+  database: Database,
+  period: Period,
+  fieldValues: Partial<TimesheetEntry>,
+): Promise<Totals[]> {
+  const [lineTotals, adjustmentTotals] = await Promise.all([
+    aggregateEntries(buildEntriesQuery(database, TIMESHEET_LINES, period, fieldValues)),
+    aggregateEntries(buildEntriesQuery(database, TIMESHEET_ADJUSTMENTS, period, fieldValues)),
+  ]);
+  return [lineTotals, { ...adjustmentTotals, visitCount: 0 }];
+}
+
+export async function fetchTotals(
+  database: Database,
+  period: Period,
+  fieldValues: Partial<TimesheetEntry>,
+): Promise<Totals> {
+  return sumTotals(await fetchTotalsByEntryKind(database, period, fieldValues));
+}
+
+/** Returns the totals of each bar of the chart. Without `staffId` they cover every carer. */
+export function fetchChartTotals(
+  database: Database,
+  period: Period,
+  staffId?: string,
+): Promise<PeriodTotals[]> {
+  return Promise.all(
+    splitPeriodForChart(period).map(async (barPeriod) => ({
+      period: barPeriod,
+      totals: await fetchTotals(database, barPeriod, staffId ? { staffId } : {}),
+    })),
+  );
+}
+
+export async function fetchInvoicingTotals(
+  database: Database,
+  period: Period,
+): Promise<InvoicingTotals> {
+  const [totals, uninvoicedLines] = await Promise.all([
+    fetchTotals(database, period, { isChargeable: true }),
+    getCountFromServer(
+      buildEntriesQuery(database, TIMESHEET_LINES, period, {
+        isChargeable: true,
+        invoicedAt: null,
+      }),
+    ),
+  ]);
+  return { totals, invoicedVisitCount: totals.visitCount - uninvoicedLines.data().count };
+}
+
+export async function fetchPendingSummary(
+  database: Database,
+  kind: ExportKind,
+  endDate: LocalDate,
+): Promise<PendingSummary> {
+  const sources = [TIMESHEET_LINES, TIMESHEET_ADJUSTMENTS].map((collection) =>
+    buildEntriesQuery<TimesheetEntry>(
+      database,
+      collection,
+      { endDate },
+      PENDING_ENTRY_FIELDS[kind],
+    ),
+  );
+  const [counts, firstPages] = await Promise.all([
+    Promise.all(sources.map((source) => getCountFromServer(source))),
+    Promise.all(
+      sources.map((source) => getDocsFromServer(query(source, orderBy('date'), limit(1)))),
+    ),
+  ]);
+  const dates = firstPages.flatMap((page) => page.docs.map((entry) => entry.data().date));
+  return {
+    entryCount: sumBy(counts, (snapshot) => snapshot.data().count),
+    earliestDate: dates.sort()[0] ?? null,
+  };
+}
+
+export async function countOpenReviews(database: Database, endDate: LocalDate): Promise<number> {
+  return (await getCountFromServer(buildOpenReviewsQuery(database, endDate))).data().count;
+}
+
+async function aggregateEntries<Entry>(source: Query<Entry>): Promise<Totals> {
+  const snapshot = await getAggregateFromServer(source, {
+    visitCount: count(),
+    plannedMinutes: sum('plannedMinutes'),
+    workedMinutes: sum('workedMinutes'),
+    travelMinutes: sum('travelMinutes'),
+    travelMeters: sum('travelMeters'),
+  });
+  return snapshot.data();
+}
