@@ -59,6 +59,8 @@ function PresentedSheet({
 }: ModalSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Constant, because the library reads a shared value during render when `topInset` changes.
+  const [topInset] = useState(insets.top + spacing.sm);
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMounted = useCallback(() => sheetRef.current !== null, []);
@@ -119,7 +121,7 @@ function PresentedSheet({
       accessibilityLabel={null}
       stackBehavior="push"
       animationConfigs={ANIMATION_CONFIG}
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enablePanDownToClose={!hasUnsavedText}
