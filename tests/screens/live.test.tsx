@@ -79,7 +79,7 @@ describe('Live board', () => {
     await launchAppAs(agency.manager);
 
     await addAlert(agency, { category: 'sos', raisedBy: carer.id, batteryPercent: 18 });
-    await pressButton(/^SOS from Amy Khan/);
+    await pressButton(/SOS from Amy Khan/);
 
     expect(await screen.findByText('No position sent · battery 18%')).toBeOnTheScreen();
   });
@@ -145,7 +145,7 @@ describe('Alerts inbox', () => {
 
     await launchAppAs(agency.manager, `/alerts/${alert.id}`);
 
-    const name = /^(Move the pin to the carer|Rebook for now|Record attendance)/;
+    const name = /Move the pin to the carer|Rebook for now|Record attendance/;
     expect(await screen.findAllByRole('button', { name })).toHaveLength(3);
   });
 });
@@ -175,6 +175,15 @@ describe('Visit record', () => {
 
     expect(await screen.findByText('The leaving time must be after the arrival')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Forgot to end it');
+  });
+
+  it('lists every visit after the filters are cleared', async () => {
+    const { agency } = await createDueVisit(60);
+    await launchAppAs(agency.manager, `/visit-records?carerId=${agency.manager.id}`);
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByText('Today · Amy Khan')).toBeOnTheScreen();
   });
 
   it('shows the note of a rejected end', async () => {

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 
+import { Column } from '@/src/design-system/layout';
+import { Text } from '@/src/design-system/Text';
 import type { Client } from '@/src/domain/clients/client';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 
+import { WarningChips } from '../clients/WarningChips';
 import { Avatar } from '../shared/Avatar';
 import { IconButton } from '../shared/IconButton';
 import { ListItem } from '../shared/ListItem';
@@ -15,7 +18,12 @@ export function ClientLinkItem({ client }: { client: Client }) {
     <ListItem
       leading={<Avatar name={client.name} />}
       title={client.name}
-      subtitle={client.address}
+      subtitle={
+        <Column gap="xs">
+          <Text variant="meta">{client.address}</Text>
+          <WarningChips warnings={client.warnings} />
+        </Column>
+      }
       action={
         phone !== null && (
           <IconButton

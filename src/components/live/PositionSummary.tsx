@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { Client } from '@/src/domain/clients/client';
 import type { Position } from '@/src/domain/geo/positionFix';
 import { formatLocation, formatPhoneStatus } from '@/src/domain/live-board/formatPosition';
+import { useTimeZone } from '@/src/hooks/useProfile';
 
 import { InlineMessage } from '../shared/InlineMessage';
 
@@ -15,9 +16,10 @@ interface PositionSummaryProps {
 }
 
 export function PositionSummary({ position, batteryPercent, client, now }: PositionSummaryProps) {
+  const timeZone = useTimeZone();
   const lines = compact([
     position && formatLocation(position, client),
-    formatPhoneStatus(position, batteryPercent, now),
+    formatPhoneStatus(position, batteryPercent, now, timeZone),
   ]);
   return <InlineMessage icon="location-dot" message={lines.join('\n')} />;
 }

@@ -6,7 +6,7 @@ import { splitAddress } from '../clients/formatClient';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
 import { formatMeters, formatMiles } from '../geo/formatDistance';
 import type { Position } from '../geo/positionFix';
-import { formatDuration } from '../time/format';
+import { formatDuration, formatRelativeDateTime } from '../time/format';
 
 const MAX_DISTANCE_IN_METERS = 1000;
 
@@ -30,14 +30,17 @@ export function formatPhoneStatus(
   position: Position | null,
   batteryPercent: number | null,
   now: Date,
+  timeZone: string,
 ): string {
   return compact([
-    position ? formatPositionAge(position, now) : 'No position sent',
+    position ? formatPositionAge(position, now, timeZone) : 'No position sent',
     batteryPercent !== null && `battery ${batteryPercent}%`,
   ]).join(' · ');
 }
 
-function formatPositionAge(position: Position, now: Date): string {
+function formatPositionAge(position: Position, now: Date, timeZone: string): string {
   const minutes = differenceInMinutes(now, position.at);
-  return minutes < 1 ? 'Position just now' : `Position ${formatDuration(minutes)} old`;
+  if (minutes < 1) return 'Position just now';
+  if (minutes < 60) return `Position ${formatDuration(minutes)} old`;
+  return `Position: ${formatRelativeDateTime(position.at, now, timeZone)}`;
 }

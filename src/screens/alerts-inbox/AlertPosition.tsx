@@ -16,6 +16,7 @@ import {
   formatPhoneStatus,
 } from '@/src/domain/live-board/formatPosition';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
+import { useTimeZone } from '@/src/hooks/useProfile';
 
 import { useNewerPosition } from './useNewerPosition';
 
@@ -93,6 +94,7 @@ function PositionListItem({
   client,
   now,
 }: PositionListItemProps) {
+  const timeZone = useTimeZone();
   return (
     <ListItem
       leading={<IconCircle size="large" icon={icon} tone="neutral" />}
@@ -104,7 +106,7 @@ function PositionListItem({
               {formatLocation(position, client)}
             </Text>
           )}
-          <Text variant="meta">{formatPhoneStatus(position, batteryPercent, now)}</Text>
+          <Text variant="meta">{formatPhoneStatus(position, batteryPercent, now, timeZone)}</Text>
           <Text selectable variant="meta">
             {formatCoordinates(position)} · within {formatMeters(position.accuracyM)}
           </Text>

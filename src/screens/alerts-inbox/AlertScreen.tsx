@@ -1,14 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
-import { WarningChips } from '@/src/components/clients/WarningChips';
-import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
+import { RecordLoader } from '@/src/components/data/RecordLoader';
 import { AlertStatusChip } from '@/src/components/live/AlertStatusChip';
 import { CarerContactCard } from '@/src/components/live/CarerContactCard';
 import { ClientLinkItem } from '@/src/components/live/ClientLinkItem';
 import { Card } from '@/src/components/shared/Card';
-import { EmptyState } from '@/src/components/shared/EmptyState';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { Screen } from '@/src/components/shared/Screen';
 import { VisitLinkItem } from '@/src/components/visit-records/VisitLinkItem';
@@ -29,23 +27,10 @@ import { ResolveAlertSheet } from './ResolveAlertSheet';
 
 export function AlertScreen() {
   const { alertId } = useLocalSearchParams<{ alertId: string }>();
-  const alertQuery = useLiveDocument(ALERTS, alertId);
-  if (alertQuery.data) return <AlertDetails alert={alertQuery.data} />;
-
   return (
-    <Screen title="Alert">
-      {alertQuery.data === null ? (
-        <EmptyState
-          icon="bell-slash"
-          tone="neutral"
-          title="This alert no longer exists"
-          message="It may have been erased with a client’s records."
-          action={{ label: 'See all alerts', onPress: () => router.dismissTo('/alerts') }}
-        />
-      ) : (
-        <QueryPlaceholder queries={[alertQuery]} />
-      )}
-    </Screen>
+    <RecordLoader collection={ALERTS} id={alertId} title="Alert">
+      {(alert) => <AlertDetails alert={alert} />}
+    </RecordLoader>
   );
 }
 
@@ -74,7 +59,6 @@ function AlertDetails({ alert }: { alert: Alert }) {
         {client && <ClientLinkItem client={client} />}
         {visit && <VisitLinkItem title="Visit record" visit={visit} now={now} />}
       </ListCard>
-      {client && <WarningChips warnings={client.warnings} />}
       {client && <ClientContacts client={client} />}
       <AlertHistory alert={alert} now={now} />
       {isResolving && <ResolveAlertSheet alert={alert} onClose={() => setIsResolving(false)} />}

@@ -1,5 +1,4 @@
 import { differenceInMinutes } from 'date-fns';
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { Avatar } from '@/src/components/shared/Avatar';
@@ -8,12 +7,11 @@ import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
 import { formatDuration } from '@/src/domain/time/format';
-import { formatTimeOrDay } from '@/src/domain/time/formatTimeOrDay';
 import { getRoundedMinutes, type Visit } from '@/src/domain/visits/visit';
 import { getVisitStatus } from '@/src/domain/visits/visitStatus';
-import { useClientById } from '@/src/hooks/useClientsById';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
-import { useTimeZone } from '@/src/hooks/useProfile';
+
+import { VisitSubtitle } from './VisitSubtitle';
 
 interface BoardVisitItemProps {
   visit: Visit;
@@ -22,8 +20,6 @@ interface BoardVisitItemProps {
 
 export function BoardVisitItem({ visit, now }: BoardVisitItemProps) {
   const getStaffName = useGetStaffName();
-  const client = useClientById(visit.clientId);
-  const startTime = formatTimeOrDay(visit.arrivedAt ?? visit.scheduledStart, now, useTimeZone());
   const carerName = visit.carerId && getStaffName(visit.carerId);
 
   return (
@@ -36,7 +32,7 @@ export function BoardVisitItem({ visit, now }: BoardVisitItemProps) {
         )
       }
       title={carerName ?? 'Unassigned'}
-      subtitle={compact([client?.name, startTime]).join(' · ')}
+      subtitle={<VisitSubtitle visit={visit} />}
       trailing={<OutcomeChip visit={visit} now={now} />}
       onPress={() => router.push(`/visit-records/${visit.id}`)}
     />

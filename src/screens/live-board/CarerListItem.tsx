@@ -1,14 +1,11 @@
-import { compact } from 'es-toolkit';
-
 import { Avatar } from '@/src/components/shared/Avatar';
+import { Chip } from '@/src/components/shared/Chip';
 import { ListItem } from '@/src/components/shared/ListItem';
-import type { ActiveCarer } from '@/src/domain/live-board/activeCarers';
-import { formatTimeOrDay } from '@/src/domain/time/formatTimeOrDay';
-import { useClientById } from '@/src/hooks/useClientsById';
+import { formatCarerStatus, type ActiveCarer } from '@/src/domain/live-board/activeCarers';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
-import { useTimeZone } from '@/src/hooks/useProfile';
 
-import { CarerStatusChip } from './CarerStatusChip';
+import { CARER_STATUS_TONES } from './carerStatusTones';
+import { VisitSubtitle } from './VisitSubtitle';
 
 interface CarerListItemProps {
   carer: ActiveCarer;
@@ -19,22 +16,16 @@ interface CarerListItemProps {
 
 export function CarerListItem({ carer, now, isCompact, onPress }: CarerListItemProps) {
   const getStaffName = useGetStaffName();
-  const timeZone = useTimeZone();
-  const client = useClientById(carer.visit?.clientId);
   const name = getStaffName(carer.staffId);
-  const arrivedAt = carer.visit?.arrivedAt;
+  const tone = CARER_STATUS_TONES[carer.status];
 
   return (
     <ListItem
       isCompact={isCompact}
-      leading={<Avatar name={name} />}
+      leading={<Avatar name={name} tone={carer.status === 'current' ? undefined : tone} />}
       title={name}
-      subtitle={
-        arrivedAt
-          ? compact([client?.name, formatTimeOrDay(arrivedAt, now, timeZone)]).join(' · ')
-          : 'Between visits'
-      }
-      trailing={<CarerStatusChip carer={carer} now={now} />}
+      subtitle={carer.visit ? <VisitSubtitle visit={carer.visit} /> : 'Between visits'}
+      trailing={<Chip label={formatCarerStatus(carer, now)} tone={tone} />}
       onPress={onPress}
     />
   );

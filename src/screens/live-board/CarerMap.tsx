@@ -12,7 +12,7 @@ import { clusterCarers, type CarerCluster } from '@/src/domain/live-board/carerC
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import type { MapMarker, MapViewProps } from '@/src/platform/mapView';
 
-import { CARER_STATUS_TONES } from './CarerStatusChip';
+import { CARER_STATUS_TONES } from './carerStatusTones';
 
 /** The size assumed until the first layout event. */
 const INITIAL_SIZE = { width: 354, height: 210 };

@@ -13,7 +13,7 @@ import { formatCarerStatus, type ActiveCarer } from '@/src/domain/live-board/act
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 
-import { CARER_STATUS_TONES } from './CarerStatusChip';
+import { CARER_STATUS_TONES } from './carerStatusTones';
 
 interface CarerSheetProps {
   carer: ActiveCarer;

@@ -9,6 +9,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { ListSkeleton, Skeleton } from '@/src/components/shared/Skeleton';
 import { BOARD_REFRESH_INTERVAL_MS, type BoardTab } from '@/src/domain/live-board/boardVisits';
 import { formatLongDay } from '@/src/domain/time/format';
+import { useKeepAwakeWhileFocused } from '@/src/hooks/useKeepAwakeWhileFocused';
 import { useNow, useToday } from '@/src/hooks/useNow';
 
 import { BoardList } from './BoardList';
@@ -18,7 +19,6 @@ import { SelectedCarersSheet } from './SelectedCarersSheet';
 import { useActiveCarers } from './useActiveCarers';
 import { useBoardVisits } from './useBoardVisits';
 import { useCarerSelection } from './useCarerSelection';
-import { useKeepAwakeWhileFocused } from './useKeepAwakeWhileFocused';
 
 export function LiveBoardScreen() {
   const today = useToday();

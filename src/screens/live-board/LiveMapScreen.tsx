@@ -18,6 +18,7 @@ import {
   type CarerCluster,
 } from '@/src/domain/live-board/carerClusters';
 import { formatCount } from '@/src/domain/text/format';
+import { useKeepAwakeWhileFocused } from '@/src/hooks/useKeepAwakeWhileFocused';
 import { useNow } from '@/src/hooks/useNow';
 
 import { CarerListItem } from './CarerListItem';
@@ -25,7 +26,6 @@ import { CarerMap } from './CarerMap';
 import { SelectedCarersSheet } from './SelectedCarersSheet';
 import { useActiveCarers } from './useActiveCarers';
 import { useCarerSelection } from './useCarerSelection';
-import { useKeepAwakeWhileFocused } from './useKeepAwakeWhileFocused';
 
 /** "See all" lists the rest, so the panel leaves room for the map. */
 const MAX_LISTED_CARER_COUNT = 3;

@@ -6,7 +6,7 @@ import { formatCount } from '@/src/domain/text/format';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 
 import { CarerSheet } from './CarerSheet';
-import { CARER_STATUS_TONES } from './CarerStatusChip';
+import { CARER_STATUS_TONES } from './carerStatusTones';
 
 interface SelectedCarersSheetProps {
   carers: readonly ActiveCarer[];

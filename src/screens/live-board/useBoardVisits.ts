@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
@@ -14,6 +13,9 @@ import {
 
 import { useDayStart } from './useDayStart';
 
+/** Corrects the count after a failed request. */
+const COUNT_REFETCH_INTERVAL_MS = 60_000;
+
 /** Listens to the visits that are due or missed, and counts the completed ones on the server. */
 export function useBoardVisits(visitsInProgress: readonly Visit[], now: Date) {
   const { database } = useSession();
@@ -22,8 +24,7 @@ export function useBoardVisits(visitsInProgress: readonly Visit[], now: Date) {
   const dueQuery = useLiveQuery(buildDueVisitsQuery(database, dayStart, getDueVisitsCutoff(now)));
 
   // The cutoff moves every quarter of an hour. The board keeps its visits while the new query loads.
-  const [dueVisits, setDueVisits] = useState(dueQuery.data);
-  if (dueQuery.data && dueQuery.data !== dueVisits) setDueVisits(dueQuery.data);
+  const dueVisits = useLastDefinedValue(dueQuery.data);
 
   const visits = [...visitsInProgress, ...(dueVisits ?? []), ...(missedQuery.data ?? [])];
   const completedCountQuery = useFetchedData({
@@ -37,15 +38,21 @@ export function useBoardVisits(visitsInProgress: readonly Visit[], now: Date) {
         .join(),
     ],
     queryFn: () => countCompletedVisits(database, dayStart),
-    placeholderData: keepPreviousData,
+    refetchInterval: COUNT_REFETCH_INTERVAL_MS,
   });
 
   const queries = [missedQuery, dueQuery, completedCountQuery];
-  const completedCount = completedCountQuery.data;
+  const completedCount = useLastDefinedValue(completedCountQuery.data);
   const isLoaded =
     dueVisits && !dueQuery.hasError && missedQuery.data && completedCount !== undefined;
   const board = isLoaded
     ? { unfinishedVisits: groupUnfinishedVisits(visits, dayStart, now), completedCount }
     : undefined;
   return { board, queries };
+}
+
+function useLastDefinedValue<Value>(value: Value | undefined): Value | undefined {
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== undefined && value !== lastValue) setLastValue(value);
+  return value ?? lastValue;
 }

@@ -1,12 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
+import { RecordLoader } from '@/src/components/data/RecordLoader';
 import { CarerContactCard } from '@/src/components/live/CarerContactCard';
 import { ClientLinkItem } from '@/src/components/live/ClientLinkItem';
 import { Button } from '@/src/components/shared/Button';
 import { Card } from '@/src/components/shared/Card';
-import { EmptyState } from '@/src/components/shared/EmptyState';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { Screen } from '@/src/components/shared/Screen';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
@@ -19,7 +18,6 @@ import { getRecordActions, type Remedy } from '@/src/domain/visit-records/record
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { getVisitStatus } from '@/src/domain/visits/visitStatus';
 import { useClientById } from '@/src/hooks/useClientsById';
-import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 import { useNow } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
@@ -32,26 +30,10 @@ import { RejectedUpdates } from './RejectedUpdates';
 
 export function VisitRecordScreen() {
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
-  const visitQuery = useLiveDocument(VISITS, visitId);
-  if (visitQuery.data) return <VisitRecord visit={visitQuery.data} />;
-
   return (
-    <Screen title="Visit record">
-      {visitQuery.data === null ? (
-        <EmptyState
-          icon="calendar-xmark"
-          tone="neutral"
-          title="This visit no longer exists"
-          message="It may have been taken off the rota, or erased with a client’s records."
-          action={{
-            label: 'See all visit records',
-            onPress: () => router.dismissTo('/visit-records'),
-          }}
-        />
-      ) : (
-        <QueryPlaceholder queries={[visitQuery]} />
-      )}
-    </Screen>
+    <RecordLoader collection={VISITS} id={visitId} title="Visit record">
+      {(visit) => <VisitRecord visit={visit} />}
+    </RecordLoader>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
@@ -10,7 +10,6 @@ import { CardList } from '@/src/components/shared/CardList';
 import { EmptyState } from '@/src/components/shared/EmptyState';
 import { Screen } from '@/src/components/shared/Screen';
 import { useSession } from '@/src/context/SessionContext';
-import type { LocalDate } from '@/src/domain/schema/fields';
 import { getDayRange } from '@/src/domain/time/zonedTime';
 import { useNow } from '@/src/hooks/useNow';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
@@ -19,14 +18,29 @@ import { buildVisitRecordsQuery } from '@/src/services/firestore/queries/visitRe
 
 import { VisitRecordItem } from './VisitRecordItem';
 
+type FilterName = 'clientId' | 'carerId' | 'date';
+
+/** Returns the handlers of an input whose value is the route parameter `name`. */
+function createFilterHandlers(name: FilterName) {
+  return {
+    onChange: (value: string) => router.setParams({ [name]: value }),
+    onClear: () => router.setParams({ [name]: undefined }),
+  };
+}
+
+function clearFilters(): void {
+  router.setParams({ clientId: undefined, carerId: undefined, date: undefined });
+}
+
 export function VisitRecordsScreen() {
   const { database } = useSession();
   const timeZone = useTimeZone();
   const now = useNow();
-  const params = useLocalSearchParams<{ clientId?: string; carerId?: string }>();
-  const [clientId, setClientId] = useState(params.clientId ?? null);
-  const [carerId, setCarerId] = useState(params.carerId ?? null);
-  const [date, setDate] = useState<LocalDate | null>(null);
+  const {
+    clientId = null,
+    carerId = null,
+    date = null,
+  } = useLocalSearchParams<Partial<Record<FilterName, string>>>();
   // A bound that followed the clock would restart the query, and the list would lose its pages.
   const [openedAt] = useState(now);
 
@@ -35,12 +49,6 @@ export function VisitRecordsScreen() {
     buildVisitRecordsQuery(database, { clientId, carerId, ...range }),
   );
   const isFiltered = [clientId, carerId, date].some((filter) => filter !== null);
-
-  function clearFilters(): void {
-    setClientId(null);
-    setCarerId(null);
-    setDate(null);
-  }
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -67,23 +75,21 @@ export function VisitRecordsScreen() {
                 label="Client"
                 placeholder="All clients"
                 value={clientId}
-                onChange={setClientId}
-                onClear={() => setClientId(null)}
+                {...createFilterHandlers('clientId')}
               />
               <CarerSelectInput
+                isInactiveListed
                 label="Carer"
                 placeholder="All carers"
                 value={carerId}
-                onChange={setCarerId}
-                onClear={() => setCarerId(null)}
+                {...createFilterHandlers('carerId')}
               />
             </FieldRow>
             <DateInput
               label="Date"
               placeholder="Up to now"
               value={date}
-              onChange={setDate}
-              onClear={() => setDate(null)}
+              {...createFilterHandlers('date')}
             />
           </>
         }

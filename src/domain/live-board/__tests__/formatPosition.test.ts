@@ -29,10 +29,18 @@ describe('formatPhoneStatus', () => {
   it('states the age of the position and the battery level', () => {
     const position = buildLatestPosition({ at: subMinutes(NOW, 14) });
 
-    expect(formatPhoneStatus(position, 18, NOW)).toBe('Position 14 min old · battery 18%');
+    expect(formatPhoneStatus(position, 18, NOW, 'Europe/London')).toBe(
+      'Position 14 min old · battery 18%',
+    );
+  });
+
+  it('states the time of a position that is an hour old', () => {
+    const position = buildLatestPosition({ at: subMinutes(NOW, 60) });
+
+    expect(formatPhoneStatus(position, null, NOW, 'Europe/London')).toBe('Position: Today 09:00');
   });
 
   it('includes a battery level of 0', () => {
-    expect(formatPhoneStatus(null, 0, NOW)).toBe('No position sent · battery 0%');
+    expect(formatPhoneStatus(null, 0, NOW, 'Europe/London')).toBe('No position sent · battery 0%');
   });
 });

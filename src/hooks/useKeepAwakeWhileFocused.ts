@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 
 import { useServices } from '@/src/context/ServicesContext';
 
-/** Stops the display from sleeping, because alerts reach only an app that is running. */
+/** Stops the display from sleeping, which would suspend the app. */
 export function useKeepAwakeWhileFocused(): void {
   const { display } = useServices();
   useFocusEffect(
