@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { Coordinates } from '../geo/coordinates';
 import { estimateTravel, type TravelSettings } from '../geo/travel';
@@ -12,7 +12,7 @@ export type ClientLocations = Readonly<Record<string, Coordinates>>;
 
 /** What occupies one carer's time. */
 export interface Commitments {
-  /** Excludes cancelled visits. */
+  /** The uncancelled visits, in time order. */
   visits: readonly Visit[];
   unavailableRanges: readonly TimeRange[];
   travelSettings: TravelSettings;
@@ -41,10 +41,13 @@ export function findClashes(
   commitments: Commitments,
   clientLocations: ClientLocations,
 ): Clash[] {
-  return [
+  const { previousVisit, nextVisit } = findAdjacentVisits(visit, commitments.visits);
+  const { travelSettings } = commitments;
+  return compact([
     ...findTimeClashes(visit, commitments),
-    ...findTravelClashes(visit, commitments, clientLocations),
-  ];
+    previousVisit && findTravelClash(visit, 'from', previousVisit, travelSettings, clientLocations),
+    nextVisit && findTravelClash(visit, 'to', nextVisit, travelSettings, clientLocations),
+  ]);
 }
 
 export function findTimeClashes(
@@ -62,36 +65,32 @@ export function findTimeClashes(
   ];
 }
 
-function findTravelClashes(
+function findTravelClash(
   visit: PlannedVisit,
-  { visits, travelSettings }: Commitments,
+  direction: 'from' | 'to',
+  otherVisit: Visit,
+  travelSettings: TravelSettings,
   clientLocations: ClientLocations,
-): Clash[] {
-  const { previousVisit, nextVisit } = findAdjacentVisits(visit, visits);
-
-  function checkJourney(direction: 'from' | 'to', otherVisit: Visit | undefined): Clash[] {
-    if (!otherVisit) return [];
-    const [origin, destination] = direction === 'from' ? [otherVisit, visit] : [visit, otherVisit];
-    const travelMinutes = getTravelMinutes(origin, destination, travelSettings, clientLocations);
-    const gapMinutes = getRoundedMinutes(origin.scheduledEnd, destination.scheduledStart);
-    if (travelMinutes <= gapMinutes) return [];
-    return [{ kind: 'travel', direction, otherVisit, travelMinutes, gapMinutes }];
-  }
-
-  return [...checkJourney('from', previousVisit), ...checkJourney('to', nextVisit)];
+): Clash | null {
+  const [origin, destination] = direction === 'from' ? [otherVisit, visit] : [visit, otherVisit];
+  const travelMinutes = getTravelMinutes(origin, destination, travelSettings, clientLocations);
+  const gapMinutes = getRoundedMinutes(origin.scheduledEnd, destination.scheduledStart);
+  if (travelMinutes <= gapMinutes) return null;
+  return { kind: 'travel', direction, otherVisit, travelMinutes, gapMinutes };
 }
 
-/** Returns the last of `visits` to end before `visit`, and the first to start after it. */
+/** Returns the visits just before and just after `visit`. `visits` must be in time order. */
 export function findAdjacentVisits(
   visit: PlannedVisit,
   visits: readonly Visit[],
 ): { previousVisit: Visit | undefined; nextVisit: Visit | undefined } {
-  const getStart = (other: PlannedVisit) => other.scheduledStart.getTime();
-  const getEnd = (other: PlannedVisit) => other.scheduledEnd.getTime();
+  const startMs = visit.scheduledStart.getTime();
+  const endMs = visit.scheduledEnd.getTime();
   const otherVisits = visits.filter((other) => other.id !== visit.id);
-  const earlierVisits = otherVisits.filter((other) => getEnd(other) <= getStart(visit));
-  const laterVisits = otherVisits.filter((other) => getStart(other) >= getEnd(visit));
-  return { previousVisit: maxBy(earlierVisits, getEnd), nextVisit: minBy(laterVisits, getStart) };
+  return {
+    previousVisit: otherVisits.findLast((other) => other.scheduledEnd.getTime() <= startMs),
+    nextVisit: otherVisits.find((other) => other.scheduledStart.getTime() >= endMs),
+  };
 }
 
 /** Returns 0 if either visit is undefined or its client's location is unknown. */

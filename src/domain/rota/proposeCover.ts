@@ -35,7 +35,7 @@ export function proposeCover(
     proposals.push({ visit, freeCandidates, candidate });
     carerDays = carerDays.map((carerDay) =>
       carerDay.staff.id === candidate?.staff.id
-        ? { ...carerDay, visits: [...carerDay.visits, visit] }
+        ? { ...carerDay, visits: sortBy([...carerDay.visits, visit], ['scheduledStart']) }
         : carerDay,
     );
   }

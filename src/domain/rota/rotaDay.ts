@@ -6,7 +6,7 @@ import type { Organisation } from '../organisation/organisation';
 import type { LocalDate } from '../schema/fields';
 import type { Staff } from '../staff/staff';
 import { getDayRange, type TimeRange } from '../time/zonedTime';
-import { getPlannedMinutes, type Visit } from '../visits/visit';
+import { getRoundedMinutes, type Visit } from '../visits/visit';
 import {
   findClashes,
   getTravelMinutes,
@@ -37,6 +37,7 @@ export interface CarerDay extends Commitments {
   dayVisits: Visit[];
   dayAvailability: Availability[];
   availableRanges: TimeRange[];
+  /** Counts only this day's part of an overnight visit. */
   plannedMinutes: number;
   /** Holds only visits that have a clash and can still be changed. */
   clashesByVisitId: Map<string, Clash[]>;
@@ -88,7 +89,7 @@ export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
         ['start'],
       ),
       availableRanges: getRanges(entries, 'available', organisation.timeZone),
-      plannedMinutes: sumBy(dayVisits, getPlannedMinutes),
+      plannedMinutes: sumBy(dayVisits, (visit) => getMinutesWithin(visit, dayRange)),
       clashesByVisitId: new Map(visitClashes.filter(([, clashes]) => clashes.length > 0)),
     };
   }
@@ -119,6 +120,16 @@ export function getRanges(
     else if (end > lastRange.end) lastRange.end = end;
   }
   return mergedRanges;
+}
+
+function getMinutesWithin(
+  { scheduledStart, scheduledEnd }: Visit,
+  { start, end }: TimeRange,
+): number {
+  return getRoundedMinutes(
+    scheduledStart > start ? scheduledStart : start,
+    scheduledEnd < end ? scheduledEnd : end,
+  );
 }
 
 function canAttend(carerDay: CarerDay | undefined, visit: Visit): boolean {

@@ -103,3 +103,9 @@ it.each([
     expect(getTimelineScale(rotaDay, 'Europe/London').labels[0]).toBe(expectedLabel);
   },
 );
+
+it("counts only the day's part of an overnight visit in plannedMinutes", () => {
+  const { carerDays } = buildTestRota({ visits: [planVisit('amy', '22:00', '07:00')] });
+
+  expect(carerDays[0]?.plannedMinutes).toBe(120);
+});
