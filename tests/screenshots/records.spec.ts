@@ -97,7 +97,7 @@ test('a manager edits the documents and reads the logs', async ({ openPhone }) =
   await phone.goToRoute(`/clients/${clientId}/care-plan`);
   await captureWithText(phone, 'manager-care-plan', 'About Peggy');
   await pressButton(phone, 'Edit care plan');
-  await captureWithText(phone, 'editor', 'Put each heading');
+  await captureWithText(phone, 'editor', 'Give headings');
   await phone.page.getByLabel('Care plan text').fill(`${body}\n\nEvenings\nClose the curtains.`);
   await addClientRecords(demo, CARE_PLANS, [
     buildCarePlan({
@@ -152,7 +152,7 @@ test('a client without records', async ({ openPhone }) => {
     [`/visits/${visit.id}/logs`, 'log-read-only', 'No pain scores yet'],
     [`/visits/${visit.id}/map`, 'map-town-pin', 'Leave by'],
     [`/clients/${client.id}/care-plan`, 'manager-care-plan-empty', 'Write care plan'],
-    [`/clients/${client.id}/care-plan/edit`, 'editor-empty', 'Put each heading'],
+    [`/clients/${client.id}/care-plan/edit`, 'editor-empty', 'Give headings'],
     [`/clients/${client.id}/assessments`, 'manager-assessments-empty', 'No assessments yet'],
   ] as const) {
     await phone.goToRoute(route);

@@ -7,7 +7,7 @@ import { parseDocument, type DocumentLine } from '@/src/domain/clients/documentT
 
 import { Card } from '../shared/Card';
 
-export const FORMATTING_HINT = 'Put each heading on its own line. Start list items with a dash.';
+export const FORMATTING_HINT = 'Give headings their own line. Use dashes for lists.';
 
 /** The plain text of a care plan or assessment, with its headings and lists styled. */
 export function DocumentCard({ body }: { body: string }) {

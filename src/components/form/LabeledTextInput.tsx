@@ -31,6 +31,8 @@ export interface LabeledTextInputProps
   /** A control at the end of the input. */
   action?: ReactNode;
   isDisabled?: boolean;
+  /** Marks the input as invalid when its error is shown elsewhere. */
+  isInvalid?: boolean;
   /** Starts a `multiline` input at the height of one line. */
   isCompact?: boolean;
   /** Makes a `multiline` input fill its parent. */
@@ -48,6 +50,7 @@ export function LabeledTextInput({
   suffix,
   action,
   isDisabled = false,
+  isInvalid = Boolean(error),
   isCompact = false,
   isFullHeight = false,
   isPill = false,
@@ -73,7 +76,7 @@ export function LabeledTextInput({
     >
       <InputFrame
         isFocused={isFocused}
-        isInvalid={Boolean(error)}
+        isInvalid={isInvalid}
         isDisabled={isDisabled}
         isPill={isPill}
         isFullHeight={isFullHeight}

@@ -1,20 +1,21 @@
+import { use } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
-import { radius, spacing } from '@/src/design-system/tokens';
+import { spacing } from '@/src/design-system/tokens';
 import { formatMeters } from '@/src/domain/geo/formatDistance';
 
+import { PanelOverlapContext } from './PanelOverlapContext';
 import { getScaleBar, type Viewport } from './projection';
 
 /** The north mark and the scale bar. They are at the bottom, clear of a screen's header buttons. */
 export function MapLegend({ viewport }: { viewport: Viewport }) {
   const styles = useStyles();
   const { meters, length } = getScaleBar(viewport);
-  // A portrait map fills a screen, where a `BottomPanel` overlaps its bottom edge.
-  const bottom = viewport.height > viewport.width ? radius.sheet + spacing.lg : spacing.md;
+  const bottom = use(PanelOverlapContext) + spacing.md;
   return (
     <Row aria-hidden justify="between" align="end" style={[styles.legend, { bottom }]}>
       <Row gap="xs">

@@ -7,23 +7,29 @@ import { BottomPanel } from '@/src/components/shared/BottomPanel';
 import { SosButton } from '@/src/components/shared/SosButton';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Column, Row } from '@/src/design-system/layout';
-import { spacing } from '@/src/design-system/tokens';
+import { radius, spacing } from '@/src/design-system/tokens';
+
+import { PanelOverlapContext } from './PanelOverlapContext';
 
 interface MapScaffoldProps {
   map: ReactNode;
   headerActions?: ReactNode;
+  /** Pinned in the bottom panel, under `children`. */
+  footer?: ReactNode;
   /** The content of the bottom panel. It scrolls when taller than half the window. */
   children: ReactNode;
 }
 
 /** The layout of a full-screen map: Back and SOS float above it, and a panel overlaps its bottom. */
-export function MapScaffold({ map, headerActions, children }: MapScaffoldProps) {
+export function MapScaffold({ map, headerActions, footer, children }: MapScaffoldProps) {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.sm;
   const { height } = useWindowDimensions();
   return (
     <View style={styles.screen}>
-      <Column flex={1}>{map}</Column>
+      <Column flex={1}>
+        <PanelOverlapContext value={radius.sheet}>{map}</PanelOverlapContext>
+      </Column>
       <View style={[styles.back, { top }]}>
         <BackButton />
       </View>
@@ -32,9 +38,12 @@ export function MapScaffold({ map, headerActions, children }: MapScaffoldProps) 
         <SosButton />
       </Row>
       <BottomPanel>
-        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height / 2 }}>
-          <Column gap="md">{children}</Column>
-        </ScrollView>
+        <Column gap="md" style={{ maxHeight: height / 2 }}>
+          <ScrollView alwaysBounceVertical={false}>
+            <Column gap="md">{children}</Column>
+          </ScrollView>
+          {footer}
+        </Column>
       </BottomPanel>
     </View>
   );

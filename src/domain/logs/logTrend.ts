@@ -1,4 +1,4 @@
-import { range, round, sum } from 'es-toolkit';
+import { inRange, range, round, sum } from 'es-toolkit';
 
 import type { LocalDate } from '../schema/fields';
 import { addLocalDays, formatInTimeZone, formatLocalDate, getDayRange } from '../time/zonedTime';
@@ -17,8 +17,14 @@ export interface LogTrend {
   points: { label: string; value: number }[];
 }
 
+interface TrendDay {
+  label: string;
+  startMs: number;
+  endMs: number;
+}
+
 interface TrendOptions {
-  today: LocalDate;
+  days: readonly TrendDay[];
   timeZone: string;
   /** True if older readings may exist, so that the day of the oldest one may be incomplete. */
   isTruncated: boolean;
@@ -27,6 +33,15 @@ interface TrendOptions {
 /** Returns the start of the earliest day that a daily trend covers. */
 export function getTrendStart(today: LocalDate, timeZone: string): Date {
   return getDayRange(addLocalDays(today, 1 - DAY_COUNT), timeZone).start;
+}
+
+/** Returns the days that a daily trend covers. Time zone conversion is slow, so memoise the result. */
+export function getTrendDays(today: LocalDate, timeZone: string): TrendDay[] {
+  return range(1 - DAY_COUNT, 1).map((dayOffset) => {
+    const date = addLocalDays(today, dayOffset);
+    const { start, end } = getDayRange(date, timeZone);
+    return { label: formatLocalDate(date, 'EEE'), startMs: start.getTime(), endMs: end.getTime() };
+  });
 }
 
 /** Returns null if there is too little to chart. `readings` must be newest first. */
@@ -94,19 +109,18 @@ function buildReadingTrend(
 }
 
 /** Returns the values of today and of each earlier day that `readings` covers in full. */
-function groupByDay(readings: readonly Reading[], { today, timeZone, isTruncated }: TrendOptions) {
+function groupByDay(readings: readonly Reading[], { days, isTruncated }: TrendOptions) {
   const truncatedAt = isTruncated ? readings.at(-1)?.recordedAt : undefined;
+  const today = days.at(-1);
 
-  return range(1 - DAY_COUNT, 1).flatMap((dayOffset) => {
-    const date = addLocalDays(today, dayOffset);
-    const { start, end } = getDayRange(date, timeZone);
-    if (date !== today && truncatedAt && start <= truncatedAt) return [];
-
-    const values = readings
-      .filter(({ recordedAt }) => start <= recordedAt && recordedAt < end)
-      .map(({ value }) => value);
-    return [{ label: formatLocalDate(date, 'EEE'), values }];
-  });
+  return days
+    .filter((day) => day === today || !truncatedAt || day.startMs > truncatedAt.getTime())
+    .map(({ label, startMs, endMs }) => ({
+      label,
+      values: readings
+        .filter(({ recordedAt }) => inRange(recordedAt.getTime(), startMs, endMs))
+        .map(({ value }) => value),
+    }));
 }
 
 function formatPeriod(dayCount: number): string {

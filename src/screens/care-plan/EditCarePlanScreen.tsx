@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { SubmitButton } from '@/src/components/data/SubmitButton';
@@ -14,6 +15,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { useConfirmDiscard } from '@/src/components/shared/useConfirmDiscard';
 import { useSession } from '@/src/context/SessionContext';
+import { spacing } from '@/src/design-system/tokens';
 import { carePlanDraftSchema, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
 import { ACCESS_DAYS_BACK } from '@/src/domain/clients/clientAccess';
 import { useCallable } from '@/src/hooks/useCallable';
@@ -121,18 +123,21 @@ export function EditCarePlanScreen() {
           action={{ label: 'Review', onPress: () => setOpenSheet('newerVersion') }}
         />
       )}
-      <LabeledTextInput
-        multiline
-        isFullHeight
-        isLabelHidden
-        label="Care plan text"
-        placeholder={PLACEHOLDER}
-        hint={draft ? DRAFT_HINT : FORMATTING_HINT}
-        isDisabled={isPending}
-        value={body}
-        onChangeText={changeBody}
-        error={isSubmitted || draft ? input.error?.issues[0]?.message : undefined}
-      />
+      <View style={styles.editor}>
+        {' '}
+        <LabeledTextInput
+          multiline
+          isFullHeight
+          isLabelHidden
+          label="Care plan text"
+          placeholder={PLACEHOLDER}
+          hint={draft ? DRAFT_HINT : FORMATTING_HINT}
+          isDisabled={isPending}
+          value={body}
+          onChangeText={changeBody}
+          error={isSubmitted || draft ? input.error?.issues[0]?.message : undefined}
+        />
+      </View>
       {openSheet === 'preview' && (
         <ModalSheet title="Preview" subtitle="As carers will see it" onClose={closeSheet}>
           <DocumentCard body={body} />
@@ -152,3 +157,5 @@ export function EditCarePlanScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ editor: { flex: 1, paddingBottom: spacing.md } });

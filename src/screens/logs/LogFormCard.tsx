@@ -13,7 +13,7 @@ const QUESTIONS = {
   fluid: 'How much did they drink?',
 };
 
-const DRINK_OPTIONS = ['50', '100', '150', '200', '250'].map((millilitres) => ({
+const DRINK_OPTIONS = ['100', '150', '200', '250'].map((millilitres) => ({
   value: millilitres,
   label: millilitres,
 }));
@@ -73,7 +73,7 @@ function AmountInput({ type, field }: { type: keyof typeof QUESTIONS; field: Fie
         <ChoiceChips
           isLabelHidden
           label="Usual amounts in ml"
-          hint="A cup is about 150 ml, and a mug 250 ml."
+          hint="A cup is about 150 ml, a mug 250."
           options={DRINK_OPTIONS}
           value={field.value.trim()}
           onChange={field.onChangeText}

@@ -33,6 +33,7 @@ export function PainInput({ value, onChangeText, error }: FieldBinding) {
             suffix={LOG_UNITS.pain}
             value={value}
             onChangeText={onChangeText}
+            isInvalid={error !== undefined}
             accessibilityHint={error}
           />
         </View>

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/src/components/shared/Card';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { getReadings, type LogEntry } from '@/src/domain/logs/logEntries';
-import { buildLogTrend } from '@/src/domain/logs/logTrend';
+import { buildLogTrend, getTrendDays } from '@/src/domain/logs/logTrend';
 import { formatLogValue, LOG_TYPE_LABELS, type LogType } from '@/src/domain/logs/observationLog';
 import { useToday } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
@@ -23,7 +23,8 @@ export function TrendCard({ type, entries, isTruncated }: TrendCardProps) {
   const today = useToday();
   const timeZone = useTimeZone();
   const [width, setWidth] = useState(0);
-  const trend = buildLogTrend(type, getReadings(entries), { today, timeZone, isTruncated });
+  const days = useMemo(() => getTrendDays(today, timeZone), [timeZone, today]);
+  const trend = buildLogTrend(type, getReadings(entries), { days, timeZone, isTruncated });
   if (!trend) return null;
 
   const values = trend.points.map(({ label, value }) => `${label} ${formatLogValue(type, value)}`);

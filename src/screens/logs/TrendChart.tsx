@@ -6,8 +6,8 @@ import type { LogTrend } from '@/src/domain/logs/logTrend';
 import { getAxisTicks } from '@/src/domain/logs/trendAxis';
 
 const PLOT_HEIGHT = 80;
-const AXIS_LABEL_WIDTH = 24;
-const WIDE_AXIS_LABEL_WIDTH = 40;
+const AXIS_LABEL_WIDTH = 26;
+const WIDE_AXIS_LABEL_WIDTH = 44;
 const MAX_BAR_WIDTH = 26;
 
 /** The plot and one line of labels. */

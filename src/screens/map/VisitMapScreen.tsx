@@ -58,6 +58,14 @@ function VisitMap({ visit, client }: VisitWithClient) {
           ])}
         />
       }
+      footer={
+        <Button
+          variant={isOnline ? 'primary' : 'secondary'}
+          icon="diamond-turn-right"
+          label="Open in Maps"
+          onPress={() => externalApps.openDirections(destination)}
+        />
+      }
       headerActions={
         <IconButton icon="location-crosshairs" label="Recentre map" onPress={recentreMap} />
       }
@@ -75,12 +83,6 @@ function VisitMap({ visit, client }: VisitWithClient) {
         />
       )}
       <RouteSummary visit={visit} client={client} origin={origin} />
-      <Button
-        variant={isOnline ? 'primary' : 'secondary'}
-        icon="diamond-turn-right"
-        label="Open in Maps"
-        onPress={() => externalApps.openDirections(destination)}
-      />
     </MapScaffold>
   );
 }

@@ -74,7 +74,7 @@ describe('lines', () => {
   });
 });
 
-it('keeps every letter and digit in order', () => {
+it('keeps every letter and digit in order', async () => {
   const unit = fc.constantFrom(
     'Tea',
     'x',
@@ -92,7 +92,7 @@ it('keeps every letter and digit in order', () => {
   );
   const getAlphanumerics = (text: string) => text.replace(/\W/g, '');
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit, maxLength: 40, size: 'max' }), (body) => {
       const parts = parseDocument(body).flatMap(({ heading, lines }) => [
         heading,

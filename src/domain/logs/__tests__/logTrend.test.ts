@@ -2,10 +2,14 @@ import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import type { Reading } from '../logEntries';
-import { buildLogTrend } from '../logTrend';
+import { buildLogTrend, getTrendDays } from '../logTrend';
 
 /** A Tuesday in British Summer Time. */
-const OPTIONS = { today: '2027-07-13', timeZone: 'Europe/London', isTruncated: false };
+const OPTIONS = {
+  days: getTrendDays('2027-07-13', 'Europe/London'),
+  timeZone: 'Europe/London',
+  isTruncated: false,
+};
 
 function toReadings(valuesByJulyTime: Record<string, number>): Reading[] {
   return Object.entries(valuesByJulyTime).map(([time, value]) => ({
