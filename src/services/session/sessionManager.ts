@@ -2,6 +2,7 @@ import { Mutex } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Profile } from '@/src/domain/staff/profile';
+import { STAFF } from '@/src/domain/staff/staff';
 import type { CoreServices } from '@/src/platform/services';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
@@ -62,7 +63,8 @@ export function createSessionManager(services: CoreServices): SessionManager {
 
   function activateSession(session: Session): void {
     setState({ status: 'signedIn', session });
-    unwatchAuthorisation = watchAuthorisation(services, session.staffId, (loss) => {
+    const staffRef = session.database.getDocument(STAFF, session.staffId);
+    unwatchAuthorisation = watchAuthorisation(services, staffRef, (loss) => {
       void runTransition(() => endSession(session, loss));
     });
   }
