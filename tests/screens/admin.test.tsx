@@ -189,7 +189,7 @@ describe('Staff', () => {
     const { carer } = await addFutureVisit();
     await launchAppAs(agency.manager, `/staff/${carer.id}`);
 
-    await pressButton('Deactivate account');
+    await pressButton(/Deactivate account/);
     await screen.findByText('1 future visit will need a carer');
     await pressButton('Deactivate');
 

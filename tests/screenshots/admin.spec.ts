@@ -140,7 +140,7 @@ test('the clients and staff of a running agency', async ({ openPhone }) => {
   await phone.capture('client-archive');
   await page.getByRole('button', { name: 'Archive', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await scrollToTop(page.getByText(/^Archived\./));
+  await page.getByText(/^Archived\./).scrollIntoViewIfNeeded();
   await phone.capture('client-archived');
 
   await phone.goToRoute('/clients/unknown');

@@ -41,14 +41,14 @@ export function ArchiveClientSheet({ client, onClose }: { client: Client; onClos
               isCompact
               leading={<IconCircle icon="calendar-xmark" tone="danger" />}
               title={`${formatCount(upcomingCount, 'future visit')} will be cancelled`}
-              subtitle="Repeating visits end and carers are told. Restoring the client won’t bring the visits back."
+              subtitle="Recurring visits end and carers are told. Restoring the client won’t bring the visits back."
             />
           ) : (
             <ListItem
               isCompact
               leading={<IconCircle icon="calendar-check" tone="success" />}
               title="No future visits to cancel"
-              subtitle="Any paused or repeating visits end too."
+              subtitle="Any paused or recurring visits end too."
             />
           )}
           <ListItem

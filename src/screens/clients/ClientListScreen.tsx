@@ -12,6 +12,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { SegmentedControl } from '@/src/components/shared/SegmentedControl';
 import { useSession } from '@/src/context/SessionContext';
 import type { Client } from '@/src/domain/clients/client';
+import { splitAddress } from '@/src/domain/clients/formatClient';
 import { isDatePaused } from '@/src/domain/rota/visitEdits';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import { useToday } from '@/src/hooks/useNow';
@@ -76,7 +77,7 @@ export function ClientListScreen() {
           <ListItem
             leading={<Avatar name={client.name} tone={client.archived ? 'neutral' : undefined} />}
             title={client.name}
-            subtitle={client.address}
+            subtitle={splitAddress(client.address).street}
             trailing={renderStatusChip(client, today)}
             onPress={() => router.push(`/clients/${client.id}`)}
           />

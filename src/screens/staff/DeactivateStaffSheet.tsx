@@ -43,7 +43,7 @@ export function DeactivateStaffSheet({ staff, onClose }: { staff: Staff; onClose
               isCompact
               leading={<IconCircle icon="calendar-xmark" tone="danger" />}
               title={`${formatCount(upcomingCount, 'future visit')} will need a carer`}
-              subtitle="Visits stay on the rota as unassigned, repeating ones included."
+              subtitle="Visits stay on the rota as unassigned, recurring ones included."
             />
           ) : (
             <ListItem
