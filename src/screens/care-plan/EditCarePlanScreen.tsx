@@ -124,7 +124,6 @@ export function EditCarePlanScreen() {
         />
       )}
       <View style={styles.editor}>
-        {' '}
         <LabeledTextInput
           multiline
           isFullHeight
