@@ -19,7 +19,7 @@ export interface DocumentLine {
   startsParagraph: boolean;
 }
 
-export interface DocumentSection {
+interface DocumentSection {
   heading: string | null;
   lines: DocumentLine[];
 }
