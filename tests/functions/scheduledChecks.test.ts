@@ -6,6 +6,7 @@ import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { addAlert, readNotificationsForRoute, readVisitAlerts } from '@/dev/fixtures/safetyRecords';
 import { createVisitScenario, type VisitScenario } from '@/dev/fixtures/visitScenario';
 import { updateVisitStatus } from '@/functions/src/scheduled/markLateAndMissedVisits';
+import { runForEachOrganisation } from '@/functions/src/scheduled/runForEachOrganisation';
 import { runOrganisationChecks } from '@/functions/src/scheduled/runOrganisationChecks';
 import type { Alert } from '@/src/domain/alerts/alert';
 import { CLIENT_ACCESS } from '@/src/domain/clients/clientAccess';
@@ -198,15 +199,34 @@ describe('runOrganisationChecks', () => {
     expect(access.size).toBe(0);
   });
 
-  it('marks the other visits although one is malformed', async () => {
+  it.each([
+    ['the same check', { status: 'scheduled', scheduledStart: new Date(0) }],
+    ['another check', { status: 'in_progress', arrivedAt: new Date(0) }],
+  ])('marks a visit late although a malformed one fails %s', async (_name, malformedVisit) => {
     const scenario = await createVisitScenario();
     const { agency, visit } = scenario;
     const malformedRef = agency.database.getCollection(VISITS).doc('malformed').withConverter(null);
-    await malformedRef.set({ status: 'scheduled', scheduledStart: visit.dayStart });
+    await malformedRef.set(malformedVisit);
     onTestFinished(() => malformedRef.delete().then(noop));
 
     await expect(runChecks(scenario, 15)).rejects.toThrow(AggregateError);
 
     expect(await agency.readVisit(visit.id)).toMatchObject({ status: 'late' });
+  });
+});
+
+describe('runForEachOrganisation', () => {
+  it('runs the job for an organisation although it fails for every other', async () => {
+    const [agency] = await Promise.all([createAgency(), createAgency()]);
+    const { firestore, orgId } = agency.database;
+    const finishedOrgIds: string[] = [];
+
+    const run = runForEachOrganisation(firestore, new Date(), async ({ database }) => {
+      if (database.orgId !== orgId) throw new Error('Unavailable');
+      finishedOrgIds.push(database.orgId);
+    });
+
+    await expect(run).rejects.toThrow(AggregateError);
+    expect(finishedOrgIds).toEqual([orgId]);
   });
 });

@@ -141,6 +141,8 @@ test('visit records and their remedies', async ({ openPhone }) => {
   await yesterdayRow.click();
   await expect(page.getByText('Carer’s note')).toBeVisible();
   await phone.capture('record-completed');
+  await page.getByRole('heading', { name: 'Logs' }).evaluate((heading) => heading.scrollIntoView());
+  await phone.capture('record-logs');
 
   await phone.goToRoute(`/visit-records/${cancelledVisit.id}`);
   await expect(page.getByText('Updates not accepted')).toBeVisible();
@@ -151,6 +153,8 @@ test('visit records and their remedies', async ({ openPhone }) => {
   await page.getByRole('button', { name: /^Dan Walsh/ }).click();
   await expect(page.getByRole('button', { name: 'Call Dan' })).toBeEnabled();
   await phone.capture('record-missed');
+  await page.getByRole('button', { name: 'Cancel this visit' }).scrollIntoViewIfNeeded();
+  await phone.capture('record-alerts');
 
   await page.getByRole('button', { name: 'Record attendance' }).click();
   await phone.capture('attendance-sheet');

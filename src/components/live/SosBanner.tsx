@@ -51,7 +51,7 @@ export function SosBanner({ sosAlerts, now }: { sosAlerts: readonly Alert[]; now
           {title}
         </Text>
         <Text variant="meta" color="onSos" maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}>
-          {formatAge(alert.createdAt, now)} · nobody has responded
+          {formatAge(alert.createdAt, now)} · no response yet
         </Text>
       </Column>
       <Icon name="chevron-right" color="onSos" />

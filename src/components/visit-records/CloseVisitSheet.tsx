@@ -73,7 +73,7 @@ export function CloseVisitSheet({ visit, onClose }: { visit: Visit; onClose: () 
         control={control}
         name="reason"
         label="Reason"
-        placeholder="Why didn’t the carer end it?"
+        hint="Why didn’t the carer end it?"
       />
     </ModalSheet>
   );

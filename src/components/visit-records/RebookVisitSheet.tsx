@@ -3,26 +3,22 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { useServices } from '@/src/context/ServicesContext';
-import { formatDuration } from '@/src/domain/time/format';
-import { toLocalTime } from '@/src/domain/time/zonedTime';
 import { getExpectedDeparture } from '@/src/domain/visit-records/attendanceTimes';
 import { REBOOK_VISIT } from '@/src/domain/visit-records/visitRemedies';
-import { getPlannedMinutes, type Visit } from '@/src/domain/visits/visit';
+import type { Visit } from '@/src/domain/visits/visit';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useNow } from '@/src/hooks/useNow';
-import { useTimeZone } from '@/src/hooks/useProfile';
 
 import { SubmitButton } from '../data/SubmitButton';
 import { CarerSelectInput } from '../rota/CarerSelectInput';
 import { Card } from '../shared/Card';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
-import { Statistic, StatisticRow } from '../shared/Statistic';
+import { PlannedTimes } from './PlannedTimes';
 
 export function RebookVisitSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) {
   const { crypto } = useServices();
   const now = useNow();
-  const timeZone = useTimeZone();
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(REBOOK_VISIT);
   const [newVisitId] = useState(() => crypto.generateUuid());
@@ -46,11 +42,7 @@ export function RebookVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
       footer={<SubmitButton label="Rebook visit" failure={failure} onPress={() => rebookVisit()} />}
     >
       <Card variant="inset">
-        <StatisticRow>
-          <Statistic label="Starts" value={toLocalTime(now, timeZone)} />
-          <Statistic label="Ends" value={toLocalTime(getExpectedDeparture(visit, now), timeZone)} />
-          <Statistic label="Time" value={formatDuration(getPlannedMinutes(visit))} />
-        </StatisticRow>
+        <PlannedTimes start={now} end={getExpectedDeparture(visit, now)} />
       </Card>
       <CarerSelectInput
         label="Carer"

@@ -90,7 +90,7 @@ export function RecordAttendanceSheet({
         control={control}
         name="reason"
         label="Reason"
-        placeholder="Why couldn’t the carer start it?"
+        hint="Why couldn’t the carer start it?"
       />
     </ModalSheet>
   );

@@ -44,10 +44,21 @@ export function AlertActions({ alert, isCompact, onResolve, onAcknowledged }: Al
   return (
     <Row gap="sm" wrap>
       {isOpen && !isSos ? (
-        <Button isCompact={isCompact} variant="secondary" label="Resolve" onPress={onResolve} />
+        <Button
+          isExpanded
+          isCompact={isCompact}
+          variant="secondary"
+          label="Resolve"
+          onPress={onResolve}
+        />
       ) : (
         alert.carerId !== null && (
-          <CallStaffButton isCompact={isCompact} variant="secondary" staffId={alert.carerId} />
+          <CallStaffButton
+            isExpanded
+            isCompact={isCompact}
+            variant="secondary"
+            staffId={alert.carerId}
+          />
         )
       )}
       {isOpen ? (

@@ -32,10 +32,10 @@ export function CarerSheet({ carer, sosAlerts, now, onClose }: CarerSheetProps) 
       title={getStaffName(staffId)}
       subtitle={visit ? 'In a visit' : 'On shift, between visits'}
       onClose={onClose}
-      footer={
+      header={
         <Row gap="sm" wrap>
-          <MessageStaffButton staffId={staffId} />
-          <CallStaffButton isExpanded staffId={staffId} />
+          <MessageStaffButton isCompact isExpanded staffId={staffId} />
+          <CallStaffButton isCompact isExpanded staffId={staffId} />
         </Row>
       }
     >

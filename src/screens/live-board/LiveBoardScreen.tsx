@@ -1,10 +1,9 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { SosBanner } from '@/src/components/live/SosBanner';
 import { NotificationPermissionBanner } from '@/src/components/notifications/NotificationPermissionBanner';
-import { Button } from '@/src/components/shared/Button';
 import { Screen } from '@/src/components/shared/Screen';
 import { ListSkeleton, Skeleton } from '@/src/components/shared/Skeleton';
 import { BOARD_REFRESH_INTERVAL_MS, type BoardTab } from '@/src/domain/live-board/boardVisits';
@@ -15,6 +14,7 @@ import { useNow, useToday } from '@/src/hooks/useNow';
 import { BoardList } from './BoardList';
 import { BOARD_MAP_HEIGHT, BoardMap } from './BoardMap';
 import { BoardTabs } from './BoardTabs';
+import { MyVisitsButton } from './MyVisitsButton';
 import { SelectedCarersSheet } from './SelectedCarersSheet';
 import { useActiveCarers } from './useActiveCarers';
 import { useBoardVisits } from './useBoardVisits';
@@ -35,14 +35,7 @@ export function LiveBoardScreen() {
       isScrollable={false}
       title="Live board"
       subtitle={formatLongDay(today)}
-      headerActions={
-        <Button
-          isCompact
-          variant="secondary"
-          label="My visits"
-          onPress={() => router.push('/today')}
-        />
-      }
+      headerActions={<MyVisitsButton />}
     >
       <SosBanner sosAlerts={sosAlerts} now={now} />
       {board && carers ? (

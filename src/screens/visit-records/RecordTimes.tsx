@@ -1,9 +1,9 @@
 import { Card } from '@/src/components/shared/Card';
 import { Chip } from '@/src/components/shared/Chip';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { PlannedTimes } from '@/src/components/visit-records/PlannedTimes';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
-import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { isCarerOverdue } from '@/src/domain/alerts/serverAlert';
 import type { Client } from '@/src/domain/clients/client';
 import { formatDuration } from '@/src/domain/time/format';
@@ -26,18 +26,25 @@ interface RecordTimesProps {
 /** The actual times of `visit` above the planned ones, and the evidence for them. */
 export function RecordTimes({ visit, client, now }: RecordTimesProps) {
   const timeZone = useTimeZone();
-  const Container = useIsLargeText() ? Column : Row;
   const { scheduledStart, scheduledEnd, arrivedAt, departedAt } = visit;
+  if (!arrivedAt) {
+    return (
+      <Card>
+        <PlannedTimes start={scheduledStart} end={scheduledEnd} />
+      </Card>
+    );
+  }
+
   const formatTime = (instant: Date) => toLocalTime(instant, timeZone);
   const distance = client && formatArrivalDistance(visit, client);
   const caveat = formatTimingCaveat(visit);
 
   return (
     <Card>
-      <Container gap="sm" align="start" justify="between">
+      <Row wrap gap="sm" align="start" justify="between">
         <ActualAndPlanned
           label="Arrived"
-          actual={arrivedAt && formatTime(arrivedAt)}
+          actual={formatTime(arrivedAt)}
           planned={formatTime(scheduledStart)}
         />
         <ActualAndPlanned
@@ -47,30 +54,23 @@ export function RecordTimes({ visit, client, now }: RecordTimesProps) {
         />
         <ActualAndPlanned
           label={visit.status === 'in_progress' ? 'So far' : 'Time'}
-          actual={
-            arrivedAt &&
-            formatDuration(Math.max(0, getRoundedMinutes(arrivedAt, departedAt ?? now)))
-          }
+          actual={formatDuration(Math.max(0, getRoundedMinutes(arrivedAt, departedAt ?? now)))}
           planned={formatDuration(getPlannedMinutes(visit))}
         />
-      </Container>
-      {arrivedAt && (
-        <Row gap="sm" wrap>
-          <Chip
-            icon="clock"
-            label={formatPunctuality(scheduledStart, arrivedAt)}
-            tone={
-              getRoundedMinutes(scheduledStart, arrivedAt) < LATE_THRESHOLD_MINUTES
-                ? 'neutral'
-                : 'warning'
-            }
-          />
-          {distance ? <Chip icon="location-dot" tone="success" label={distance} /> : null}
-          {isCarerOverdue(visit, now) && (
-            <Chip icon="hourglass-end" tone="danger" label="Overdue" />
-          )}
-        </Row>
-      )}
+      </Row>
+      <Row gap="sm" wrap>
+        <Chip
+          icon="clock"
+          label={formatPunctuality(scheduledStart, arrivedAt)}
+          tone={
+            getRoundedMinutes(scheduledStart, arrivedAt) < LATE_THRESHOLD_MINUTES
+              ? 'neutral'
+              : 'warning'
+          }
+        />
+        {distance ? <Chip icon="location-dot" tone="success" label={distance} /> : null}
+        {isCarerOverdue(visit, now) && <Chip icon="hourglass-end" tone="danger" label="Overdue" />}
+      </Row>
       {caveat !== null && <InlineMessage icon="mobile-screen" message={caveat} />}
     </Card>
   );

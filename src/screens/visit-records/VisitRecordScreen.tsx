@@ -13,7 +13,7 @@ import { ListSkeleton } from '@/src/components/shared/Skeleton';
 import { RemedySheet } from '@/src/components/visit-records/RemedySheet';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
 import { Text } from '@/src/design-system/Text';
-import { formatVisitTime } from '@/src/domain/visit-records/formatVisitTime';
+import { formatVisitDay } from '@/src/domain/visit-records/formatVisitTime';
 import { getRecordActions, type Remedy } from '@/src/domain/visit-records/recordActions';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { getVisitStatus } from '@/src/domain/visits/visitStatus';
@@ -47,7 +47,7 @@ function VisitRecord({ visit }: { visit: Visit }) {
   return (
     <Screen
       title="Visit record"
-      subtitle={formatVisitTime(visit, now, timeZone)}
+      subtitle={formatVisitDay(visit, now, timeZone)}
       headerActions={<VisitStatusChip status={getVisitStatus(visit, now)} />}
       footer={
         actions.length > 0 && <RecordFooter visit={visit} actions={actions} onSelect={setRemedy} />

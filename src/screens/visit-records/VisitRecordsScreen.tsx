@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { DateInput } from '@/src/components/form/DateInput';
-import { FieldRow } from '@/src/components/form/FieldRow';
 import { CarerSelectInput } from '@/src/components/rota/CarerSelectInput';
 import { ClientSelectInput } from '@/src/components/rota/ClientSelectInput';
 import { CardList } from '@/src/components/shared/CardList';
@@ -70,24 +69,25 @@ export function VisitRecordsScreen() {
       <CardList
         header={
           <>
-            <FieldRow>
-              <ClientSelectInput
-                label="Client"
-                placeholder="All clients"
-                value={clientId}
-                {...createFilterHandlers('clientId')}
-              />
-              <CarerSelectInput
-                isInactiveListed
-                label="Carer"
-                placeholder="All carers"
-                value={carerId}
-                {...createFilterHandlers('carerId')}
-              />
-            </FieldRow>
+            <ClientSelectInput
+              isLabelHidden
+              label="Client"
+              placeholder="All clients"
+              value={clientId}
+              {...createFilterHandlers('clientId')}
+            />
+            <CarerSelectInput
+              isInactiveListed
+              isLabelHidden
+              label="Carer"
+              placeholder="All carers"
+              value={carerId}
+              {...createFilterHandlers('carerId')}
+            />
             <DateInput
+              isLabelHidden
               label="Date"
-              placeholder="Up to now"
+              placeholder="All dates so far"
               value={date}
               {...createFilterHandlers('date')}
             />

@@ -1,0 +1,17 @@
+import { formatDuration } from '@/src/domain/time/format';
+import { toLocalTime, type TimeRange } from '@/src/domain/time/zonedTime';
+import { getRoundedMinutes } from '@/src/domain/visits/visit';
+import { useTimeZone } from '@/src/hooks/useProfile';
+
+import { Statistic, StatisticRow } from '../shared/Statistic';
+
+export function PlannedTimes({ start, end }: TimeRange) {
+  const timeZone = useTimeZone();
+  return (
+    <StatisticRow>
+      <Statistic label="From" value={toLocalTime(start, timeZone)} />
+      <Statistic label="Until" value={toLocalTime(end, timeZone)} />
+      <Statistic label="Planned" value={formatDuration(getRoundedMinutes(start, end))} />
+    </StatisticRow>
+  );
+}
