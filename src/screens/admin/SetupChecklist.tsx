@@ -6,6 +6,7 @@ import { ListItem } from '@/src/components/shared/ListItem';
 import { ProgressBar } from '@/src/components/shared/ProgressBar';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import { Column } from '@/src/design-system/layout';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { CLIENTS } from '@/src/domain/clients/client';
 import { VISITS } from '@/src/domain/visits/visit';
 import { useProfile } from '@/src/hooks/useProfile';
@@ -59,6 +60,7 @@ function useSetupSteps(): SetupStep[] {
 }
 
 export function SetupChecklist() {
+  const isLargeText = useIsLargeText();
   const steps = useSetupSteps();
   const nextStep = steps.find((step) => !step.isDone);
   if (!nextStep) return null;
@@ -68,7 +70,7 @@ export function SetupChecklist() {
     <Card gap="sm">
       <SectionHeader title="Set up your agency" detail={`${doneCount} of ${steps.length}`} />
       <ProgressBar label="Set-up progress" progress={doneCount / steps.length} />
-      <Column>
+      <Column gap={isLargeText ? 'lg' : 'none'}>
         {steps.map((step, index) => (
           <SetupStepItem
             key={step.route}
