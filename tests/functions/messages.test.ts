@@ -6,6 +6,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import type { ReceivedMessage } from '@/dev/fixtures/messageBuilders';
 import { addMessage, readConversation } from '@/dev/fixtures/messageRecords';
+import { readNotificationsForRoute } from '@/dev/fixtures/safetyRecords';
 import { applyReadReceipt } from '@/functions/src/messages/applyReadReceipt';
 import { deliverMessage } from '@/functions/src/messages/deliverMessage';
 import { getEntities } from '@/functions/src/shared/snapshots';
@@ -14,7 +15,6 @@ import {
   getManagementConversationId,
 } from '@/src/domain/messages/conversation';
 import { MESSAGES } from '@/src/domain/messages/message';
-import { NOTIFICATIONS } from '@/src/domain/notifications/notification';
 import type { Staff } from '@/src/domain/staff/staff';
 
 let agency: Agency;
@@ -57,11 +57,8 @@ async function createThread() {
   };
 }
 
-async function readThreadNotifications(staffId: string, conversationId: string) {
-  const notifications = agency.database.getSubcollection(NOTIFICATIONS, staffId);
-  return getEntities(
-    await notifications.where('route', '==', `/conversations/${conversationId}`).get(),
-  );
+function readThreadNotifications(staffId: string, conversationId: string) {
+  return readNotificationsForRoute(agency, staffId, `/conversations/${conversationId}`);
 }
 
 describe('deliverMessage', () => {

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { differenceBy, range } from 'es-toolkit';
 import * as z from 'zod';
 
 import { localDateSchema, localTimeSchema, type LocalDate } from '../schema/fields';
@@ -133,7 +133,7 @@ function findDiaryError(
   entries: readonly Availability[],
   { id, savedEntries }: FormContext,
 ): FieldError | null {
-  const otherEntries = savedEntries.filter((entry) => entry.id !== id);
+  const otherEntries = differenceBy(savedEntries, entries, (entry) => entry.id);
   if (otherEntries.length + entries.length > MAX_AVAILABILITY_ENTRIES) {
     return {
       field: 'date',

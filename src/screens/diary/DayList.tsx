@@ -29,14 +29,8 @@ export function DayList({ days, onBackToToday }: DayListProps) {
 
   // The current week is always inside the access window, so it needs no header.
   const header = onBackToToday && (
-    <Column gap="md">
-      <Button
-        isCompact
-        variant="secondary"
-        icon="calendar-day"
-        label="Back to today"
-        onPress={onBackToToday}
-      />
+    <Column gap="sm">
+      <Button variant="text" icon="calendar-day" label="Back to today" onPress={onBackToToday} />
       {windowPosition === 'before' && (
         <InlineMessage
           tone="info"
@@ -54,19 +48,21 @@ export function DayList({ days, onBackToToday }: DayListProps) {
   );
 
   return (
-    <FlatList
-      data={days.filter((day) => day.windowPosition !== 'before' || day.visits.length > 0)}
-      keyExtractor={(day) => day.date}
-      renderItem={({ item }) => <DaySection day={item} />}
-      ListHeaderComponent={header}
-      refreshControl={refreshControl}
-      style={styles.list}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    />
+    <Column flex={1} style={styles.container}>
+      <FlatList
+        data={days.filter((day) => day.windowPosition !== 'before' || day.visits.length > 0)}
+        keyExtractor={(day) => day.date}
+        renderItem={({ item }) => <DaySection day={item} />}
+        ListHeaderComponent={header}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.gutter },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  // The negative margin moves the scroll indicator to the edge of the screen.
+  container: { marginHorizontal: -spacing.gutter },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

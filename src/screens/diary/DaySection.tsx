@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { ListCard } from '@/src/components/shared/ListCard';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import { Column } from '@/src/design-system/layout';
+import { spacing } from '@/src/design-system/tokens';
 import { findConflictingVisits } from '@/src/domain/availability/conflicts';
 import type { DiaryDay } from '@/src/domain/diary/diaryWeek';
 import { formatDaySummary } from '@/src/domain/diary/formatDiary';
@@ -17,7 +20,7 @@ export function DaySection({ day }: { day: DiaryDay }) {
   const conflictingVisits = findConflictingVisits(day.entries, day.visits, { now, timeZone });
 
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.section}>
       <SectionHeader title={formatLocalDate(day.date, 'EEEE d')} detail={formatDaySummary(day)} />
       {day.entries.map((entry) => (
         <AvailabilityBlock key={entry.id} entry={entry} />
@@ -35,3 +38,7 @@ export function DaySection({ day }: { day: DiaryDay }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -9,6 +9,7 @@ import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { spacing } from '@/src/design-system/tokens';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import type { ConversationSummary } from '@/src/domain/messages/conversationList';
 import { describeConversation } from '@/src/domain/messages/describeConversation';
 import { getFirstName } from '@/src/domain/text/format';
@@ -25,6 +26,7 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
   const { title, colleague } = describeConversation(key, staff.id, useTable('staffDirectory'));
   const sender = useRecord('staffDirectory', lastMessage?.senderId);
   const isQueued = useIsActionPending(lastMessage?.id ?? '');
+  const isLargeText = useIsLargeText();
   const isUnread = unreadCount > 0;
   // A manager can have both a shared and a direct conversation with one carer.
   const isMarkedPrivate = staff.role === 'manager' && key.kind === 'direct';
@@ -54,7 +56,7 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
       <Row gap="md" style={styles.row}>
         <ConversationAvatar colleague={colleague} />
         <Column flex={1}>
-          <Row justify="between" wrap style={styles.heading}>
+          <Row justify="between" align="baseline" wrap={isLargeText} style={styles.heading}>
             <Row gap="sm" style={styles.title}>
               <Text variant="bodyStrong">{title}</Text>
               {isMarkedPrivate && <Icon name="lock" size="tiny" color="muted" />}

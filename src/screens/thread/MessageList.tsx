@@ -34,6 +34,7 @@ export function MessageList({ rows, history }: MessageListProps) {
     <FlatList
       ref={listRef}
       inverted
+      aria-label="Conversation"
       data={rows}
       keyExtractor={(row) => row.message.id}
       renderItem={({ item }) => <MessageRow row={item} today={today} />}

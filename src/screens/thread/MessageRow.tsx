@@ -2,22 +2,19 @@ import { View } from 'react-native';
 
 import { QueuedMarker } from '@/src/components/sync/QueuedMarker';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
-import { Column, Row } from '@/src/design-system/layout';
+import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { radius, spacing } from '@/src/design-system/tokens';
 import { formatRowTime, type ThreadRow } from '@/src/domain/messages/threadRows';
 import type { LocalDate } from '@/src/domain/schema/fields';
-import { formatDateWithYear, formatRelativeDay } from '@/src/domain/time/format';
-import { addLocalDays } from '@/src/domain/time/zonedTime';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
 import { RejectedMessageActions } from './RejectedMessageActions';
-
-const MAX_DAYS_WITHOUT_YEAR = 180;
+import { ThreadSeparator } from './ThreadSeparator';
 
 export function MessageRow({ row, today }: { row: ThreadRow; today: LocalDate }) {
-  const { message, status, separatorDate, isGroupStart, isGroupEnd } = row;
+  const { message, status, isGroupStart, isGroupEnd } = row;
   const styles = useStyles();
   const getStaffName = useGetStaffName();
   const time = formatRowTime(row, useTimeZone());
@@ -26,8 +23,7 @@ export function MessageRow({ row, today }: { row: ThreadRow; today: LocalDate })
 
   return (
     <Column gap="md" style={isGroupStart ? styles.groupStart : styles.groupContinuation}>
-      {separatorDate !== null && <DaySeparator date={separatorDate} today={today} />}
-      {row.isFirstUnread && <UnreadSeparator />}
+      <ThreadSeparator row={row} today={today} />
       <Column gap="xs" align={isIncoming ? 'start' : 'end'}>
         {isIncoming && isGroupStart && (
           <Text variant="meta">
@@ -58,28 +54,6 @@ export function MessageRow({ row, today }: { row: ThreadRow; today: LocalDate })
   );
 }
 
-function DaySeparator({ date, today }: { date: LocalDate; today: LocalDate }) {
-  const isRecent = addLocalDays(date, MAX_DAYS_WITHOUT_YEAR) >= today;
-  return (
-    <Text role="heading" variant="label" align="center">
-      {isRecent ? formatRelativeDay(date, today) : formatDateWithYear(date)}
-    </Text>
-  );
-}
-
-function UnreadSeparator() {
-  const styles = useStyles();
-  return (
-    <Row gap="md">
-      <View style={styles.line} />
-      <Text role="heading" variant="label" color="primary">
-        New
-      </Text>
-      <View style={styles.line} />
-    </Row>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   groupStart: { paddingTop: spacing.md },
   groupContinuation: { paddingTop: spacing.xs },
@@ -101,5 +75,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.primary,
   },
   rejected: { borderColor: tones.danger.text, backgroundColor: tones.danger.tint },
-  line: { flex: 1, height: 1, backgroundColor: colors.primary, opacity: 0.3 },
 }));

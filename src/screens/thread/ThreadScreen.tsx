@@ -34,7 +34,7 @@ export function ThreadScreen() {
         icon="lock"
         tone="neutral"
         title="You’re not in this conversation"
-        message="Only the people in a conversation can read it."
+        message="A conversation can be read only by the people who are in it."
         action={{ label: 'See your messages', onPress: () => router.dismissTo('/messages') }}
       />
     </Screen>

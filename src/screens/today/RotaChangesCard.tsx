@@ -15,7 +15,7 @@ import { useJsonDraft } from '@/src/hooks/useJsonDraft';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import { useRecord, useRecords } from '@/src/hooks/useRecords';
 
-const COLLAPSED_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNT = 2;
 
 const APPEARANCES = {
   added: { icon: 'plus', tone: 'success' },

@@ -1,0 +1,134 @@
+import { range } from 'es-toolkit';
+
+import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
+import { createAgency, writeEntities } from '@/dev/fixtures/agency';
+import { buildAction } from '@/dev/fixtures/builders';
+import { buildMessage } from '@/dev/fixtures/messageBuilders';
+import { addMessage } from '@/dev/fixtures/messageRecords';
+import {
+  getDirectConversationId,
+  getManagementConversationId,
+} from '@/src/domain/messages/conversation';
+import { MESSAGES, RECENT_MESSAGE_COUNT } from '@/src/domain/messages/message';
+
+import { expect, test } from '../e2e/support/fixture';
+
+test('a carer’s messages', async ({ openPhone }) => {
+  const { staff } = await seedDemoCopy();
+  const phone = await openPhone();
+  const { page } = phone;
+  const composer = page.getByRole('textbox', { name: 'Message' });
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await phone.signIn(staff.amy.email);
+
+  await page.getByRole('tab', { name: 'Messages, 1 new' }).click();
+  await expect(page.getByText('You: Thanks Tom, will do.')).toBeVisible();
+  await phone.capture('list');
+
+  await page.getByRole('button', { name: /^Management/ }).click();
+  await composer.fill('Thanks, I’ve got it on my list.');
+  await pressButton('Send');
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+  await phone.setControls({ connection: 'offline' });
+  await composer.fill('Roadworks on Street Lane, I may be 5 minutes late for Harold.');
+  await pressButton('Send');
+  await expect(page.getByText('Queued – will send when online').last()).toBeVisible();
+  await phone.capture('thread');
+
+  await phone.setControls({ connection: 'online' });
+  await composer.fill('A very long handover. '.repeat(92));
+  await phone.capture('too-long');
+
+  await pressButton('Back');
+  await pressButton('New message');
+  await expect(page.getByText('Grace Moyo')).toBeVisible();
+  await phone.capture('picker');
+
+  await page.getByText('Grace Moyo').click();
+  await expect(page.getByText('Write the first message')).toBeVisible();
+  await phone.capture('new-thread');
+
+  const conversationId = getDirectConversationId(staff.amy.id, staff.grace.id);
+  const action = buildAction(
+    { kind: 'sendMessage', payload: { conversationId, body: 'Can you take Rita on Friday?' } },
+    { staffId: staff.amy.id },
+  );
+  // The rules accept every message that the composer allows, so the rejection is injected.
+  await page.evaluate((rejectedAction) => {
+    const state = window.preview.sessionManager.store.getState();
+    if (state.status !== 'signedIn') return;
+    state.session.sync.store.setState({
+      rejectedActions: [{ action: rejectedAction, reason: 'not_allowed' }],
+    });
+  }, action);
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await phone.capture('rejected');
+  await pressButton('Send again');
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+
+  await phone.goToRoute(`/conversations/${getManagementConversationId(staff.grace.id)}`);
+  await expect(page.getByText('You’re not in this conversation')).toBeVisible();
+  await phone.capture('not-a-participant');
+});
+
+test('a manager’s messages', async ({ openPhone }) => {
+  const agency = await createAgency();
+  const [carer, formerCarer] = await Promise.all([
+    agency.addStaff({ displayName: 'Wilhelmina Featherstonehaugh-Cholmondeley' }),
+    agency.addStaff({ displayName: 'Nina Patel', active: false }),
+  ]);
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(agency.manager.email);
+
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await phone.capture('manager-empty');
+
+  await page.getByRole('button', { name: 'Write a message' }).click();
+  await expect(page.getByText(carer.displayName)).toBeVisible();
+  await phone.capture('manager-picker');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await addMessage(agency, {
+    conversationId: getManagementConversationId(carer.id),
+    senderId: carer.id,
+  });
+  await addMessage(agency, {
+    conversationId: getDirectConversationId(formerCarer.id, agency.manager.id),
+    senderId: formerCarer.id,
+    body: 'I’ve left my badge and the spare keys at the office.',
+    sentAt: new Date(Date.now() - 2 * 3_600_000),
+  });
+  const formerCarerRow = page.getByRole('button', { name: /^Nina Patel, private/ });
+  await expect(formerCarerRow).toBeVisible();
+  await phone.capture('manager-list');
+
+  await formerCarerRow.click();
+  await expect(page.getByText(/written/)).toBeVisible();
+  await phone.capture('former-colleague');
+
+  const conversationId = getManagementConversationId(carer.id);
+  await writeEntities(
+    agency.database.getSubcollection(MESSAGES, conversationId),
+    range(RECENT_MESSAGE_COUNT).map((index) =>
+      buildMessage({
+        conversationId,
+        senderId: agency.manager.id,
+        body: `Reminder ${index + 1}`,
+        receivedAt: new Date(Date.now() + index),
+      }),
+    ),
+  );
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: new RegExp(`^${carer.displayName},`) }).click();
+  await expect(page.getByText(`Reminder ${RECENT_MESSAGE_COUNT}`, { exact: true })).toBeVisible();
+  const thread = page.getByLabel('Conversation');
+  await expect(async () => {
+    await thread.evaluate((element) => {
+      element.scrollTop = element.scrollHeight;
+    });
+    await expect(thread.getByText('Running five minutes late')).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
+  await phone.capture('earlier-messages');
+});
