@@ -1,1 +1,2 @@
-export {};
+export { previewImport } from './previewImport';
+export { saveImportChunk } from './saveImportChunk';

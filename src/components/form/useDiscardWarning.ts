@@ -1,14 +1,14 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
-import { useConfirmDiscard } from '@/src/components/shared/useConfirmDiscard';
+import { useConfirmDiscard, type DiscardWording } from '@/src/components/shared/useConfirmDiscard';
 
 /**
  * Asks for confirmation before the screen is removed while `isDirty` is true.
  * Returns `allowLeaving`: call it after a successful save, before navigating.
  */
-export function useDiscardWarning(isDirty: boolean): () => void {
-  const confirmDiscard = useConfirmDiscard();
+export function useDiscardWarning(isDirty: boolean, wording?: DiscardWording): () => void {
+  const confirmDiscard = useConfirmDiscard(wording);
   const [isLeaving, setIsLeaving] = useState(false);
 
   async function confirmLeaving(repeatNavigation: () => void) {

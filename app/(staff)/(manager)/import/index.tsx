@@ -1,0 +1,1 @@
+export { ImportMenuScreen as default } from '@/src/screens/import/ImportMenuScreen';
