@@ -1,5 +1,5 @@
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
-import type { Agency } from '@/dev/fixtures/agency';
+import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
 
@@ -120,4 +120,34 @@ test('an SOS with no signal', async ({ openPhone }) => {
   });
   await expect(page.getByText('Priya Shah has seen this')).toBeVisible();
   await phone.capture('sos-acknowledged');
+});
+
+test('an alert off shift that is neither stored nor accepted', async ({ openPhone }) => {
+  const agency = await createAgency();
+  const carer = await agency.addStaff();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(carer.email);
+  await expect(page.getByText('No visits today')).toBeVisible();
+  await phone.capture('today-empty');
+
+  await phone.setControls({ connection: 'offline' });
+  await page.evaluate(() => {
+    window.preview.device.keyValueStore.setCapacityBytes(0);
+    // The rules deny an alert whose batteryPercent is over 100.
+    window.preview.device.battery.setPercent(101);
+  });
+  await page.getByRole('button', { name: 'Raise alert' }).click();
+  await page.getByRole('radio', { name: 'Safeguarding' }).click();
+  await page.getByLabel('What happened?').fill('Harold says a neighbour has his bank card.');
+  await phone.capture('sheet-off-shift');
+
+  await page.getByRole('button', { name: 'Send alert' }).click();
+  await expect(page.getByText('Keep Homeround open')).toBeVisible();
+  await phone.capture('storage-full');
+
+  phone.allowConsoleMessage(/403|permission-denied/);
+  await phone.setControls({ connection: 'online' });
+  await expect(page.getByText('This alert was not sent')).toBeVisible();
+  await phone.capture('failed');
 });

@@ -7,7 +7,8 @@ import { rotaChangeSchema } from '../visits/rotaChange';
 
 /** `title` and `body` appear on a locked phone, so they hold no client name or health detail. */
 export const notificationSchema = z.object({
-  id: idSchema,
+  /** Composed from other ids, so it can exceed the length that `idSchema` allows. */
+  id: z.string(),
   orgId: idSchema,
   kind: z.enum([
     'sos',

@@ -34,7 +34,7 @@ export function DeliverySummary({ delivery, needsFallback }: DeliverySummaryProp
   }, [title]);
 
   return (
-    <Column gap="md" align="center">
+    <Column gap="sm" padding="sm" align="center">
       {hasDisc && <DeliveryDisc delivery={delivery} needsFallback={needsFallback} />}
       <Text role="heading" variant="title" align="center">
         {title}

@@ -24,7 +24,7 @@ export function SosCountdown({ remainingSeconds, onCancel }: SosCountdownProps) 
 
   return (
     <Screen isTabRoot title="SOS" footer={<Button label="Cancel" onPress={onCancel} />}>
-      <Column flex={1} gap="md" align="center" justify="center">
+      <Column flex={1} gap="md" padding="xl" align="center" justify="center">
         <SosDisc text={String(remainingSeconds)} variant="brand" />
         <Text variant="title" align="center">
           Sending in {formatCount(remainingSeconds, 'second')}
