@@ -130,7 +130,8 @@ test('the clients and staff of a running agency', async ({ openPhone }) => {
     revision: 2,
     updatedBy: demo.staff.helen.id,
   });
-  await expect(page.getByText('14a Alder Grove', { exact: true })).toBeAttached();
+  // The list and the client's screen, which are beneath the form, show that the edit has arrived.
+  await expect(page.getByText('14a Alder Grove', { exact: true })).toHaveCount(2);
   await page.getByRole('button', { name: 'Save client' }).click();
   await phone.capture('client-form-conflict');
   await page.getByRole('button', { name: 'Save mine' }).click();
