@@ -39,6 +39,8 @@ test('a shift, and trouble at the door', async ({ openPhone }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'No answer at the door' }).click();
+  // Unlike `fill`, `click` waits until the sheet has stopped moving.
+  await page.getByLabel('What have you tried?').click();
   await page.getByLabel('What have you tried?').fill('Knocked three times. Curtains are closed.');
   await phone.capture('no-answer');
 

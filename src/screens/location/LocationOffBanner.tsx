@@ -10,8 +10,8 @@ export function LocationOffBanner() {
     <InlineMessage
       tone="warning"
       icon="location-dot"
-      message="No one can see where you are if you need help."
-      action={{ label: 'Share location', onPress: () => router.push('/location') }}
+      message="Location is off, so no one can find you if you need help."
+      action={{ label: 'Switch on', onPress: () => router.push('/location') }}
     />
   );
 }
