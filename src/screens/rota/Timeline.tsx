@@ -28,8 +28,10 @@ export function Timeline({ carerDay, scale }: { carerDay: CarerDay; scale: Timel
       widthPercent > 0 && (
         <Rect
           key={key}
+          /* eslint-disable @typescript-eslint/no-deprecated -- The deprecated x and y are the transforms, not Rect's own position. */
           x={`${startPercent}%`}
           y={0.5}
+          /* eslint-enable @typescript-eslint/no-deprecated */
           width={`${widthPercent}%`}
           height={HEIGHT - 1}
           rx={CORNER_RADIUS}

@@ -139,7 +139,7 @@ describe('proposeCover', () => {
     expect(getProposedCarers([firstVisit], { [firstVisit.id]: null })).toEqual([undefined]);
   });
 
-  it('never proposes an assignment that the rota warns of', () => {
+  it('never proposes an assignment that the rota warns of', async () => {
     const visitArbitrary = fc
       .record({
         carerId: fc.constantFrom('amy', 'dan', null, null),
@@ -171,6 +171,6 @@ describe('proposeCover', () => {
         expect(clashingVisits).toEqual([]);
       },
     );
-    fc.assert(property, { seed: 6 });
+    await fc.assert(property, { seed: 6 });
   });
 });
