@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes, min } from 'date-fns';
 import { keyBy } from 'es-toolkit';
 
 import { startExport } from '@/functions/src/pay/writeExport';
@@ -175,11 +175,12 @@ async function seedLines({ database, organisation, staff, clients }: DemoAgency)
   ]);
 }
 
-/** Exports the week of the oldest visits, on the Monday after it. */
+/** Exports everything up to last week, on Monday morning. */
 async function seedExports(demo: DemoAgency): Promise<void> {
-  const period = getWeekPeriod(addLocalDays(demo.today, -14));
+  const period = getWeekPeriod(addLocalDays(demo.today, -7));
   const invoiceDate = addLocalDays(period.endDate, 1);
-  const context = demo.getContext(toInstant(invoiceDate, '09:30', demo.organisation.timeZone));
+  const mondayMorning = toInstant(invoiceDate, '09:30', demo.organisation.timeZone);
+  const context = demo.getContext(min([mondayMorning, demo.now]));
   await startExport(context, { kind: 'payroll', id: randomUUID(), period });
   await startExport(context, {
     kind: 'invoice',

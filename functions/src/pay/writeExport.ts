@@ -14,6 +14,7 @@ import {
   type ExportRequest,
   type PayExport,
 } from '@/src/domain/pay/payExport';
+import { extendPeriodStart } from '@/src/domain/pay/period';
 
 import { writeAuditEvent } from '../shared/audit';
 import type { ManagerContext, OrgContext } from '../shared/context';
@@ -107,6 +108,10 @@ async function writeNextChunk(
       : { invoicedAt: createdAt, invoiceExportId: id };
   const nextExport = {
     ...payExport,
+    period: extendPeriodStart(
+      payExport.period,
+      entries.map((entry) => entry.date),
+    ),
     chunkCount: chunkCount + 1,
     entryCount: entryCount + entries.length,
     isComplete: entries.length < chunkSize,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
 import { formatQuantityChanges } from '@/src/domain/pay/formatPay';
@@ -37,6 +37,17 @@ export function CarerHoursList({ staffId, period, renderLine }: CarerHoursListPr
   const bars = useChartTotals(period, staffId);
   const lines = usePagedQuery(buildCarerLinesQuery(database, staffId, period));
   const adjustments = usePagedQuery(buildCarerAdjustmentsQuery(database, staffId, period));
+
+  // The lists are live and the totals are not, so a new entry fetches the totals again.
+  const latestLineId = lines.data?.[0]?.id;
+  const adjustmentCount = adjustments.data?.length;
+  const refetchBars = useEffectEvent(() => {
+    if (bars.data && lines.data && adjustments.data) bars.retry();
+  });
+  useEffect(() => {
+    refetchBars();
+  }, [latestLineId, adjustmentCount]);
+
   if (!bars.data || !lines.data || !adjustments.data) {
     return <QueryPlaceholder queries={[bars, lines, adjustments]} skeleton={<HoursSkeleton />} />;
   }

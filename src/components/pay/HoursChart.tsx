@@ -71,7 +71,8 @@ export function HoursChart({ bars }: { bars: readonly PeriodTotals[] }) {
           height={PLOT_HEIGHT}
           barWidth={barWidth}
           spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
+          // The library applies `initialSpacing` twice, so this centres each bar in its column.
+          initialSpacing={(columnWidth - barWidth) / 4}
           endSpacing={0}
           yAxisLabelWidth={0}
           yAxisThickness={0}

@@ -33,7 +33,7 @@ export function PendingEntries({
         {earliestDate ? (
           <ListItem
             isCompact
-            leading={<IconCircle icon="file-csv" tone="info" />}
+            leading={<IconCircle icon="file-lines" tone="info" />}
             title={`${formatCount(entryCount, 'line')} ready`}
             subtitle={`Visits and adjustments not exported before, ${formatPeriodWithYear({ ...period, startDate: earliestDate })}`}
           />

@@ -18,9 +18,12 @@ export const invoiceRequestSchema = payrollRequestSchema.extend({
   settings: invoiceSettingsInputSchema,
 });
 
+/** A stored period extends back to the export's earliest entry, so its length has no limit. */
+const storedPeriodSchema = z.object(periodSchema.shape);
+
 const exportRequestSchema = z.discriminatedUnion('kind', [
-  payrollRequestSchema.extend({ kind: z.literal('payroll') }),
-  invoiceRequestSchema.extend({ kind: z.literal('invoice') }),
+  payrollRequestSchema.extend({ kind: z.literal('payroll'), period: storedPeriodSchema }),
+  invoiceRequestSchema.extend({ kind: z.literal('invoice'), period: storedPeriodSchema }),
 ]);
 export type ExportRequest = z.infer<typeof exportRequestSchema>;
 export type InvoiceRequest = z.infer<typeof invoiceRequestSchema>;

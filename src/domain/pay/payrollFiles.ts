@@ -8,7 +8,7 @@ import { formatDecimalPounds } from './money';
 import type { ExportNames, PayExport } from './payExport';
 import { sumQuantities } from './timesheetEntry';
 
-export interface PayrollContent {
+interface PayrollContent {
   rows: PayrollRow[];
   names: ExportNames;
   reasonsByAdjustmentId: Record<string, string>;

@@ -44,6 +44,15 @@ export function getMonthPeriod(date: LocalDate): Period {
   return createPeriod(formatLocalDate(date, 'yyyy-MM-01'), getDaysInMonth(parseISO(date)));
 }
 
+/** Moves the start of `period` back to the earliest of `dates`, if that is before it. */
+export function extendPeriodStart(period: Period, dates: readonly LocalDate[]): Period {
+  const startDate = dates.reduce(
+    (earliest, date) => (date < earliest ? date : earliest),
+    period.startDate,
+  );
+  return { ...period, startDate };
+}
+
 export function isSamePeriod(left: Period, right: Period): boolean {
   return left.startDate === right.startDate && left.endDate === right.endDate;
 }

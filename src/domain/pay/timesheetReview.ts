@@ -108,15 +108,14 @@ export function getRecordedMinutes({ arrivedAt, departedAt }: TimesheetReview): 
   return arrivedAt && departedAt ? getRoundedMinutes(arrivedAt, departedAt) : null;
 }
 
-/** Returns the signed change of care time that the adjustment form starts with. */
-export function getSuggestedMinutes(review: TimesheetReview): number {
-  const { kind, flags, rejectionReason, plannedMinutes } = review;
+/**
+ * Returns the signed change of care time that the adjustment form starts with. `hasLine` is true if
+ * the carer has a line for the visit, in which case a rejected update suggests no further pay.
+ */
+export function getSuggestedMinutes(review: TimesheetReview, hasLine: boolean): number {
+  const { kind, flags, plannedMinutes } = review;
   const recordedMinutes = getRecordedMinutes(review) ?? 0;
-  if (kind === 'rejection') {
-    const hasOwnLine =
-      rejectionReason === 'visit_completed' || rejectionReason === 'visit_started_elsewhere';
-    return hasOwnLine ? 0 : recordedMinutes;
-  }
+  if (kind === 'rejection') return hasLine ? 0 : recordedMinutes;
   if (flags.includes('completed_twice')) return -recordedMinutes;
   return flags.includes('too_short') || flags.includes('too_long')
     ? plannedMinutes - recordedMinutes

@@ -36,7 +36,7 @@ function ExportListScreen({ kind, title }: { kind: ExportKind; title: string }) 
         emptyState={
           payExports.data ? (
             <EmptyState
-              icon="file-csv"
+              icon="file-lines"
               title="No exports yet"
               message="Each export is kept here, so you can share the same files again."
             />
@@ -56,7 +56,7 @@ function ExportItem({ payExport }: { payExport: PayExport }) {
   const { period, entryCount, isComplete, createdAt, authorId } = payExport;
   return (
     <ListItem
-      leading={<IconCircle icon="file-csv" tone={isComplete ? 'success' : 'warning'} />}
+      leading={<IconCircle icon="file-lines" tone={isComplete ? 'success' : 'warning'} />}
       title={formatPeriodWithYear(period)}
       subtitle={`${formatCount(entryCount, 'line')}\n${formatByline({ recordedAt: createdAt, authorId })}`}
       trailing={!isComplete && <Chip tone="warning" label="Unfinished" />}

@@ -16,7 +16,7 @@ export function ProgressCard({
     <Card>
       <ListItem
         isCompact
-        leading={<IconCircle icon="file-csv" tone="info" />}
+        leading={<IconCircle icon="file-lines" tone="info" />}
         title={title}
         subtitle={detail}
       />

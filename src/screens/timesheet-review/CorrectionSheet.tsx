@@ -2,7 +2,8 @@ import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { AdjustmentSheet } from '@/src/components/pay/AdjustmentSheet';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { CloseVisitSheet } from '@/src/components/visit-records/CloseVisitSheet';
-import { formatRecordedTime } from '@/src/domain/pay/formatPay';
+import { formatHours, formatRecordedTime } from '@/src/domain/pay/formatPay';
+import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import {
   getRecordedMinutes,
   getSuggestedMinutes,
@@ -19,24 +20,31 @@ export function CorrectionSheet({
   review: TimesheetReview;
   onClose: () => void;
 }) {
-  const isInProgress = review.kind === 'in_progress';
-  const visit = useLiveDocument(VISITS, isInProgress ? review.visitId : null);
+  const { kind, visitId, staffId } = review;
+  const visit = useLiveDocument(VISITS, kind === 'in_progress' ? visitId : null);
+  const line = useLiveDocument(TIMESHEET_LINES, kind === 'rejection' ? visitId : null);
 
   if (visit.data) return <CloseVisitSheet visit={visit.data} onClose={onClose} />;
-  if (isInProgress) {
+  if (kind === 'in_progress' || (kind === 'rejection' && line.data === undefined)) {
     return (
-      <ModalSheet title="Close this visit?" onClose={onClose}>
-        <QueryPlaceholder queries={[visit]} />
+      <ModalSheet title="Check this visit" onClose={onClose}>
+        <QueryPlaceholder queries={[visit, line]} />
       </ModalSheet>
     );
   }
+
+  const existingLine = line.data?.staffId === staffId ? line.data : null;
   return (
     <AdjustmentSheet
-      subtitle={formatRecordedTime(getRecordedMinutes(review), review.plannedMinutes)}
-      staffId={review.staffId}
+      subtitle={
+        existingLine
+          ? `${formatHours(existingLine.workedMinutes)} is already on the timesheet`
+          : formatRecordedTime(getRecordedMinutes(review), review.plannedMinutes)
+      }
+      staffId={staffId}
       visit={review}
-      reviewKind={review.kind}
-      initialMinutes={getSuggestedMinutes(review)}
+      reviewKind={kind}
+      initialMinutes={getSuggestedMinutes(review, kind === 'line' || existingLine !== null)}
       onClose={onClose}
     />
   );

@@ -57,20 +57,24 @@ describe('getLineFlags', () => {
 });
 
 describe('getSuggestedMinutes', () => {
-  it.each<[Partial<TimesheetReview>, number]>([
-    [{ flags: ['too_long'] }, -55],
-    [{ flags: ['completed_twice'] }, -100],
-    [{ flags: ['wrong_clock'] }, 0],
-    [{ kind: 'rejection', rejectionReason: 'visit_cancelled' }, 100],
-    [{ kind: 'rejection', rejectionReason: 'visit_cancelled', departedAt: null }, 0],
-    [{ kind: 'rejection', rejectionReason: 'visit_completed' }, 0],
-  ])('for %j, with 100 of 45 minutes recorded, returns %i', (overrides, expectedMinutes) => {
-    const review = createReview({
-      ...buildLine({ workedMinutes: 100 }),
-      kind: 'line',
-      ...overrides,
-    });
+  /** Returns a review of 100 recorded and 45 planned minutes. */
+  function buildReview(overrides: Partial<TimesheetReview>): TimesheetReview {
+    return createReview({ ...buildLine({ workedMinutes: 100 }), kind: 'line', ...overrides });
+  }
 
-    expect(getSuggestedMinutes(review)).toBe(expectedMinutes);
+  it.each([
+    ['too_long', -55],
+    ['completed_twice', -100],
+    ['wrong_clock', 0],
+  ] as const)('for the flag %s returns %i', (flag, expectedMinutes) => {
+    expect(getSuggestedMinutes(buildReview({ flags: [flag] }), true)).toBe(expectedMinutes);
+  });
+
+  it('returns the recorded time of rejected care', () => {
+    expect(getSuggestedMinutes(buildReview({ kind: 'rejection' }), false)).toBe(100);
+  });
+
+  it('returns 0 for rejected care that already has a line', () => {
+    expect(getSuggestedMinutes(buildReview({ kind: 'rejection' }), true)).toBe(0);
   });
 });
