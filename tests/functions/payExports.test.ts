@@ -1,0 +1,240 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildAdjustmentInput,
+  buildChargeRate,
+  buildPayRate,
+  SAMPLE_WEEK,
+} from '@/dev/fixtures/payBuilders';
+import { startExport } from '@/functions/src/pay/writeExport';
+import { INVOICE_SETTINGS } from '@/src/domain/pay/invoiceSettings';
+import {
+  ADD_TIMESHEET_ADJUSTMENT,
+  SAVE_PAY_RATE,
+  START_PAYROLL_EXPORT,
+} from '@/src/domain/pay/payCallables';
+import { EXPORT_COLLECTIONS, type PayExport } from '@/src/domain/pay/payExport';
+import { CHARGE_RATES, PAY_RATES } from '@/src/domain/pay/rates';
+import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
+import { STAFF } from '@/src/domain/staff/staff';
+import { finishExport } from '@/src/services/pay/loadExport';
+
+import { createPayScenario, readColumns, type PayScenario } from './support/payScenario';
+
+const NEXT_WEEK = { startDate: '2024-10-28', endDate: '2024-11-03' };
+const PAYROLL_EXPORTS = EXPORT_COLLECTIONS.payroll.records;
+/** Each line has its own length, which identifies it in a file. */
+const LINE_MINUTES = [41, 42, 43, 44, 45];
+
+async function createScenarioWithLines(): Promise<PayScenario> {
+  const scenario = await createPayScenario();
+  await Promise.all(LINE_MINUTES.map((workedMinutes) => scenario.addLine({ workedMinutes })));
+  return scenario;
+}
+
+/** Writes only the first two lines. */
+function startInterruptedExport({ agency }: PayScenario): Promise<PayExport> {
+  return startExport(
+    agency.getContext(),
+    { kind: 'payroll', id: randomUUID(), period: SAMPLE_WEEK },
+    2,
+  );
+}
+
+/** Returns the care minutes of every row of every payroll export, in ascending order. */
+async function readExportedMinutes({
+  readEntities,
+  downloadFiles,
+}: PayScenario): Promise<number[]> {
+  const filesByExport = await Promise.all((await readEntities(PAYROLL_EXPORTS)).map(downloadFiles));
+  const cells = filesByExport.flatMap(([, visitFile]) => readColumns(visitFile, 'Care minutes'));
+  return cells
+    .flat()
+    .map(Number)
+    .sort((left, right) => left - right);
+}
+
+describe('a payroll export', () => {
+  it('marks a line as exported but not as invoiced', async () => {
+    const { addLine, exportPayroll, readEntities } = await createPayScenario();
+    await addLine();
+
+    await exportPayroll();
+
+    const [payExport] = await readEntities(PAYROLL_EXPORTS);
+    expect(await readEntities(TIMESHEET_LINES)).toMatchObject([
+      { exportedAt: payExport?.createdAt, invoicedAt: null },
+    ]);
+  });
+
+  it('includes each line once when two exports start at once', async () => {
+    const scenario = await createScenarioWithLines();
+
+    await Promise.allSettled([scenario.exportPayroll(), scenario.exportPayroll()]);
+
+    expect(await readExportedMinutes(scenario)).toEqual(LINE_MINUTES);
+  });
+
+  it('includes each line once when it is interrupted and retried', async () => {
+    const scenario = await createScenarioWithLines();
+    const { id, kind, period } = await startInterruptedExport(scenario);
+
+    await scenario.manager.callFunction(START_PAYROLL_EXPORT, { id, period });
+    await finishExport(scenario.manager.functions, { id, kind });
+
+    expect(await readExportedMinutes(scenario)).toEqual(LINE_MINUTES);
+  });
+
+  it('includes each line once when two phones finish it at once', async () => {
+    const scenario = await createScenarioWithLines();
+    const payExport = await startInterruptedExport(scenario);
+    const { functions } = scenario.manager;
+
+    await Promise.all([finishExport(functions, payExport), finishExport(functions, payExport)]);
+
+    expect(await readExportedMinutes(scenario)).toEqual(LINE_MINUTES);
+  });
+
+  it('is refused while another is unfinished', async () => {
+    const scenario = await createScenarioWithLines();
+    await startInterruptedExport(scenario);
+
+    await expect(scenario.exportPayroll()).rejects.toThrow('is not complete');
+  });
+
+  it('cannot be continued by another organisation', async () => {
+    const [scenario, otherScenario] = await Promise.all([
+      createScenarioWithLines(),
+      createPayScenario(),
+    ]);
+    const payExport = await startInterruptedExport(scenario);
+
+    const attempt = finishExport(otherScenario.manager.functions, payExport);
+
+    await expect(attempt).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect(await scenario.readEntities(PAYROLL_EXPORTS)).toEqual([payExport]);
+  });
+
+  it.each([
+    ['is under review', { isUnderReview: true }],
+    ['is after the period', { date: NEXT_WEEK.startDate }],
+  ])('is not created if the only line %s', async (_, overrides) => {
+    const { addLine, exportPayroll, readEntities } = await createPayScenario();
+    await addLine(overrides);
+
+    await expect(exportPayroll()).rejects.toThrow('No entry is pending');
+    expect(await readEntities(PAYROLL_EXPORTS)).toEqual([]);
+  });
+
+  it('includes the late visit and adjustment of an exported week', async () => {
+    const { carer, manager, addLine, exportPayroll, downloadFiles } =
+      await createScenarioWithLines();
+    await exportPayroll();
+    await addLine({ workedMinutes: 30 });
+    await manager.callFunction(
+      ADD_TIMESHEET_ADJUSTMENT,
+      buildAdjustmentInput({ staffId: carer.id, workedMinutes: 10 }),
+    );
+
+    const [, visitFile] = await downloadFiles(await exportPayroll(NEXT_WEEK));
+
+    expect(readColumns(visitFile, 'Type', 'Care minutes')).toEqual([
+      ['Visit', '30'],
+      ['Adjustment', '10'],
+    ]);
+  });
+
+  it('extends its period back to a late visit', async () => {
+    const { addLine, exportPayroll, readEntities } = await createPayScenario();
+    const line = await addLine();
+
+    await exportPayroll(NEXT_WEEK);
+
+    expect(await readEntities(PAYROLL_EXPORTS)).toMatchObject([
+      { period: { ...NEXT_WEEK, startDate: line.date } },
+    ]);
+  });
+
+  it('pays a visit before a rate change at the earlier rate', async () => {
+    const { manager, addLine, addEntities, exportPayroll, downloadFiles } =
+      await createPayScenario();
+    await addEntities(PAY_RATES, [buildPayRate({ carePencePerHour: 1200 })]);
+    await Promise.all([addLine({ date: '2024-10-22' }), addLine({ date: '2024-10-23' })]);
+    await manager.callFunction(
+      SAVE_PAY_RATE,
+      buildPayRate({ carePencePerHour: 1600, effectiveFrom: '2024-10-23' }),
+    );
+
+    const [, visitFile] = await downloadFiles(await exportPayroll());
+
+    expect(readColumns(visitFile, 'Total pay')).toEqual([['9.00'], ['12.00']]);
+  });
+
+  it('gives the same files after its rate and its carer are changed', async () => {
+    const { agency, carer, manager, addEntities, exportPayroll, downloadFiles } =
+      await createScenarioWithLines();
+    await addEntities(PAY_RATES, [buildPayRate()]);
+    const exportKey = await exportPayroll();
+    const originalFiles = await downloadFiles(exportKey);
+
+    await manager.callFunction(SAVE_PAY_RATE, buildPayRate({ carePencePerHour: 9900 }));
+    await agency.database.getCollection(STAFF).doc(carer.id).update({ displayName: 'Amy Reid' });
+
+    expect(await downloadFiles(exportKey)).toEqual(originalFiles);
+  });
+});
+
+describe('an invoice export', () => {
+  async function createChargedScenario(): Promise<PayScenario> {
+    const scenario = await createPayScenario();
+    await Promise.all([
+      scenario.addLine(),
+      scenario.addEntities(CHARGE_RATES, [buildChargeRate()]),
+    ]);
+    return scenario;
+  }
+
+  it('includes a line that payroll has exported', async () => {
+    const { exportPayroll, exportInvoices, downloadFiles } = await createChargedScenario();
+    await exportPayroll();
+
+    const [xeroFile] = await downloadFiles(await exportInvoices());
+
+    expect(readColumns(xeroFile, '*UnitAmount')).toEqual([['21.00']]);
+  });
+
+  it('marks nothing if a visit has no charge', async () => {
+    const { addLine, exportInvoices, readEntities } = await createPayScenario();
+    const line = await addLine();
+
+    await expect(exportInvoices()).rejects.toThrow('No charge rate applies');
+    expect(await readEntities(TIMESHEET_LINES)).toEqual([line]);
+  });
+
+  it('stores the next invoice number', async () => {
+    const { exportInvoices, readEntities } = await createChargedScenario();
+
+    await exportInvoices();
+
+    expect(await readEntities(INVOICE_SETTINGS)).toMatchObject([{ nextNumber: 2 }]);
+  });
+
+  it('refuses an invoice number that has been used', async () => {
+    const { addLine, exportInvoices } = await createChargedScenario();
+    await exportInvoices();
+    await addLine();
+
+    await expect(exportInvoices()).rejects.toThrow('nextNumber must be at least 2');
+  });
+
+  it('adds the street to a name that two clients share', async () => {
+    const { agency, client, exportInvoices, downloadFiles } = await createChargedScenario();
+    await agency.addClient({ name: client.name, address: '2 Mill Lane, Leeds LS1 4AP' });
+
+    const [xeroFile] = await downloadFiles(await exportInvoices());
+
+    expect(readColumns(xeroFile, '*ContactName')).toEqual([['Margaret Ellis (14 Alder Grove)']]);
+  });
+});
