@@ -63,7 +63,6 @@ export function getActiveCarers(
   return sortBy(carers, [
     (carer) => STATUS_ORDER.indexOf(carer.status),
     (carer) => carer.visit?.arrivedAt?.getTime() ?? Infinity,
-    'staffId',
   ]);
 }
 

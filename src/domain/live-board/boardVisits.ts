@@ -1,5 +1,4 @@
 import { roundToNearestMinutes } from 'date-fns';
-import { uniqBy } from 'es-toolkit';
 
 import type { Visit } from '../visits/visit';
 import { getVisitStatus } from '../visits/visitStatus';
@@ -15,8 +14,8 @@ export function getDueVisitsCutoff(now: Date): Date {
 }
 
 /**
- * Groups `visits` by their status at `now`, in their given order. A visit that two listeners
- * briefly both report counts once. A missed visit counts on the day on which it should have ended.
+ * Groups `visits` by their status at `now`, in their given order. A missed visit counts on the day
+ * on which it should have ended.
  */
 export function groupUnfinishedVisits(
   visits: readonly Visit[],
@@ -24,7 +23,7 @@ export function groupUnfinishedVisits(
   now: Date,
 ): UnfinishedVisits {
   const groups: UnfinishedVisits = { in_progress: [], late: [], missed: [] };
-  for (const visit of uniqBy(visits, ({ id }) => id)) {
+  for (const visit of visits) {
     const status = getVisitStatus(visit, now);
     if (status === 'in_progress' || status === 'late') groups[status].push(visit);
     if (status === 'missed' && visit.scheduledEnd >= dayStart) groups.missed.push(visit);

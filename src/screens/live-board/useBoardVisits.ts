@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { compact, uniqBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
 import { getDueVisitsCutoff, groupUnfinishedVisits } from '@/src/domain/live-board/boardVisits';
@@ -26,17 +27,23 @@ export function useBoardVisits(visitsInProgress: readonly Visit[], now: Date) {
   // The cutoff moves every quarter of an hour. The board keeps its visits while the new query loads.
   const dueVisits = useLastDefinedValue(dueQuery.data);
 
-  const visits = [...visitsInProgress, ...(dueVisits ?? []), ...(missedQuery.data ?? [])];
-  const completedCountQuery = useFetchedData({
-    // A visit leaves `visits` when it is completed, so the count is fetched again at that moment.
-    queryKey: [
-      'completedVisitCount',
-      dayStart,
+  const visits = useMemo(
+    // While a visit changes status, two listeners can briefly both report it.
+    () =>
+      uniqBy(compact([visitsInProgress, dueVisits, missedQuery.data]).flat(), (visit) => visit.id),
+    [dueVisits, missedQuery.data, visitsInProgress],
+  );
+  const visitIdsKey = useMemo(
+    () =>
       visits
         .map((visit) => visit.id)
         .sort()
         .join(),
-    ],
+    [visits],
+  );
+  const completedCountQuery = useFetchedData({
+    // A visit leaves `visits` when it is completed, so the count is fetched again at that moment.
+    queryKey: ['completedVisitCount', dayStart, visitIdsKey],
     queryFn: () => countCompletedVisits(database, dayStart),
     refetchInterval: COUNT_REFETCH_INTERVAL_MS,
   });
