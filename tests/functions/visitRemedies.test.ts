@@ -47,7 +47,7 @@ async function readTimesheetLine(visit: Visit) {
 
 async function rebookVisit(
   visit: Visit,
-  { carerId = carer.id, newVisitId = String(randomUUID()) } = {},
+  { carerId = carer.id, newVisitId = randomUUID() }: { carerId?: string; newVisitId?: string } = {},
 ): Promise<Visit> {
   await manager.callFunction(REBOOK_VISIT, { visitId: visit.id, newVisitId, carerId });
   return agency.readVisit(newVisitId);

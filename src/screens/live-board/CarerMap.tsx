@@ -6,7 +6,6 @@ import { CarerPin, ClusterPin } from '@/src/components/map/pins';
 import { getMetersPerPoint } from '@/src/components/map/projection';
 import { Column } from '@/src/design-system/layout';
 import { sizes } from '@/src/design-system/tokens';
-import type { MapRegion } from '@/src/domain/geo/mapRegion';
 import { formatCarerStatus, type ActiveCarer } from '@/src/domain/live-board/activeCarers';
 import { clusterCarers, type CarerCluster } from '@/src/domain/live-board/carerClusters';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
