@@ -131,6 +131,14 @@ service cloud.firestore {
               || (log.type == 'note' && log.value == null && log.text != null);
           }
 
+          // A log is marked "Entered in error" by its author or by a manager.
+          function isValidCorrection(log) {
+            let original = get(/databases/$(database)/documents/orgs/$(orgId)/clients/$(clientId)/observationLogs/$(log.correctsLogId)).data;
+            return log.value == null
+              && log.type == original.type
+              && (isOwner(original.authorId) || isManager());
+          }
+
           function isValidLog(log) {
             let units = {'weight': 'kg', 'pain': '/ 10', 'temperature': '°C', 'fluid': 'ml', 'note': ''};
             return hasExactKeys(log, ['id', 'clientId', 'visitId', 'type', 'value', 'text', 'unit',
@@ -144,7 +152,7 @@ service cloud.firestore {
               && log.receivedAt == request.time
               && (log.correctsLogId == null
                 ? isValidMeasurement(log)
-                : isId(log.correctsLogId) && log.value == null);
+                : isId(log.correctsLogId) && isValidCorrection(log));
           }
 
           allow read: if canReadClient();

@@ -63,6 +63,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
+    minWidth: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

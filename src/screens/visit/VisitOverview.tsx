@@ -1,7 +1,11 @@
+import { use } from 'react';
+
 import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
 import { Screen } from '@/src/components/shared/Screen';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
+import { SosContext } from '@/src/context/SosContext';
+import { Row } from '@/src/design-system/layout';
 import { formatRelativeDay, formatTimeRange } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 import { getVisitStatus } from '@/src/domain/visits/visitStatus';
@@ -20,6 +24,8 @@ import { VisitLinks } from './VisitLinks';
 export function VisitOverview({ visit, client }: VisitWithClient) {
   const timeZone = useTimeZone();
   const now = useNow();
+  const hasSosButton = use(SosContext) !== null;
+  const statusChip = <VisitStatusChip status={getVisitStatus(visit, now)} />;
   const day = formatRelativeDay(
     toLocalDate(visit.scheduledStart, timeZone),
     toLocalDate(now, timeZone),
@@ -29,9 +35,10 @@ export function VisitOverview({ visit, client }: VisitWithClient) {
     <Screen
       title="Visit"
       subtitle={`${day}, ${formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone)}`}
-      headerActions={<VisitStatusChip status={getVisitStatus(visit, now)} />}
+      headerActions={!hasSosButton && statusChip}
       footer={visit.status !== 'completed' && <StartVisitFooter visit={visit} client={client} />}
     >
+      {hasSosButton && <Row>{statusChip}</Row>}
       <AttendanceCard visit={visit} />
       <ClientSummaryCard visit={visit} client={client} />
       <VisitLinks visit={visit} />
