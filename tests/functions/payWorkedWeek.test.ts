@@ -13,7 +13,7 @@ import { toTimeRange } from '@/src/domain/time/zonedTime';
 import { fetchChartTotals } from '@/src/services/firestore/queries/payTotals';
 import { fetchCarerSummaries, fetchClientSummaries } from '@/src/services/pay/summaryPages';
 
-import { createPayScenario, readColumns, type PayScenario } from './support/payScenario';
+import { createPayScenario, type PayScenario } from './support/payScenario';
 
 const [MONDAY, WEDNESDAY, FRIDAY, SATURDAY, SUNDAY] = [
   '2024-10-21',

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
-import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 
 import type { ExportedEntry } from '@/src/domain/pay/exportRows';
-import { PENDING_ENTRY_FIELDS, type ExportRequest } from '@/src/domain/pay/payExport';
+import { isPending, PENDING_ENTRY_FIELDS, type ExportRequest } from '@/src/domain/pay/payExport';
 import { TIMESHEET_ADJUSTMENTS } from '@/src/domain/pay/timesheetAdjustment';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 
@@ -34,17 +34,32 @@ export async function countPendingEntries(
   return sumBy(snapshots, (snapshot) => snapshot.data().count);
 }
 
-/** Reads up to `maxCount` entries: lines first, then adjustments. */
-export async function readPendingEntries(
+interface PendingChunk {
+  documents: { ref: DocumentReference<ExportedEntry>; entry: ExportedEntry }[];
+  isLast: boolean;
+}
+
+/**
+ * Locks and returns up to `maxCount` entries: lines first, then adjustments. The queries run outside
+ * `transaction`, where they would also block the lines of visits that end meanwhile.
+ */
+export async function readPendingChunk(
   transaction: Transaction,
   database: OrgDatabase,
   request: ExportRequest,
   maxCount: number,
-): Promise<QueryDocumentSnapshot<ExportedEntry>[]> {
-  const documents: QueryDocumentSnapshot<ExportedEntry>[] = [];
+): Promise<PendingChunk> {
+  const refs: DocumentReference<ExportedEntry>[] = [];
   for (const query of buildPendingQueries(database, request)) {
-    if (documents.length === maxCount) break;
-    documents.push(...(await transaction.get(query.limit(maxCount - documents.length))).docs);
+    if (refs.length === maxCount) break;
+    const snapshot = await query.limit(maxCount - refs.length).get();
+    refs.push(...snapshot.docs.map((document) => document.ref));
   }
-  return documents;
+
+  const snapshots = refs.length > 0 ? await transaction.getAll(...refs) : [];
+  const documents = snapshots.flatMap((snapshot) => {
+    const entry = snapshot.data();
+    return entry && isPending(entry, request.kind) ? [{ ref: snapshot.ref, entry }] : [];
+  });
+  return { documents, isLast: refs.length < maxCount };
 }

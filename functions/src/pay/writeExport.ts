@@ -22,7 +22,7 @@ import type { OrgDatabase } from '../shared/database';
 import { createRefusal } from '../shared/refusal';
 import { requireEntity } from '../shared/snapshots';
 import { extendExportNames } from './exportNames';
-import { countPendingEntries, readPendingEntries } from './pendingEntries';
+import { countPendingEntries, readPendingChunk } from './pendingEntries';
 import { priceEntries } from './priceEntries';
 
 const AUDIT_SUMMARIES = { payroll: 'Exported payroll', invoice: 'Exported invoices' };
@@ -97,8 +97,8 @@ async function writeNextChunk(
   const chunkRef = database.getSubcollection(collections.chunks, id).doc(String(chunkCount));
 
   const storedNames = (await transaction.get(namesRef)).data() ?? { staff: [], clients: [] };
-  const documents = await readPendingEntries(transaction, database, payExport, chunkSize);
-  const entries = documents.map((document) => document.data());
+  const { documents, isLast } = await readPendingChunk(transaction, database, payExport, chunkSize);
+  const entries = documents.map((document) => document.entry);
   const rows = await priceEntries(context, kind, entries);
   const names = await extendExportNames(database, storedNames, rows);
 
@@ -114,7 +114,7 @@ async function writeNextChunk(
     ),
     chunkCount: chunkCount + 1,
     entryCount: entryCount + entries.length,
-    isComplete: entries.length < chunkSize,
+    isComplete: isLast,
   };
   for (const document of documents) transaction.update(document.ref, exportedFields);
   transaction.create(chunkRef, { rowsJson: JSON.stringify(rows) });

@@ -39,7 +39,7 @@ describe('calculatePay', () => {
     expect(pay.totalPence).toBe(expectedPence);
   });
 
-  it('exactly reverses a payment with an equal deduction', () => {
+  it('exactly reverses a payment with an equal deduction', async () => {
     const quantitiesArbitrary = fc.record({
       workedMinutes: fc.nat(600),
       travelMinutes: fc.nat(60),
@@ -55,6 +55,6 @@ describe('calculatePay', () => {
       expect(payment.totalPence + deduction.totalPence).toBe(0);
     });
 
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });

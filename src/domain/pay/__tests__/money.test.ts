@@ -25,12 +25,12 @@ describe('ratePenceSchema', () => {
     },
   );
 
-  it('reads back every formatted rate', () => {
+  it('reads back every formatted rate', async () => {
     const property = fc.property(fc.integer({ min: 0, max: 50_000 }), (pence) => {
       expect(ratePenceSchema.parse(formatMoney(pence))).toBe(pence);
     });
 
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });
 
