@@ -151,7 +151,7 @@ describe('Thread', () => {
     expect(await screen.findByText('Write the first message')).toBeOnTheScreen();
   });
 
-  it('loads the messages before the cached ones when the end of the list is visible', async () => {
+  it('loads the messages before the cached ones', async () => {
     const { agency, carer, conversationId } = await openThread();
     const messages = range(RECENT_MESSAGE_COUNT + 1).map((index) =>
       buildMessage({
@@ -163,6 +163,7 @@ describe('Thread', () => {
     );
     await writeEntities(agency.database.getSubcollection(MESSAGES, conversationId), messages);
 
+    await pressButton('Earlier messages');
     await layOutWholeList();
 
     expect(await screen.findByText(`Number ${RECENT_MESSAGE_COUNT}`)).toBeOnTheScreen();

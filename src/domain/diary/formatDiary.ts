@@ -16,9 +16,11 @@ export function formatWeekRange(date: LocalDate, today: LocalDate): string {
     : `${formatLocalDate(monday, 'd MMM')} – ${end}`;
 }
 
-/** "2 visits · 1 h 15 min". */
+/** "2 visits · 1 h 15 min", with no-break spaces so that it wraps only at the separator. */
 export function formatVisitTotals({ visitCount, plannedMinutes }: VisitTotals): string {
-  return `${formatCount(visitCount, 'visit')} · ${formatDuration(plannedMinutes)}`;
+  return [formatCount(visitCount, 'visit'), formatDuration(plannedMinutes)]
+    .map((part) => part.replace(/ /g, '\u00A0'))
+    .join(' · ');
 }
 
 /** Returns the totals of `day`, or why they are unknown. */

@@ -13,6 +13,8 @@ import type { ThreadHistory } from './useThreadMessages';
 
 /** A new message scrolls into view only if the user is within 80 points of the newest one. */
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+/** The number of one-line messages that fill a large phone. */
+const MAX_VISIBLE_ROW_COUNT = 20;
 
 interface MessageListProps {
   /** Newest first. */
@@ -36,6 +38,7 @@ export function MessageList({ rows, history }: MessageListProps) {
       inverted
       aria-label="Conversation"
       data={rows}
+      initialNumToRender={MAX_VISIBLE_ROW_COUNT}
       keyExtractor={(row) => row.message.id}
       renderItem={({ item }) => <MessageRow row={item} today={today} />}
       ListFooterComponent={<HistoryStatus history={history} />}
