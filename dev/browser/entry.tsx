@@ -29,6 +29,7 @@ import {
 } from './controls';
 import { getDoorPosition } from './doorPosition';
 import { installNetworkSwitch } from './networkSwitch';
+import { preventClippedScrolling } from './preventClippedScrolling';
 import { installScreenMetrics } from './screenMetrics';
 import { createSessionBackingStore } from './sessionBackingStore';
 import { SystemBars } from './SystemBars';
@@ -67,6 +68,7 @@ function getTimeText(): string {
   return toLocalTime(device.clock.getNow(), timeZone);
 }
 
+preventClippedScrolling();
 bindControls(controlsStore, device, networkSwitch);
 trackDoorPosition(controlsStore, device, () =>
   getDoorPosition(getSyncState(), location.href, device.clock.getNow()),

@@ -30,7 +30,7 @@ export function RecordLoader<Entity>({
     <Screen title={title}>
       {record.data === null ? (
         <EmptyState
-          icon="user-slash"
+          icon="file-circle-question"
           tone="neutral"
           title="This record no longer exists"
           message="It may have been erased."

@@ -60,7 +60,8 @@ export function CountTabs<Value extends OptionValue>({
 const useStyles = createThemedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
-    flexBasis: 0,
+    paddingHorizontal: spacing.xs,
+    minWidth: 48,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.md,
