@@ -83,6 +83,22 @@ describe('a visit reassigned meanwhile', () => {
   });
 });
 
+describe('a visit deleted meanwhile', () => {
+  it('does not block the actions queued after its start', async () => {
+    const scenario = await createOfflineScenario();
+    await startVisit(scenario);
+    await recordNote(scenario);
+    await scenario.agency.database.getCollection(VISITS).doc(scenario.visit.id).delete();
+
+    await reconnectAndDrain(scenario.phone);
+
+    expect(await readOutcomes(scenario.agency)).toEqual([
+      'startVisit: visit_reassigned',
+      'recordLog: accepted',
+    ]);
+  });
+});
+
 describe('a visit marked missed meanwhile', () => {
   it('is completed by the actions that were made in time', async () => {
     const { agency, visit } = await syncAfterServerChange({ status: 'missed' });
@@ -91,8 +107,8 @@ describe('a visit marked missed meanwhile', () => {
   });
 });
 
-describe('one rejected action among good ones', () => {
-  it('does not hold back the others', async () => {
+describe('one rejected action among valid ones', () => {
+  it('does not block the others', async () => {
     const scenario = await createOfflineScenario();
     const invalidRequest = buildNoteRequest(
       { ...scenario.visit, clientId: 'unknown-client' },

@@ -80,6 +80,12 @@ export function createActionQueue(
     await write().catch(() => cacheWriter.evictAndRun(write));
   }
 
+  async function removePendingRow({ id }: PendingAction): Promise<void> {
+    await storage.removeRows([PENDING_KEY_PREFIX + id]).catch(() => {
+      // A delete can fail on a full disk. The server holds the receipt, so the queue continues.
+    });
+  }
+
   function addPendingAction(action: PendingAction): void {
     updateRecords(store, { pendingActions: [...store.getState().pendingActions, action] });
   }
@@ -115,9 +121,7 @@ export function createActionQueue(
       const serverRecords = applyPendingActions(store.getState().serverRecords, [action]);
       updateRecords(store, { serverRecords });
       await cacheWriter.flush();
-      if (!store.getState().unstoredAlertIds.includes(action.id)) {
-        await storage.removeRows([PENDING_KEY_PREFIX + action.id]);
-      }
+      await removePendingRow(action);
       updateRecords(store, { pendingActions: getPendingActionsWithout(action) });
     },
 
@@ -126,7 +130,7 @@ export function createActionQueue(
       await writeRow({ key: REJECTED_KEY_PREFIX + action.id, value: rejection }).catch(() => {
         // The server holds the rejected receipt, so full storage must not block the queue.
       });
-      await storage.removeRows([PENDING_KEY_PREFIX + action.id]);
+      await removePendingRow(action);
       const others = store
         .getState()
         .rejectedActions.filter((other) => other.action.id !== action.id);

@@ -5,8 +5,11 @@ import { VISITS } from '@/src/domain/visits/visit';
 
 import { commitTransaction, readServerDocument } from '../firestore/commitTransaction';
 import type { Database } from '../firestore/database';
-import { isPermissionDenied } from '../firestore/errors';
+import { getErrorCode, isPermissionDenied } from '../firestore/errors';
 import { writeActionDocuments, writeActionReceipt } from './writeAction';
+
+/** The same write would fail with these errors again, so retrying it would block the queue. */
+const REJECTION_ERROR_CODES = ['permission-denied', 'not-found', 'invalid-argument'];
 
 /**
  * Sends `action` and its receipt in one transaction. Resolves once the server holds a receipt: with
@@ -33,7 +36,7 @@ export async function submitAction(
   return rejectionReason;
 }
 
-/** Returns false if the rules denied the transaction. */
+/** Returns false if the server rejected the transaction. */
 async function commitAction(database: Database, action: PendingAction): Promise<boolean> {
   try {
     await commitTransaction(database.firestore, (transaction) => {
@@ -42,7 +45,7 @@ async function commitAction(database: Database, action: PendingAction): Promise<
     });
     return true;
   } catch (error) {
-    if (isPermissionDenied(error)) return false;
+    if (REJECTION_ERROR_CODES.includes(getErrorCode(error) ?? '')) return false;
     throw error;
   }
 }

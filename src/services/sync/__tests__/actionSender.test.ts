@@ -54,6 +54,20 @@ describe('startActionSender', () => {
     expect(simulation.getReceivedActions()[0]?.id).toBe(sos.id);
   });
 
+  it('sends the next action when a stored row cannot be removed', async () => {
+    const simulation = await createDisconnectedSimulation();
+    await simulation.dispatchAction(buildNoteRequest(VISIT, 'First'));
+    await simulation.dispatchAction(buildNoteRequest(VISIT, 'Second'));
+    vi.spyOn(simulation.device.keyValueStore, 'removeItems').mockRejectedValue(
+      new Error('SQLITE_FULL'),
+    );
+
+    simulation.setNetwork('connected');
+    await vi.advanceTimersByTimeAsync(30_000);
+
+    expect(simulation.getReceivedActions()).toHaveLength(2);
+  });
+
   it('still lists a rejected action after a restart', async () => {
     const simulation = await createQueueSimulation();
     const action = await simulation.dispatchAction(buildNoteRequest(VISIT, REJECTED_TEXT));
