@@ -5,6 +5,7 @@ import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { writeStaff } from '@/functions/src/accounts/writeStaff';
 import { requireEntity } from '@/functions/src/shared/snapshots';
 import { STAFF } from '@/src/domain/staff/staff';
+import { DRAFT_KEY_PREFIX } from '@/src/services/storage/draftStore';
 import { CACHE_KEY_PREFIX } from '@/src/services/sync/cacheRows';
 
 import {
@@ -27,10 +28,11 @@ function setCarerActive(
   });
 }
 
-/** Queues a note offline, deactivates the carer, and waits until the phone has signed them out. */
+/** Saves a note and a draft offline, deactivates the carer, and waits until they are signed out. */
 async function deactivateWithQueuedNote(): Promise<SyncScenario> {
   const scenario = await createOfflineScenario();
   await recordNote(scenario);
+  await scenario.phone.getSession().drafts.saveDraft('endNote', 'Unsaved text');
   await setCarerActive(scenario, false);
   scenario.phone.setAirplaneMode(false);
   await waitUntil(() => scenario.phone.getProcess().services.auth.currentUser === null);
@@ -49,11 +51,12 @@ describe('sign-out', () => {
 });
 
 describe('deactivation', () => {
-  it('wipes the cache', async () => {
+  it('wipes the cache and the drafts', async () => {
     const { phone } = await deactivateWithQueuedNote();
 
     const keys = await phone.device.keyValueStore.getKeys();
     expect(keys.filter((key) => key.includes(CACHE_KEY_PREFIX))).toEqual([]);
+    expect(keys.filter((key) => key.includes(DRAFT_KEY_PREFIX))).toEqual([]);
   });
 
   it('sends the queue once the carer is enabled again', async () => {

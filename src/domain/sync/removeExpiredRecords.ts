@@ -1,16 +1,22 @@
-import { getAccessWindow } from '../clients/clientAccess';
+import { getAccessWindow, isAccessValid } from '../clients/clientAccess';
 import type { Records, Table } from './records';
 
 /** Returns `records` without what the carer may no longer read at `now`. It needs no network. */
 export function removeExpiredRecords(records: Records, now: Date): Records {
   const windowStart = getAccessWindow(now).start;
   const clientAccess = filterTable(records.clientAccess, (access) => access.validUntil > now);
-  const hasAccess = ({ clientId }: { clientId: string }) => clientId in clientAccess;
+  // `clientAccess` also holds intervals that have not started.
+  const readableClientIds = new Set(
+    Object.values(clientAccess)
+      .filter((access) => isAccessValid(access, now))
+      .map((access) => access.id),
+  );
+  const hasAccess = ({ clientId }: { clientId: string }) => readableClientIds.has(clientId);
 
   return {
     ...records,
     clientAccess,
-    clients: filterTable(records.clients, (client) => client.id in clientAccess),
+    clients: filterTable(records.clients, (client) => readableClientIds.has(client.id)),
     assessments: filterTable(records.assessments, hasAccess),
     carePlans: filterTable(records.carePlans, hasAccess),
     handoverNotes: filterTable(records.handoverNotes, hasAccess),

@@ -7,6 +7,7 @@ import type { CoreServices } from '@/src/platform/services';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
 import { runExclusive } from '../runExclusive';
+import { DRAFT_KEY_PREFIX } from '../storage/draftStore';
 import { deleteEncryptedStore, openEncryptedStore } from '../storage/encryptedStore';
 import { CACHE_KEY_PREFIX, readCacheMetadata } from '../sync/cacheRows';
 import { authenticateUser, clearCredentials, type SignInFailure } from './authentication';
@@ -94,8 +95,13 @@ export function createSessionManager(services: CoreServices): SessionManager {
     setState({ status: 'signedOut', reason: loss });
     await session.endBackgroundWork();
     await stopSession(session);
-    if (loss) await session.storage.removeByPrefix(CACHE_KEY_PREFIX);
-    else await deleteEncryptedStore(services, session.staffId);
+    if (loss) {
+      await session.storage.removeByPrefix(CACHE_KEY_PREFIX);
+      // A manager's draft holds a whole care plan.
+      await session.storage.removeByPrefix(DRAFT_KEY_PREFIX);
+    } else {
+      await deleteEncryptedStore(services, session.staffId);
+    }
     await keyValueStore.removeItems([ACTIVE_STAFF_ID_KEY]);
     await clearCredentials(services);
   }

@@ -8,7 +8,7 @@ import type { Clock } from '@/src/platform/clock';
 import { runExclusive } from '../runExclusive';
 import type { EncryptedStore } from './encryptedStore';
 
-const KEY_PREFIX = 'drafts/';
+export const DRAFT_KEY_PREFIX = 'drafts/';
 
 const draftSchema = z.object({ text: z.string(), savedAt: instantSchema });
 
@@ -20,7 +20,7 @@ export interface DraftStore {
 }
 
 export async function openDraftStore(storage: EncryptedStore, clock: Clock): Promise<DraftStore> {
-  const { rows, unreadableKeys } = await storage.readRows(KEY_PREFIX, draftSchema);
+  const { rows, unreadableKeys } = await storage.readRows(DRAFT_KEY_PREFIX, draftSchema);
   const windowStart = getAccessWindow(clock.getNow()).start;
   const textsByKey = new Map<string, string>();
   const expiredKeys: string[] = [];
@@ -38,11 +38,11 @@ export async function openDraftStore(storage: EncryptedStore, clock: Clock): Pro
   }
 
   return {
-    getDraft: (name) => textsByKey.get(KEY_PREFIX + name) ?? '',
+    getDraft: (name) => textsByKey.get(DRAFT_KEY_PREFIX + name) ?? '',
     async saveDraft(name, text) {
-      textsByKey.set(KEY_PREFIX + name, text);
+      textsByKey.set(DRAFT_KEY_PREFIX + name, text);
       try {
-        await runExclusive(writeMutex, () => writeDraft(KEY_PREFIX + name, text));
+        await runExclusive(writeMutex, () => writeDraft(DRAFT_KEY_PREFIX + name, text));
       } catch {
         // Saving the record itself reports the full storage.
       }
