@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { createOptionalTextSchema, createRequiredTextSchema } from '../schema/fields';
-import { isOnVisitDay, type Visit } from '../visits/visit';
+import { isVisitCurrent, type Visit } from '../visits/visit';
 import { MAX_LOG_TEXT_LENGTH, type LogType, type ObservationLog } from './observationLog';
 
 export const MAX_PAIN_SCORE = 10;
@@ -89,5 +89,5 @@ export const LOG_INPUT_SCHEMAS: Record<LogType, z.ZodType<LogInput>> = {
 
 /** Logs need no started visit, but another day's visit is read-only unless it is in progress. */
 export function canRecordLogs(visit: Visit, now: Date): boolean {
-  return visit.status === 'in_progress' || isOnVisitDay(visit, now);
+  return visit.status === 'in_progress' || isVisitCurrent(visit, now);
 }

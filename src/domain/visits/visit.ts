@@ -124,6 +124,11 @@ export function isOnVisitDay(visit: Visit, instant: Date): boolean {
   return visit.dayStart <= instant && instant < visit.dayEnd;
 }
 
+/** Returns whether `now` is on the day of `visit` or, if it runs overnight, not past its end. */
+export function isVisitCurrent(visit: Visit, now: Date): boolean {
+  return isOnVisitDay(visit, now) || (visit.scheduledStart <= now && now <= visit.scheduledEnd);
+}
+
 export function getPlannedMinutes(visit: VisitSchedule): number {
   return getRoundedMinutes(visit.scheduledStart, visit.scheduledEnd);
 }

@@ -5,6 +5,8 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import type { IconName } from '@/src/design-system/Icon';
 import type { Tone } from '@/src/design-system/themes';
 import type { StartRestriction } from '@/src/domain/visits/startRestriction';
+import { isVisitCurrent } from '@/src/domain/visits/visit';
+import { useNow } from '@/src/hooks/useNow';
 import { useVisitInProgress } from '@/src/hooks/useVisitInProgress';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
@@ -20,6 +22,7 @@ const RESTRICTION_APPEARANCES: Record<StartRestriction['cause'], { icon: IconNam
 };
 
 export function StartVisitFooter({ visit, client }: VisitWithClient) {
+  const now = useNow();
   const visitInProgress = useVisitInProgress();
   const { restriction, startVisit } = useVisitStart({ visit, client });
 
@@ -44,7 +47,7 @@ export function StartVisitFooter({ visit, client }: VisitWithClient) {
         <InlineMessage tone="success" icon="location-crosshairs" message="You are at the address" />
       )}
       <Button label="Start visit" isDisabled={restriction !== null} onPress={startVisit} />
-      {visit.status !== 'cancelled' && restriction?.cause !== 'day' && (
+      {visit.status !== 'cancelled' && isVisitCurrent(visit, now) && (
         <ArrivalProblemLinks visit={visit} client={client} />
       )}
     </>
