@@ -1,23 +1,28 @@
 import { maxBy } from 'es-toolkit';
 
-import { describeCarePlanUpdate, type CarePlan } from '@/src/domain/clients/carePlan';
+import {
+  describeCarePlanUpdate,
+  type CarePlan,
+  type CarePlanUpdate,
+} from '@/src/domain/clients/carePlan';
 
 import { useNow } from './useNow';
+import { useTimeZone } from './useProfile';
 import { useRecords } from './useRecords';
 
 interface CachedCarePlan {
   carePlan: CarePlan | undefined;
-  /** The words that follow "Updated", such as "since your last visit". */
-  updatePeriod: string | null;
+  update: CarePlanUpdate | null;
 }
 
 export function useCachedCarePlan(clientId: string): CachedCarePlan {
   const carePlans = useRecords('carePlans', (plan) => plan.clientId === clientId);
   const visits = useRecords('visits');
   const now = useNow(60_000);
+  const timeZone = useTimeZone();
   const carePlan = maxBy(carePlans, (plan) => plan.version);
   return {
     carePlan,
-    updatePeriod: carePlan ? describeCarePlanUpdate(carePlan, visits, now) : null,
+    update: carePlan ? describeCarePlanUpdate(carePlan, visits, now, timeZone) : null,
   };
 }

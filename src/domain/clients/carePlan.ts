@@ -4,6 +4,8 @@ import * as z from 'zod';
 import { defineCallable } from '../schema/callable';
 import { defineSubcollection } from '../schema/collection';
 import { createRequiredTextSchema, idSchema, instantSchema } from '../schema/fields';
+import { formatDateWithYear } from '../time/format';
+import { toLocalDate } from '../time/zonedTime';
 import type { Visit } from '../visits/visit';
 import { CLIENTS } from './client';
 
@@ -44,24 +46,35 @@ export function getCarePlanId(clientId: string, version: number): string {
   return `${clientId}-v${version}`;
 }
 
+export interface CarePlanUpdate {
+  /** The words that follow "Updated": "since your last visit" or "on 10 Jan 2027". */
+  period: string;
+  /** False for an edit that is older than `RECENT_UPDATE_DAYS`. */
+  isRecent: boolean;
+}
+
 /**
- * Returns the words that follow "Updated" in the notice for a carer, or null if they need none.
- * `carerVisits` reaches back only 7 days, so without a visit in it a recent edit is reported.
+ * Returns null if the carer has visited since the last edit. `carerVisits` covers only the last 7
+ * days, so without a completed visit in it every edit is reported, with its date.
  */
 export function describeCarePlanUpdate(
   { clientId, version, updatedAt }: CarePlan,
   carerVisits: readonly Visit[],
   now: Date,
-): string | null {
+  timeZone: string,
+): CarePlanUpdate | null {
   const completedVisits = carerVisits.filter(
     (visit) => visit.clientId === clientId && visit.status === 'completed',
   );
   if (completedVisits.length === 0) {
-    const isRecentEdit = version > 1 && updatedAt >= subDays(now, RECENT_UPDATE_DAYS);
-    return isRecentEdit ? `in the last ${RECENT_UPDATE_DAYS} days` : null;
+    if (version === 1) return null;
+    return {
+      period: `on ${formatDateWithYear(toLocalDate(updatedAt, timeZone))}`,
+      isRecent: updatedAt >= subDays(now, RECENT_UPDATE_DAYS),
+    };
   }
   const hasVisitedSince = completedVisits.some(
     ({ arrivedAt }) => arrivedAt !== null && arrivedAt >= updatedAt,
   );
-  return hasVisitedSince ? null : 'since your last visit';
+  return hasVisitedSince ? null : { period: 'since your last visit', isRecent: true };
 }

@@ -23,7 +23,7 @@ export function VisitCarePlanScreen() {
 }
 
 function CachedCarePlan({ clientId }: { clientId: string }) {
-  const { carePlan, updatePeriod } = useCachedCarePlan(clientId);
+  const { carePlan, update } = useCachedCarePlan(clientId);
   const isOnline = useIsOnline();
 
   if (!carePlan) {
@@ -41,8 +41,12 @@ function CachedCarePlan({ clientId }: { clientId: string }) {
         <VersionChip carePlan={carePlan} />
         <SavedOnPhoneChip />
       </Row>
-      {updatePeriod !== null && (
-        <InlineMessage tone="warning" icon="pen" message={`Updated ${updatePeriod}`} />
+      {update && (
+        <InlineMessage
+          tone={update.isRecent ? 'warning' : 'neutral'}
+          icon="pen"
+          message={`Updated ${update.period}`}
+        />
       )}
       <DocumentCard body={carePlan.body} />
     </>

@@ -14,16 +14,16 @@ const LINKS = [
 ] as const;
 
 export function VisitLinks({ visit }: { visit: Visit }) {
-  const { updatePeriod } = useCachedCarePlan(visit.clientId);
+  const { update } = useCachedCarePlan(visit.clientId);
   const openLink = (path: string) => router.push(`/visits/${visit.id}/${path}`);
 
   return (
     <>
-      {updatePeriod !== null && (
+      {update && (
         <InlineMessage
-          tone="warning"
+          tone={update.isRecent ? 'warning' : 'neutral'}
           icon="pen"
-          message={`Care plan updated ${updatePeriod}`}
+          message={`Care plan updated ${update.period}`}
           action={{ label: 'Read', onPress: () => openLink('care-plan') }}
         />
       )}
