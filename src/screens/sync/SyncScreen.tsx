@@ -7,6 +7,7 @@ import { ActionListItem } from '@/src/components/sync/ActionListItem';
 import { ScreenNoticeContext } from '@/src/context/ScreenNoticeContext';
 import { useSession } from '@/src/context/SessionContext';
 import { Column } from '@/src/design-system/layout';
+import { isUserUpdate } from '@/src/domain/sync/pendingAction';
 import { formatCount } from '@/src/domain/text/format';
 import { useUnsentUpdates } from '@/src/hooks/useSyncState';
 
@@ -22,9 +23,9 @@ export function SyncScreen() {
   async function sendNow(): Promise<void> {
     await sync.refresh();
     showSnackbar(
-      sync.store.getState().pendingActions.length === 0
-        ? { message: 'Nothing is waiting to send' }
-        : { tone: 'warning', message: 'Still no connection. Your updates are safe on this phone.' },
+      sync.store.getState().pendingActions.some(isUserUpdate)
+        ? { tone: 'warning', message: 'Still no connection. Your updates are safe on this phone.' }
+        : { message: 'Nothing is waiting to send' },
     );
   }
 

@@ -1,3 +1,5 @@
+import { withTimeout } from 'es-toolkit';
+
 import { GET_SERVER_TIME } from '@/src/domain/sync/clockOffset';
 import type { CoreServices } from '@/src/platform/services';
 
@@ -12,7 +14,10 @@ export async function measureClockOffsetMs({
   clock,
 }: Pick<CoreServices, 'functions' | 'clock'>): Promise<number | null> {
   const sentAtMs = clock.getNow().getTime();
-  const response = await callFunction(functions, GET_SERVER_TIME, {}).catch(() => null);
+  const response = await withTimeout(
+    () => callFunction(functions, GET_SERVER_TIME, {}),
+    MAX_ROUND_TRIP_MS,
+  ).catch(() => null);
   const receivedAtMs = clock.getNow().getTime();
 
   if (!response || Math.abs(receivedAtMs - sentAtMs) > MAX_ROUND_TRIP_MS) return null;
