@@ -1,1 +1,3 @@
-export {};
+export { enforceRetention } from './enforceRetention';
+export { eraseClient } from './erasure/eraseClient';
+export { readDataExportPage, startDataExport } from './export/exportCallables';

@@ -5,6 +5,7 @@ import {
   type CallableOptions,
   type CallableRequest,
 } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import type * as z from 'zod';
 
 import { DEFAULT_TIMEOUT_SECONDS, type CallableDefinition } from '@/src/domain/schema/callable';
@@ -12,6 +13,7 @@ import { isSessionRevoked } from '@/src/domain/staff/membership';
 
 import { loadOrgContext, type ManagerContext } from './context';
 import { getMembershipRef } from './database';
+import { redactError } from './redactError';
 import { createRefusal } from './refusal';
 
 export type Caller = NonNullable<CallableRequest['auth']>;
@@ -39,15 +41,22 @@ export function createManagerCallable<Input extends z.ZodType, Output extends z.
 }
 
 function createCallable(
-  { timeoutSeconds = DEFAULT_TIMEOUT_SECONDS }: { timeoutSeconds?: number },
+  { name, timeoutSeconds = DEFAULT_TIMEOUT_SECONDS }: { name: string; timeoutSeconds?: number },
   options: CallableOptions,
   handler: (data: unknown, caller: Caller) => Promise<unknown>,
 ) {
   return onCall({ timeoutSeconds, ...options }, async (request): Promise<unknown> => {
     if (!request.auth) throw new HttpsError('unauthenticated', 'The request has no ID token');
-    const output = await handler(request.data, request.auth);
-    // The callable protocol encodes a Date as {}; JSON encodes it as an ISO string.
-    return JSON.parse(JSON.stringify(output ?? null));
+    try {
+      const output = await handler(request.data, request.auth);
+      // The callable protocol encodes a Date as {}; JSON encodes it as an ISO string.
+      return JSON.parse(JSON.stringify(output ?? null));
+    } catch (error) {
+      // The SDK never logs an HttpsError, and logs any other error in full.
+      if (error instanceof HttpsError) throw error;
+      logger.error(`Callable ${name} failed`, { error: redactError(error) });
+      throw new HttpsError('internal', `Callable ${name} failed`);
+    }
   });
 }
 

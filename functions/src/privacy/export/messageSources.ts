@@ -1,0 +1,57 @@
+import { Filter } from 'firebase-admin/firestore';
+
+import {
+  CONVERSATIONS,
+  isParticipant,
+  type Conversation,
+} from '@/src/domain/messages/conversation';
+import { MESSAGES } from '@/src/domain/messages/message';
+
+import { getEntities } from '../../shared/snapshots';
+import { defineSource, type DataSource } from './dataSource';
+import type { SubjectContext } from './subjectContext';
+
+/** Lists only conversations that the rules let the caller read, so an export reveals no others. */
+export async function listMessageSources(context: SubjectContext): Promise<DataSource[]> {
+  const { database, subjectId, managerId } = context;
+  const conversations = await database
+    .getCollection(CONVERSATIONS)
+    .where(
+      Filter.or(
+        Filter.where('memberIds', 'array-contains', subjectId),
+        // A current or former manager may have replied in any of these.
+        Filter.where('kind', '==', 'management'),
+      ),
+    )
+    .get();
+
+  return getEntities(conversations)
+    .filter((conversation) => isParticipant(conversation, { id: managerId, role: 'manager' }))
+    .map((conversation) => defineConversationSource(context, conversation));
+}
+
+function defineConversationSource(
+  { database, subjectId, getStaffName }: SubjectContext,
+  { id, kind, memberIds }: Conversation,
+): DataSource {
+  const messages = database.getSubcollection(MESSAGES, id);
+  if (!memberIds.includes(subjectId)) {
+    return defineSource({
+      id,
+      title: 'Messages sent as Management',
+      query: messages.where('senderId', '==', subjectId),
+      toRecords: ({ sentAt, body }) => [{ Sent: sentAt, Message: body }],
+    });
+  }
+
+  const conversationName =
+    kind === 'management' ? 'Management' : memberIds.map(getStaffName).join(' and ');
+  return defineSource({
+    id,
+    title: kind === 'management' ? 'Messages with Management' : 'Private messages',
+    query: messages,
+    toRecords: ({ sentAt, senderId, body }) => [
+      { Sent: sentAt, Conversation: conversationName, From: getStaffName(senderId), Message: body },
+    ],
+  });
+}

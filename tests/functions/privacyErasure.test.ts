@@ -1,0 +1,178 @@
+import { subDays } from 'date-fns';
+import { range } from 'es-toolkit';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { createAgency, type Agency } from '@/dev/fixtures/agency';
+import { runErasure } from '@/dev/fixtures/privacyRequests';
+import { addAlert, readAlert } from '@/dev/fixtures/safetyRecords';
+import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
+import {
+  countClientVisits,
+  finishInterruptedErasures,
+  VISITS_PER_STEP,
+} from '@/functions/src/privacy/erasure/continueErasure';
+import { CLIENTS, type Client } from '@/src/domain/clients/client';
+import { CLIENT_ACCESS } from '@/src/domain/clients/clientAccess';
+import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
+import { ERASE_CLIENT } from '@/src/domain/privacy/erasure';
+import { ACTION_RECEIPTS } from '@/src/domain/sync/actionReceipt';
+
+import { readAuditSummaries } from './support/adminScenario';
+import { addClientHistory, readDocumentTree, type ClientHistory } from './support/privacyScenario';
+
+let agency: Agency;
+let manager: SignedInUser;
+
+beforeAll(async () => {
+  agency = await createAgency();
+  manager = await signInAs(agency.manager);
+});
+
+afterAll(() => manager.close());
+
+async function findPathsContaining(...texts: string[]): Promise<string[]> {
+  const documents = await readDocumentTree(agency.database.organisationRef);
+  return documents
+    .filter(({ json }) => texts.some((text) => json.includes(text)))
+    .map(({ path }) => path);
+}
+
+async function isClientStored({ database }: Agency, client: Client): Promise<boolean> {
+  return (await database.getCollection(CLIENTS).doc(client.id).get()).exists;
+}
+
+describe('a completed erasure', () => {
+  let history: ClientHistory;
+
+  beforeAll(async () => {
+    history = await addClientHistory(agency, 'Winifred Shaw');
+    await runErasure(manager, history.client);
+  });
+
+  it('leaves the client’s name and coordinates in no document', async () => {
+    const { name, lat } = history.client;
+
+    expect(await findPathsContaining(name, String(lat))).toEqual([]);
+  });
+
+  it('ends the carer’s access', async () => {
+    const access = await agency.database.getSubcollection(CLIENT_ACCESS, history.carer.id).get();
+
+    expect(access.size).toBe(0);
+  });
+
+  it('keeps the carer’s time, although the visit had no timesheet line yet', async () => {
+    const line = await agency.database.getCollection(TIMESHEET_LINES).doc(history.visit.id).get();
+
+    expect(line.data()).toMatchObject({ workedMinutes: 45, clientId: null });
+  });
+
+  it('keeps an anonymous SOS', async () => {
+    expect(await readAlert(agency, history.sos.id)).toMatchObject({
+      raisedBy: history.carer.id,
+      clientId: null,
+      resolutionNote: 'Note erased with the client’s records',
+    });
+  });
+
+  it('keeps the receipts', async () => {
+    const receipts = agency.database.getCollection(ACTION_RECEIPTS);
+
+    expect((await receipts.where('staffId', '==', history.carer.id).get()).size).toBe(2);
+  });
+
+  it('is audited once, however often it is requested', async () => {
+    await runErasure(manager, history.client);
+
+    expect(await readAuditSummaries(agency, 'clientId', history.client.id)).toEqual([
+      'Erased a client',
+    ]);
+  });
+});
+
+describe('eraseClient', () => {
+  it('keeps the records of other clients', async () => {
+    const [erased, other] = await Promise.all([
+      addClientHistory(agency, 'Edith Barnes'),
+      addClientHistory(agency, 'Harold Okafor'),
+    ]);
+    const expectedPaths = await findPathsContaining(other.client.name);
+
+    await runErasure(manager, erased.client);
+
+    expect(await findPathsContaining(other.client.name)).toEqual(expectedPaths);
+  });
+
+  it('refuses a client who is not archived', async () => {
+    const client = await agency.addClient();
+
+    await expect(runErasure(manager, client)).rejects.toThrow('is not archived');
+  });
+
+  it('refuses another name', async () => {
+    const client = await agency.addClient({ archived: true });
+
+    await expect(runErasure(manager, { ...client, name: 'Margaret' })).rejects.toThrow('typedName');
+  });
+
+  it('refuses while a visit is in progress', async () => {
+    const client = await agency.addClient({ archived: true });
+    await agency.addVisit({
+      clientId: client.id,
+      carerId: agency.manager.id,
+      status: 'in_progress',
+    });
+
+    await expect(runErasure(manager, client)).rejects.toThrow('has a visit in progress');
+  });
+
+  it('refuses while an alert is unresolved', async () => {
+    const client = await agency.addClient({ archived: true });
+    await addAlert(agency, { clientId: client.id, status: 'acknowledged' });
+
+    await expect(runErasure(manager, client)).rejects.toThrow('has an unresolved alert');
+  });
+
+  it('does not erase a client of another organisation', async () => {
+    const otherAgency = await createAgency();
+    const client = await otherAgency.addClient({ archived: true });
+
+    await expect(runErasure(manager, client)).rejects.toThrow('does not exist');
+
+    expect(await isClientStored(otherAgency, client)).toBe(true);
+  });
+});
+
+describe('an erasure that needs more than one step', () => {
+  async function runFirstStep() {
+    const client = await agency.addClient({ archived: true });
+    const scheduledStart = subDays(new Date(), 30);
+    await agency.addVisits(
+      range(VISITS_PER_STEP + 1).map(() => ({
+        clientId: client.id,
+        carerId: null,
+        status: 'cancelled',
+        scheduledStart,
+      })),
+    );
+    const input = { clientId: client.id, typedName: client.name };
+    return { client, progress: await manager.callFunction(ERASE_CLIENT, input) };
+  }
+
+  it('is completed by the next call', async () => {
+    const { client, progress } = await runFirstStep();
+
+    await runErasure(manager, client);
+
+    expect(progress).toMatchObject({ isComplete: false, erasedVisitCount: VISITS_PER_STEP });
+    expect(await countClientVisits(agency.database, client.id)).toBe(0);
+  });
+
+  it('is completed by the scheduled job', async () => {
+    const { client } = await runFirstStep();
+
+    await finishInterruptedErasures(agency.getContext());
+
+    expect(await countClientVisits(agency.database, client.id)).toBe(0);
+  });
+});
