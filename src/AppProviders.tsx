@@ -1,9 +1,12 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
+import { AppLockContext } from './context/LockContext';
 import { ServicesContext } from './context/ServicesContext';
 import { SessionManagerContext } from './context/SessionContext';
 import type { Services } from './platform/services';
+import { createAppLock } from './services/lock/appLock';
+import { startDeviceProtection } from './services/lock/deviceProtection';
 import type { SessionManager } from './services/session/sessionManager';
 
 export interface AppDependencies {
@@ -19,6 +22,12 @@ export function AppProviders({
   children,
 }: PropsWithChildren<AppDependencies>) {
   const isLoading = useStore(sessionManager.store, (state) => state.status === 'loading');
+  const [appLock] = useState(() => createAppLock(services));
+
+  useEffect(
+    () => startDeviceProtection(services, sessionManager.store, appLock),
+    [appLock, services, sessionManager],
+  );
 
   useEffect(() => {
     void sessionManager.restoreSession();
@@ -26,7 +35,9 @@ export function AppProviders({
 
   return (
     <ServicesContext value={services}>
-      <SessionManagerContext value={sessionManager}>{!isLoading && children}</SessionManagerContext>
+      <SessionManagerContext value={sessionManager}>
+        <AppLockContext value={appLock}>{!isLoading && children}</AppLockContext>
+      </SessionManagerContext>
     </ServicesContext>
   );
 }

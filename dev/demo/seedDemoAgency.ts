@@ -6,6 +6,7 @@ import { toLocalDate } from '@/src/domain/time/zonedTime';
 import { createAgency } from '../fixtures/agency';
 import { buildClient, buildOrganisation, buildStaff } from '../fixtures/builders';
 import { seedAdmin } from './admin';
+import { seedAuditLog } from './auditLog';
 import { seedAvailability } from './availability';
 import { seedCareRecords } from './careRecords';
 import { DEMO_CLIENTS } from './clients';
@@ -51,9 +52,15 @@ export async function seedDemoAgency({
   await seedTodayVisits(demo);
   await seedRota(demo);
   await Promise.all(
-    [seedAdmin, seedCareRecords, seedSafety, seedAvailability, seedMessages, seedPay].map((seed) =>
-      seed(demo),
-    ),
+    [
+      seedAdmin,
+      seedCareRecords,
+      seedSafety,
+      seedAvailability,
+      seedMessages,
+      seedPay,
+      seedAuditLog,
+    ].map((seed) => seed(demo)),
   );
   return demo;
 }

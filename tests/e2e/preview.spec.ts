@@ -8,6 +8,7 @@ test('a reload keeps the session', async ({ openPhone }) => {
   await phone.signIn(carer.email);
 
   await phone.page.reload();
+  await phone.page.getByTestId('system-dialog').getByRole('button', { name: 'Confirm' }).click();
 
   await expect(phone.page.getByRole('button', { name: 'Open visit' })).toBeVisible();
 });

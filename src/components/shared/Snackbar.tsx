@@ -4,6 +4,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useEffectEvent,
   useState,
   type PropsWithChildren,
 } from 'react';
@@ -11,6 +12,7 @@ import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { useIsLocked } from '@/src/context/LockContext';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { playErrorHaptic, playSuccessHaptic, playWarningHaptic } from '@/src/design-system/haptics';
 import { Icon } from '@/src/design-system/Icon';
@@ -68,19 +70,25 @@ export function useSnackbarOffset(bottomOffset: number): void {
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const isLocked = useIsLocked();
   const [snackbar, setSnackbar] = useState<Required<SnackbarOptions> | null>(null);
   const [bottomOffset, setBottomOffset] = useState(0);
 
   const showSnackbar = useCallback<ShowSnackbar>(({ message, tone = 'success' }) => {
     HAPTICS[tone]?.();
-    AccessibilityInfo.announceForAccessibility(message);
     setSnackbar({ message, tone });
   }, []);
 
   const hideSnackbar = useCallback(() => setSnackbar(null), []);
 
+  const announceMessage = useEffectEvent((message: string) => {
+    // A message can name a client, so a locked app must not read it aloud.
+    if (!isLocked) AccessibilityInfo.announceForAccessibility(message);
+  });
+
   useEffect(() => {
     if (!snackbar) return;
+    announceMessage(snackbar.message);
     const durationMs = snackbar.tone === 'success' ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS;
     const timeout = setTimeout(() => setSnackbar(null), durationMs);
     return () => clearTimeout(timeout);

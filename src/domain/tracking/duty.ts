@@ -4,9 +4,9 @@ import type { Alert } from '../alerts/alert';
 import { isOnVisitDay, type Visit } from '../visits/visit';
 import { findVisitInProgress } from '../visits/visitStatus';
 
-const SHIFT_END_DELAY_MINUTES = 30;
+export const SHIFT_END_DELAY_MINUTES = 30;
 /** Keeps the last position visible if the phone stops reporting during a visit or an SOS. */
-const OPEN_ENDED_VISIBILITY_HOURS = 12;
+export const OPEN_ENDED_VISIBILITY_HOURS = 12;
 
 /** A period in which the position is shared and SOS is offered: a shift, a visit or both. */
 export interface Duty {

@@ -2,7 +2,7 @@ import { addMilliseconds, addMinutes, subMinutes } from 'date-fns';
 
 import type { Position } from '../geo/positionFix';
 
-const PING_INTERVAL_MINUTES = 2;
+export const PING_INTERVAL_MINUTES = 2;
 const MAX_CURRENT_FIX_AGE_MINUTES = 1;
 
 /** Returns the position of `fix` with its time in server time. `clockOffsetMs` is server minus device. */

@@ -9,9 +9,7 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
-import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { Statistic, StatisticRow } from '@/src/components/shared/Statistic';
-import { useServices } from '@/src/context/ServicesContext';
 import { useSession } from '@/src/context/SessionContext';
 import { Text } from '@/src/design-system/Text';
 import type { ExportFile } from '@/src/domain/pay/exportFile';
@@ -20,6 +18,7 @@ import type { PayExport } from '@/src/domain/pay/payExport';
 import { formatCount } from '@/src/domain/text/format';
 import { useFetchedData } from '@/src/hooks/useFetchedData';
 import { useFormatByline } from '@/src/hooks/useFormatByline';
+import { useShareFile } from '@/src/hooks/useShareFile';
 import { fetchExportContent } from '@/src/services/pay/loadExport';
 
 import { ProgressCard } from './ProgressCard';
@@ -100,19 +99,7 @@ export function CompleteExport({ payExport }: { payExport: PayExport }) {
 }
 
 function FileItem({ file, isPrimary }: { file: ExportFile; isPrimary: boolean }) {
-  const { files } = useServices();
-  const showSnackbar = useSnackbar();
-
-  async function shareFile(): Promise<void> {
-    try {
-      await files.shareFile({ name: file.name, mimeType: 'text/csv', text: file.buildText() });
-    } catch {
-      showSnackbar({
-        tone: 'danger',
-        message: 'Couldn’t share the file. Free some space and try again.',
-      });
-    }
-  }
+  const shareFile = useShareFile();
 
   return (
     <ListItem
@@ -125,7 +112,9 @@ function FileItem({ file, isPrimary }: { file: ExportFile; isPrimary: boolean })
           icon="arrow-up-from-bracket"
           label="Share"
           aria-label={`Share ${file.title}`}
-          onPress={shareFile}
+          onPress={() =>
+            shareFile({ name: file.name, mimeType: 'text/csv', text: file.buildText() })
+          }
         />
       }
     />

@@ -1,0 +1,1 @@
+export { ExportClientScreen as default } from '@/src/screens/privacy/ExportScreens';

@@ -1,0 +1,1 @@
+export { ExportClientListScreen as default } from '@/src/screens/privacy/SubjectListScreens';

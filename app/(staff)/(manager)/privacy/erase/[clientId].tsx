@@ -1,0 +1,1 @@
+export { EraseClientScreen as default } from '@/src/screens/privacy/EraseClientScreen';

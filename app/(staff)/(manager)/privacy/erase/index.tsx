@@ -1,0 +1,1 @@
+export { EraseClientListScreen as default } from '@/src/screens/privacy/SubjectListScreens';

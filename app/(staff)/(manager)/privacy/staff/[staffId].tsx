@@ -1,0 +1,1 @@
+export { ExportStaffScreen as default } from '@/src/screens/privacy/ExportScreens';

@@ -1,0 +1,1 @@
+export { ExportStaffListScreen as default } from '@/src/screens/privacy/SubjectListScreens';

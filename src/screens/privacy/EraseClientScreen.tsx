@@ -1,0 +1,97 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { RecordLoader } from '@/src/components/data/RecordLoader';
+import { SubmitButton } from '@/src/components/data/SubmitButton';
+import { navigateBack } from '@/src/components/shared/BackButton';
+import { Button } from '@/src/components/shared/Button';
+import { EmptyState } from '@/src/components/shared/EmptyState';
+import { Screen } from '@/src/components/shared/Screen';
+import { playSuccessHaptic } from '@/src/design-system/haptics';
+import { Text } from '@/src/design-system/Text';
+import { CLIENTS } from '@/src/domain/clients/client';
+import { ERASE_CLIENT, type ErasureProgress } from '@/src/domain/privacy/erasure';
+import { formatCount } from '@/src/domain/text/format';
+import { useCallable } from '@/src/hooks/useCallable';
+import { useLiveDocument } from '@/src/hooks/useLiveDocument';
+
+import { ProgressCard } from '../pay-exports/ProgressCard';
+import { ERASURE_TITLE, ErasureForm } from './ErasureForm';
+
+export function EraseClientScreen() {
+  const { clientId } = useLocalSearchParams<{ clientId: string }>();
+  const isClientDeleted = useLiveDocument(CLIENTS, clientId).data === null;
+  const { sendRequest, isPending, failure } = useCallable(ERASE_CLIENT);
+  const [typedName, setTypedName] = useState('');
+  const [progress, setProgress] = useState<ErasureProgress | null>(null);
+
+  async function eraseClient(): Promise<void> {
+    const result = await sendRequest({ clientId, typedName });
+    if (!result.isSuccess) return;
+    setProgress(result.output);
+    if (result.output.isComplete) playSuccessHaptic();
+    else await eraseClient();
+  }
+
+  if (progress?.isComplete) return <ErasureComplete />;
+
+  // The client's document is deleted before the first step replies.
+  const hasStarted = progress !== null || (isClientDeleted && (isPending || failure !== null));
+  if (hasStarted) {
+    return (
+      <Screen
+        title={ERASURE_TITLE}
+        footer={
+          failure && <SubmitButton label="Carry on" failure={failure} onPress={eraseClient} />
+        }
+      >
+        <ErasureProgressCard progress={progress} />
+        <Text variant="meta" align="center">
+          If you leave or lose your connection, Homeround finishes by itself in about an hour.
+        </Text>
+      </Screen>
+    );
+  }
+
+  return (
+    <RecordLoader collection={CLIENTS} id={clientId} title={ERASURE_TITLE}>
+      {(client) => (
+        <ErasureForm
+          client={client}
+          typedName={typedName}
+          failure={failure}
+          onChangeTypedName={setTypedName}
+          onSubmit={eraseClient}
+        />
+      )}
+    </RecordLoader>
+  );
+}
+
+function ErasureProgressCard({ progress }: { progress: ErasureProgress | null }) {
+  const title = 'Erasing their records';
+  if (!progress)
+    return <ProgressCard title={title} detail="Personal details erased" progress={0} />;
+
+  const { erasedVisitCount, visitCount } = progress;
+  return (
+    <ProgressCard
+      title={title}
+      detail={`${formatCount(visitCount - erasedVisitCount, 'visit')} to go`}
+      progress={erasedVisitCount / visitCount}
+    />
+  );
+}
+
+function ErasureComplete() {
+  return (
+    <Screen title={ERASURE_TITLE} footer={<Button label="Done" onPress={navigateBack} />}>
+      <EmptyState
+        icon="check"
+        tone="success"
+        title="Client erased"
+        message="Carers’ phones drop their copy when they next connect. Remember your paper records, accounts and any files you exported."
+      />
+    </Screen>
+  );
+}
