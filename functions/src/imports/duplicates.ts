@@ -14,7 +14,7 @@ import { toNameKey } from './cells/names';
 const RECURRENCE_PERIOD_DAYS = 14;
 
 /** The normalised fields by which two records of one client are recognised. */
-export interface ClientIdentity {
+interface ClientIdentity {
   nameKey: string;
   dateOfBirth: LocalDate | null;
   addressKeys: string[];

@@ -45,9 +45,7 @@ export function MissingPinList({ header }: { header: ReactNode }) {
           {clients.length > 0 && (
             <Column>
               <SectionHeader title="Need a pin" />
-              <Text variant="meta">
-                Carers can’t start visits until you place it on the front door.
-              </Text>
+              <Text variant="meta">Carers can’t start their visits without one.</Text>
             </Column>
           )}
         </>

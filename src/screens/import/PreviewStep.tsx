@@ -67,7 +67,10 @@ export function PreviewStep({
   onConfirm,
 }: PreviewStepProps) {
   const { screenTitle, formatRecordCount } = IMPORT_APPEARANCES[kind];
-  const tabs = TABS.map((tab) => ({ ...tab, count: selectRows(preview, tab.value).length }));
+  const tabs = TABS.map((tab) => {
+    const count = selectRows(preview, tab.value).length;
+    return { ...tab, count, tone: count > 0 ? tab.tone : 'neutral' };
+  });
   const [status, setStatus] = useState(tabs.find((tab) => tab.count > 0)?.value ?? 'new');
   const records = getNewRecords(preview);
   const invalidCount = selectRows(preview, 'invalid').length;

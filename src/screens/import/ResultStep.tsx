@@ -89,7 +89,7 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
 function describeResult(kind: ImportKind, savedRecords: ImportRecord[]): string {
   switch (kind) {
     case 'staff':
-      return 'They can sign in with Google now. No e-mail is sent, so let them know, or share an invitation from Staff.';
+      return 'They can sign in now, but haven’t been told. Let them know, or share each invitation from Staff.';
     case 'clients':
       return 'You can now plan their visits and write their care plans.';
     case 'visits':

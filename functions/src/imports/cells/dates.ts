@@ -1,4 +1,5 @@
 import { formatISO, isValid, parse } from 'date-fns';
+import * as z from 'zod';
 
 import type { LocalDate } from '@/src/domain/schema/fields';
 
@@ -13,6 +14,10 @@ const DATE_FORMATS = [
   'yyyyMMdd',
 ];
 const MONTH_FIRST_FORMATS = ['M d yyyy', 'M d yy'];
+/** 10339 is ambiguous: Excel's number for 21 April 1928, or 01/03/39 without its slashes. */
+const SERIAL_DATE_PATTERN = /^\d{5}$/;
+const SERIAL_DATE_MESSAGE =
+  'This date was saved as a number. Format the column as Date and save the file again';
 
 /** Reduces "Mon, 25th Sept. 1939 00:00" to "25 sep 1939". */
 function toDateWords(text: string): string {
@@ -42,10 +47,14 @@ function parseDate(text: string, formats: string[], referenceDate: Date): LocalD
 
 /** An empty cell gives null. A two-digit year is read as within 50 years of `referenceDate`. */
 export function createDateCellSchema(referenceDate: Date) {
-  return createCellSchema(
+  const dateSchema = createCellSchema(
     (text) => (text === '' ? null : parseDate(text, DATE_FORMATS, referenceDate)),
-    `Enter a date with the day first, such as 25/03/${referenceDate.getFullYear()}`,
+    `Enter a real date with the day first, such as 25/03/${referenceDate.getFullYear()}`,
   );
+  return z
+    .string()
+    .refine((text) => !SERIAL_DATE_PATTERN.test(text), SERIAL_DATE_MESSAGE)
+    .pipe(dateSchema);
 }
 
 /** Throws if a date is valid only with the month first, because 03/04 in that file is ambiguous. */

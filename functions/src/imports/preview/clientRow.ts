@@ -27,7 +27,8 @@ const NO_ALLERGY_PATTERN = /^((no|none|nil)( known)?( drug)?( allergies)?|n|na|n
 const BIRTH_REFERENCE_AGE_YEARS = 49;
 
 const { shape } = clientDetailsSchema;
-/** A warning has the same length limit as a name. */
+// A warning and a contact's name have the same length limit as the client's names.
+const contactNameSchema = shape.preferredName;
 const warningListSchema = listCellSchema.pipe(z.array(shape.name));
 const allergyListSchema = warningListSchema
   .transform((items) => items.filter((item) => !NO_ALLERGY_PATTERN.test(normaliseText(item))))
@@ -65,9 +66,9 @@ export function createClientRowSchema(today: LocalDate) {
       hasFallsRisk: booleanCellSchema,
       hasDnacpr: booleanCellSchema,
       otherWarnings: warningListSchema,
-      nextOfKinName: shape.preferredName,
+      nextOfKinName: contactNameSchema,
       nextOfKinPhone: shape.phone,
-      gpName: shape.preferredName,
+      gpName: contactNameSchema,
       gpPhone: shape.phone,
     }),
   );

@@ -24,7 +24,7 @@ const SURNAME_COLUMN = { heading: 'Surname', aliases: ['Last name', 'Family name
 const MOBILE_COLUMN = { heading: 'Mobile', aliases: ['Mobile phone', 'Mob'] };
 
 export const STAFF_COLUMNS = defineColumns({
-  name: { ...STAFF_TEMPLATE.name, aliases: [...CARER_ALIASES, 'Name', ...FIRST_NAME_ALIASES] },
+  name: { ...STAFF_TEMPLATE.name, aliases: ['Name', ...CARER_ALIASES, ...FIRST_NAME_ALIASES] },
   surname: SURNAME_COLUMN,
   email: {
     ...STAFF_TEMPLATE.email,
@@ -40,7 +40,7 @@ export const STAFF_COLUMNS = defineColumns({
 });
 
 export const CLIENT_COLUMNS = defineColumns({
-  name: { ...CLIENT_TEMPLATE.name, aliases: [...CLIENT_ALIASES, 'Name', ...FIRST_NAME_ALIASES] },
+  name: { ...CLIENT_TEMPLATE.name, aliases: ['Name', ...CLIENT_ALIASES, ...FIRST_NAME_ALIASES] },
   surname: SURNAME_COLUMN,
   address: {
     ...CLIENT_TEMPLATE.address,

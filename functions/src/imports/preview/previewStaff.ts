@@ -95,6 +95,6 @@ export async function previewStaff(
 
 function describeStoredStaff({ displayName, active }: Staff): string {
   return active
-    ? `${displayName} is already on your staff with this e-mail address`
+    ? `Already on your staff, as ${displayName}`
     : `${displayName} has this e-mail address. Restore them from the Deactivated list`;
 }

@@ -7,7 +7,7 @@ import type { Sheet } from './readSheets';
 
 const MAX_HEADER_ROW_NUMBER = 30;
 
-export interface Column<Key extends string = string> {
+interface Column<Key extends string = string> {
   heading: string;
   /** Other headings, best first. If a file has several of them, only the best is read. */
   aliases: string[];

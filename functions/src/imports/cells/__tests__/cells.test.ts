@@ -27,12 +27,13 @@ describe('createDateCellSchema', () => {
     expect(schema.parse(text)).toBe('2027-09-03');
   });
 
-  it.each(['31/02/2027', '3 September', '46633', '200345', '2027', 'soon'])(
-    'rejects %s',
-    (text) => {
-      expect(schema.safeParse(text).success).toBe(false);
-    },
-  );
+  it.each(['31/02/2027', '3 September', '200345', '2027', 'soon'])('rejects %s', (text) => {
+    expect(schema.safeParse(text).success).toBe(false);
+  });
+
+  it('names the cause for an Excel serial number', () => {
+    expect(schema.safeParse('46633').error?.message).toContain('saved as a number');
+  });
 });
 
 describe('timeCellSchema', () => {
