@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
 import type { Client } from '../clients/client';
 import type { LocalDate } from '../schema/fields';
@@ -57,7 +57,7 @@ export function generateVisits(series: VisitSeries, conditions: SeriesConditions
 
 /**
  * Makes the visits from `fromDate` to the horizon match `series`. `storedVisits` are all of its
- * visits from that date. Started, past and individually edited ones are left alone.
+ * visits from that date. Started, past and individually edited ones are not changed.
  */
 export function reconcileVisits(
   series: VisitSeries,
@@ -67,9 +67,14 @@ export function reconcileVisits(
 ): SeriesUpdate {
   const { timeZone, now } = conditions;
   const today = toLocalDate(now, timeZone);
-  // A series that starts beyond the horizon still gets its first week, from which it is edited.
-  const untilDate = getLaterDate(getHorizonDate(today), addLocalDays(series.startDate, 6));
-  const storedDates = new Set(storedVisits.map((visit) => visit.seriesDate));
+  const storedDates = compact(storedVisits.map((visit) => visit.seriesDate));
+  const untilDate = [
+    getHorizonDate(today),
+    // A series that starts beyond the horizon still gets its first week, from which it is edited.
+    addLocalDays(series.startDate, 6),
+    // `nextGenerationDate` must follow every stored visit, because creating one again fails.
+    ...storedDates,
+  ].reduce(getLaterDate);
 
   const edits = storedVisits
     .filter(
@@ -78,7 +83,7 @@ export function reconcileVisits(
     )
     .flatMap((visit) => reconcileVisit(series, visit, conditions));
   const creations = getOccurrenceDates(series, getLaterDate(fromDate, today), untilDate)
-    .filter((date) => !storedDates.has(date))
+    .filter((date) => !storedDates.includes(date))
     .flatMap((date) => createOccurrence(series, date, conditions));
 
   const isFullyGenerated = series.endDate !== null && series.endDate <= untilDate;

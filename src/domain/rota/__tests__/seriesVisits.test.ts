@@ -125,11 +125,20 @@ describe('reconcileVisits', () => {
     expect(editSeries({})).toBeUndefined();
   });
 
+  it('keeps nextGenerationDate after visits that are stored beyond the horizon', () => {
+    const { series, visits } = generateSeries({ startDate: '2027-02-08' });
+    const startDate = '2027-01-12';
+
+    const update = reconcileVisits({ ...series, startDate }, startDate, visits, CONDITIONS);
+
+    expect(update.series.nextGenerationDate).toBe('2027-02-15');
+  });
+
   it.each<[string, Partial<Visit>]>([
     ['in progress', { status: 'in_progress' }],
     ['completed', { status: 'completed' }],
     ['edited individually', { isEditedIndividually: true }],
-  ])('leaves alone a visit that is %s', (_description, visitFields) => {
+  ])('does not change a visit that is %s', (_description, visitFields) => {
     expect(editSeries({ carerId: 'other' }, visitFields)).toBeUndefined();
   });
 });
