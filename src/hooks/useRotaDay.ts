@@ -1,10 +1,11 @@
 import { addHours, max } from 'date-fns';
 import { keyBy, unionBy } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
 import { buildRotaDay, type RotaDay, type RotaStaff } from '@/src/domain/rota/rotaDay';
+import { isEditable } from '@/src/domain/rota/visitEdits';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import { getDayRange } from '@/src/domain/time/zonedTime';
 import {
@@ -23,6 +24,8 @@ import { useStableValue } from './useStableValue';
 
 interface RotaDayState {
   rotaDay: RotaDay | undefined;
+  /** If false, `rotaDay` still lacks its travel clashes or its clashes with the next day. */
+  hasAllClashes: boolean;
   /** For a `QueryPlaceholder` while `rotaDay` is undefined. */
   queries: QueryState<unknown>[];
 }
@@ -37,9 +40,16 @@ export function useRotaDay(date: LocalDate): RotaDayState {
 
   const formerStaff = useRecords('staffDirectory', (entry) => !entry.active);
   const staff = useLiveQuery(buildRotaStaffQuery(database));
-  const clients = useLiveQuery(buildRotaClientsQuery(database));
   const availability = useLiveQuery(buildRotaAvailabilityQuery(database, date));
   const visits = useLiveQuery(buildRotaVisitsQuery(database, dayRange));
+
+  // The clients load after the visits, so as not to delay them, and only for a visit that can clash.
+  // The listener then stays open, so that another `date` does not read them again.
+  const [areClientsNeeded, setAreClientsNeeded] = useState(false);
+  if (!areClientsNeeded && visits.data?.some((visit) => isEditable(visit, now))) {
+    setAreClientsNeeded(true);
+  }
+  const clients = useLiveQuery(areClientsNeeded ? buildRotaClientsQuery(database) : null);
 
   // An overnight visit can clash with the next day's visits, or with the journey to one.
   const lastEnd = max([dayRange.start, ...(visits.data ?? []).map((visit) => visit.scheduledEnd)]);
@@ -50,10 +60,10 @@ export function useRotaDay(date: LocalDate): RotaDayState {
   );
 
   const latestRecords = useMemo(() => {
+    if (!staff.data || !availability.data || !visits.data) return null;
+
+    const activeClients = areClientsNeeded ? clients.data : [];
     const nextDayVisits = isOvernight ? nextVisits.data : [];
-    if (!staff.data || !clients.data || !availability.data || !visits.data || !nextDayVisits) {
-      return null;
-    }
     // Former staff only have past visits, for which these fields are not used.
     const otherStaff = formerStaff.map((entry): RotaStaff => ({
       ...entry,
@@ -64,11 +74,13 @@ export function useRotaDay(date: LocalDate): RotaDayState {
       date,
       organisation,
       staff: unionBy<RotaStaff, string>(staff.data, otherStaff, ({ id }) => id),
-      visits: unionBy(visits.data, nextDayVisits, ({ id }) => id),
+      visits: unionBy(visits.data, nextDayVisits ?? [], ({ id }) => id),
       availability: availability.data,
-      clientsById: keyBy(clients.data, ({ id }) => id),
+      clientsById: keyBy(activeClients ?? [], ({ id }) => id),
+      isComplete: activeClients !== undefined && nextDayVisits !== undefined,
     };
   }, [
+    areClientsNeeded,
     availability.data,
     clients.data,
     date,
@@ -84,5 +96,9 @@ export function useRotaDay(date: LocalDate): RotaDayState {
   const records = useStableValue(latestRecords, (left, right) => left === right || !isFocused);
   const rotaDay = useMemo(() => (records ? buildRotaDay(records, now) : undefined), [now, records]);
 
-  return { rotaDay, queries: [staff, clients, availability, visits, nextVisits] };
+  return {
+    rotaDay,
+    hasAllClashes: records?.isComplete ?? false,
+    queries: [staff, clients, availability, visits, nextVisits],
+  };
 }

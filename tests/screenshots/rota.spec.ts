@@ -24,6 +24,7 @@ test('the rota, an absence and its cover', async ({ openPhone }) => {
   await phone.signIn(demo.staff.priya.email);
 
   await phone.goToRoute(`/rota?date=${addLocalDays(demo.today, 1)}`);
+  await expect(phone.page.getByText('Tight travel').first()).toBeVisible();
   await captureWhenVisible(phone, /need cover/, 'day');
   await phone.page.getByRole('button', { name: /Tom Reid 3 visits/ }).scrollIntoViewIfNeeded();
   await phone.capture('day-clashes');

@@ -2,10 +2,9 @@ import { max, min, subHours } from 'date-fns';
 import { compact, differenceBy, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { AVAILABILITY } from '@/src/domain/availability/availability';
+import { AVAILABILITY, getAvailabilityRange } from '@/src/domain/availability/availability';
 import { findTimeClashes } from '@/src/domain/rota/clashes';
 import { ASSIGN_VISITS } from '@/src/domain/rota/rotaCallables';
-import { getRanges } from '@/src/domain/rota/rotaDay';
 import { MAX_VISIT_HOURS } from '@/src/domain/rota/visitDetails';
 import { createVisitEdit, isEditable } from '@/src/domain/rota/visitEdits';
 import { hasEditConflict } from '@/src/domain/schema/revision';
@@ -98,7 +97,9 @@ async function assertCarerIsFree(
   const keptVisits = differenceBy(getEntities(visitsSnapshot), assignedVisits, (visit) => visit.id);
   const commitments = {
     visits: [...keptVisits.filter((visit) => visit.status !== 'cancelled'), ...newVisits],
-    unavailableRanges: getRanges(getEntities(availabilitySnapshot), 'unavailable', timeZone),
+    unavailableRanges: getEntities(availabilitySnapshot)
+      .filter((entry) => entry.kind === 'unavailable')
+      .map((entry) => getAvailabilityRange(entry, timeZone)),
   };
   const clashingVisit = newVisits.find((visit) => findTimeClashes(visit, commitments).length > 0);
   if (clashingVisit) {

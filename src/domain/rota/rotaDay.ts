@@ -1,4 +1,4 @@
-import { groupBy, keyBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, keyBy, memoize, sortBy, sumBy } from 'es-toolkit';
 
 import { getAvailabilityRange, type Availability } from '../availability/availability';
 import type { Client } from '../clients/client';
@@ -58,18 +58,26 @@ export interface RotaDay {
 export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
   const { date, organisation, clientsById } = records;
   const dayRange = getDayRange(date, organisation.timeZone);
-  const visits = sortBy(
-    records.visits.filter((visit) => visit.status !== 'cancelled'),
-    [(visit) => visit.scheduledStart.getTime()],
-  );
+  const visits = records.visits
+    .filter((visit) => visit.status !== 'cancelled')
+    .sort((left, right) => left.scheduledStart.getTime() - right.scheduledStart.getTime());
   const visitsByCarerId = groupBy(visits, (visit) => visit.carerId ?? '');
   const availabilityByStaffId = groupBy(records.availability, (entry) => entry.staffId);
+  // Time zone conversion is slow, and most entries have the same hours as others.
+  const getEntryRange = memoize(
+    (entry: Availability) => getAvailabilityRange(entry, organisation.timeZone),
+    { getCacheKey: (entry) => `${entry.date} ${entry.start} ${entry.end}` },
+  );
+
+  function getRanges(entries: readonly Availability[], kind: Availability['kind']): TimeRange[] {
+    return mergeRanges(entries.filter((entry) => entry.kind === kind).map(getEntryRange));
+  }
 
   function buildCarerDay(staff: RotaStaff): CarerDay {
     const entries = availabilityByStaffId[staff.id] ?? [];
     const commitments = {
       visits: visitsByCarerId[staff.id] ?? [],
-      unavailableRanges: getRanges(entries, 'unavailable', organisation.timeZone),
+      unavailableRanges: getRanges(entries, 'unavailable'),
       travelSettings: {
         travelMode: staff.travelMode,
         drivingSpeedKmh: organisation.drivingSpeedKmh,
@@ -77,8 +85,8 @@ export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
     };
     const dayVisits = commitments.visits.filter((visit) => overlapsRange(visit, dayRange));
     const visitClashes = dayVisits
-      .filter((visit) => isEditable(visit, now))
-      .map((visit) => [visit.id, findClashes(visit, commitments, clientsById)] as const);
+      .map((visit) => ({ visit, clashes: findClashes(visit, commitments, clientsById) }))
+      .filter(({ visit, clashes }) => clashes.length > 0 && isEditable(visit, now));
 
     return {
       ...commitments,
@@ -88,9 +96,9 @@ export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
         entries.filter((entry) => entry.date === date),
         ['start'],
       ),
-      availableRanges: getRanges(entries, 'available', organisation.timeZone),
+      availableRanges: getRanges(entries, 'available'),
       plannedMinutes: sumBy(dayVisits, (visit) => getMinutesWithin(visit, dayRange)),
-      clashesByVisitId: new Map(visitClashes.filter(([, clashes]) => clashes.length > 0)),
+      clashesByVisitId: new Map(visitClashes.map(({ visit, clashes }) => [visit.id, clashes])),
     };
   }
 
@@ -103,16 +111,8 @@ export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
   return { date, dayRange, carerDays, dayVisits, uncoveredVisits, clientsById };
 }
 
-/** Returns the times that the `entries` of one `kind` cover, merging those that touch. */
-export function getRanges(
-  entries: readonly Availability[],
-  kind: Availability['kind'],
-  timeZone: string,
-): TimeRange[] {
-  const ranges = entries
-    .filter((entry) => entry.kind === kind)
-    .map((entry) => getAvailabilityRange(entry, timeZone));
-
+/** Returns `ranges` in time order, with overlapping and adjacent ones merged. */
+function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
   for (const { start, end } of sortBy(ranges, ['start'])) {
     const lastRange = mergedRanges.at(-1);
@@ -127,8 +127,8 @@ function getMinutesWithin(
   { start, end }: TimeRange,
 ): number {
   return getRoundedMinutes(
-    scheduledStart > start ? scheduledStart : start,
-    scheduledEnd < end ? scheduledEnd : end,
+    scheduledStart.getTime() > start.getTime() ? scheduledStart : start,
+    scheduledEnd.getTime() < end.getTime() ? scheduledEnd : end,
   );
 }
 

@@ -14,7 +14,9 @@ import { fetchPastVisits } from '@/src/services/firestore/queries/rota';
 export function useCoverVisits() {
   const { carerId } = useLocalSearchParams<{ carerId?: string }>();
   const date = useRouteDate();
-  const { rotaDay, queries } = useRotaDay(date);
+  const { rotaDay: loadedRotaDay, hasAllClashes, queries } = useRotaDay(date);
+  // A ranking without every clash would offer carers who are not free.
+  const rotaDay = hasAllClashes ? loadedRotaDay : undefined;
   const visits = useMemo(
     () => rotaDay?.uncoveredVisits.filter((visit) => !carerId || visit.carerId === carerId) ?? [],
     [carerId, rotaDay],

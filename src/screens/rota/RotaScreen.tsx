@@ -35,7 +35,7 @@ export function RotaScreen() {
   const date = useRouteDate();
   const today = useToday();
   const timeZone = useTimeZone();
-  const { rotaDay, queries } = useRotaDay(date);
+  const { rotaDay, hasAllClashes, queries } = useRotaDay(date);
   const [searchText, setSearchText] = useState('');
   const [isClashFilterOn, setIsClashFilterOn] = useState(false);
 
@@ -45,11 +45,14 @@ export function RotaScreen() {
     .map((carerDay) => ({ label: carerDay.staff.displayName, carerDay }));
   const clashingRows = allRows.filter(({ carerDay }) => carerDay.clashesByVisitId.size > 0);
   const rows = isClashFilterOn && clashingRows.length > 0 ? clashingRows : allRows;
+  const failedQuery = queries.find((query) => query.hasError);
+  const isCheckingClashes = !hasAllClashes && !failedQuery;
 
   function renderEmptyState() {
     if (!rotaDay) return <QueryPlaceholder queries={queries} />;
-    if (allRows.length > 0)
+    if (allRows.length > 0) {
       return <InlineMessage icon="magnifying-glass" message="No carer here has that name" />;
+    }
     return (
       <EmptyState
         icon="calendar-days"
@@ -67,7 +70,8 @@ export function RotaScreen() {
       title="Rota"
       subtitle={compact([
         formatLongDay(date),
-        rotaDay && formatCount(rotaDay.dayVisits.length, 'visit'),
+        rotaDay &&
+          (isCheckingClashes ? 'checking travel…' : formatCount(rotaDay.dayVisits.length, 'visit')),
       ]).join(' · ')}
       headerActions={
         <IconButton
@@ -92,6 +96,13 @@ export function RotaScreen() {
             />
             {date > getHorizonDate(today) && (
               <InlineMessage message="Recurring visits appear four weeks ahead." />
+            )}
+            {rotaDay && failedQuery && (
+              <InlineMessage
+                tone="warning"
+                message="Couldn’t check travel times, so some clashes may not show."
+                action={{ label: 'Try again', onPress: failedQuery.retry }}
+              />
             )}
             {rotaDay && <CoverNotice rotaDay={rotaDay} />}
             {(allRows.length > ROWS_PER_SCREEN || isClashFilterOn) && clashingRows.length > 0 && (
