@@ -1,11 +1,14 @@
+import { compact } from 'es-toolkit';
+
 import { ALL_DAY, AVAILABILITY } from '@/src/domain/availability/availability';
 import { getAbsenceId } from '@/src/domain/rota/absence';
+import { generateVisits, toNewSeries } from '@/src/domain/rota/seriesVisits';
 import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
+import { VISIT_SERIES, type SeriesDetails } from '@/src/domain/rota/visitSeries';
 import { addLocalDays } from '@/src/domain/time/zonedTime';
 
 import { writeEntities } from '../fixtures/agency';
 import { buildSeriesDetails } from '../fixtures/rotaBuilders';
-import { addVisitSeries } from '../fixtures/rotaRecords';
 import type { DemoAgency } from './demoAgency';
 import { MEAL_TASKS, REGULAR_VISITS } from './rounds';
 
@@ -22,7 +25,7 @@ export async function seedRota(demo: DemoAgency): Promise<void> {
     { carerId: staff.sara.id, clientId: clients.rita.id, ...buildPlan('13:30', '14:15') },
     { carerId: null, clientId: clients.dennis.id, ...buildPlan('12:30', '13:15') },
   ]);
-  await addVisitSeries(
+  await seedSeries(
     demo,
     REGULAR_VISITS.map(({ carer, client, start, end, tasks }, index) =>
       buildSeriesDetails({
@@ -46,4 +49,19 @@ export async function seedRota(demo: DemoAgency): Promise<void> {
       markedBy: staff.priya.id,
     },
   ]);
+}
+
+/** Writes each of `seriesList` with its visits. Unlike the server, it notifies no carer. */
+async function seedSeries(demo: DemoAgency, seriesList: readonly SeriesDetails[]): Promise<void> {
+  const conditions = { pause: null, timeZone: demo.organisation.timeZone, now: demo.now };
+  const updates = seriesList.map((details) =>
+    generateVisits(toNewSeries(details, demo.manager.id), conditions),
+  );
+  const changes = updates.flatMap((update) => update.changes);
+
+  await writeEntities(
+    demo.database.getCollection(VISIT_SERIES),
+    updates.map((update) => update.series),
+  );
+  await demo.addVisits(compact(changes.map((change) => change.after)));
 }
