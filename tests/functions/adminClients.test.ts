@@ -200,6 +200,7 @@ describe('buildClientListQuery', () => {
   }
 
   describe.each<[ClientFilter, string[]]>([
+    ['all', ['Anne Brontë', 'Beth Brontë', 'Cora Brontë']],
     ['active', ['Anne Brontë', 'Cora Brontë']],
     ['needs_pin', ['Anne Brontë']],
     ['archived', ['Beth Brontë']],

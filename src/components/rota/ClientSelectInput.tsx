@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
@@ -20,16 +21,21 @@ const SEARCH_DELAY_MS = 200;
 interface ClientSelectInputProps extends Partial<PickerFieldProps> {
   value: string | null;
   onChange: (clientId: string) => void;
+  /** Also lists archived clients, for filtering past records. */
+  isArchivedListed?: boolean;
 }
 
-/** Chooses a client who is not archived. The search runs on the server. */
-export function ClientSelectInput(inputProps: ClientSelectInputProps) {
+/** Chooses a client. The search runs on the server. */
+export function ClientSelectInput({
+  isArchivedListed = false,
+  ...inputProps
+}: ClientSelectInputProps) {
   const { database } = useSession();
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   const query = buildClientListQuery(
     database,
-    'active',
+    isArchivedListed ? 'all' : 'active',
     useDebouncedValue(searchText, SEARCH_DELAY_MS),
   );
   const clients = useLiveQuery(limitQuery(query, MAX_CLIENT_COUNT));
@@ -44,10 +50,10 @@ export function ClientSelectInput(inputProps: ClientSelectInputProps) {
     <SelectInput
       label="Client"
       placeholder="Choose a client"
-      options={(clients.data ?? []).map(({ id, name, address }) => ({
+      options={(clients.data ?? []).map(({ id, name, address, archived }) => ({
         value: id,
         label: name,
-        description: splitAddress(address).street,
+        description: compact([archived && 'Archived', splitAddress(address).street]).join(' · '),
         leading: <Avatar name={name} size="medium" />,
       }))}
       search={{ text: searchText, onChangeText: setSearchText }}

@@ -18,19 +18,21 @@ import type { LocalDate } from '@/src/domain/schema/fields';
 import { useToday } from '@/src/hooks/useNow';
 import { buildClientListQuery, type ClientFilter } from '@/src/services/firestore/queries/admin';
 
-const FILTER_OPTIONS: Option<ClientFilter>[] = [
+type ListFilter = Exclude<ClientFilter, 'all'>;
+
+const FILTER_OPTIONS: Option<ListFilter>[] = [
   { value: 'active', label: 'Active' },
   { value: 'needs_pin', label: 'Need a pin' },
   { value: 'archived', label: 'Archived' },
 ];
 
-const EMPTY_STATES: Record<ClientFilter, ComponentProps<typeof EmptyState>> = {
+const EMPTY_STATES: Record<ListFilter, ComponentProps<typeof EmptyState>> = {
   active: {
     icon: 'house-user',
     tone: 'purple',
     title: 'No clients yet',
-    message: 'Add the people you care for one by one, or all at once from a spreadsheet.',
-    action: { label: 'Import a spreadsheet', onPress: () => router.push('/import') },
+    message: 'Add them one by one, or all at once.',
+    action: { label: 'Import a spreadsheet', onPress: () => router.push('/import/clients') },
   },
   needs_pin: {
     icon: 'location-dot',
@@ -50,7 +52,7 @@ export function ClientListScreen() {
   const { database } = useSession();
   const today = useToday();
   const params = useLocalSearchParams<{ filter?: string }>();
-  const [filter, setFilter] = useState<ClientFilter>(
+  const [filter, setFilter] = useState<ListFilter>(
     params.filter === 'needs_pin' ? 'needs_pin' : 'active',
   );
 

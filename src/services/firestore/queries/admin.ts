@@ -9,6 +9,7 @@ import { VISITS } from '@/src/domain/visits/visit';
 import type { Database } from '../database';
 
 const CLIENT_FILTERS = {
+  all: [],
   active: [where('archived', '==', false)],
   needs_pin: [where('archived', '==', false), where('pinPrecision', '==', 'town')],
   archived: [where('archived', '==', true)],
