@@ -51,6 +51,15 @@ it('saves the other settings when a visit exists', async () => {
   expect(await readOrganisation()).toMatchObject({ name: 'Elm Care' });
 });
 
+it('does not change another organisation whose id is in the request', async () => {
+  const { organisation, database } = await createAgency();
+  const request = { ...organisation, orgId: organisation.id, name: 'Elm Care' };
+
+  await saveSettings(request);
+
+  expect((await database.organisationRef.get()).data()).toEqual(organisation);
+});
+
 it('refuses to overwrite another manager’s edit', async () => {
   await agency.database.organisationRef.update({ revision: 2, updatedBy: 'helen' });
 

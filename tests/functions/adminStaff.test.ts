@@ -184,11 +184,15 @@ describe.each([
   ['revokeStaffSessions', revokeSessions],
 ])('%s across organisations', (_name, sendRequest) => {
   it('refuses another organisation’s staff', async () => {
-    const carer = await otherAgency.addStaff();
+    const invitedCarer = await otherAgency.addStaff();
+    const account = await signInForTest(invitedCarer);
+    const carer = await readStaff(otherAgency, invitedCarer.id);
+    const membership = await readMembership(account);
 
     await expect(sendRequest(carer)).rejects.toMatchObject({ code: 'functions/not-found' });
 
     expect(await readStaff(otherAgency, carer.id)).toEqual(carer);
+    expect(await readMembership(account)).toEqual(membership);
   });
 
   it('does not change the membership of former staff who joined another organisation', async () => {

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
+import { writeEntities } from '@/dev/fixtures/agency';
+import { buildAvailability } from '@/dev/fixtures/rotaBuilders';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { ALL_DAY, AVAILABILITY, type Availability } from '@/src/domain/availability/availability';
-import { MARK_ABSENCE, REMOVE_ABSENCE } from '@/src/domain/rota/absence';
+import { getAbsenceId, MARK_ABSENCE, REMOVE_ABSENCE } from '@/src/domain/rota/absence';
 import { ASSIGN_VISITS } from '@/src/domain/rota/rotaCallables';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
@@ -13,6 +15,14 @@ const STALE = { code: 'functions/aborted' };
 
 const { agency, manager, getDate, addVisit, readAccess } = await createRotaScenario();
 const foreign = await createVisitScenario();
+const foreignAbsence = buildAvailability({
+  id: getAbsenceId(foreign.carer.id, getDate(1)),
+  staffId: foreign.carer.id,
+  date: getDate(1),
+  kind: 'unavailable',
+  markedBy: foreign.agency.manager.id,
+});
+await writeEntities(foreign.agency.database.getCollection(AVAILABILITY), [foreignAbsence]);
 
 function assignVisits(visits: Visit[], carerId: string) {
   const assignments = visits.map(({ id, revision }) => ({ visitId: id, revision, carerId }));
@@ -24,8 +34,8 @@ function markAbsence(staffId: string, startOffset: number, endOffset = startOffs
   return manager.callFunction(MARK_ABSENCE, { staffId, ...dates, ...ALL_DAY });
 }
 
-async function readAvailability(staffId: string): Promise<Availability[]> {
-  const query = agency.database.getCollection(AVAILABILITY).where('staffId', '==', staffId);
+async function readAvailability(staffId: string, { database } = agency): Promise<Availability[]> {
+  const query = database.getCollection(AVAILABILITY).where('staffId', '==', staffId);
   return getEntities(await query.orderBy('date').get());
 }
 
@@ -140,5 +150,6 @@ it.each<[string, (ownVisit: Visit) => Promise<unknown>]>([
     expect(await agency.readVisit(visit.id)).toEqual(visit);
     expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
     expect(await readAvailability(foreign.carer.id)).toEqual([]);
+    expect(await readAvailability(foreign.carer.id, foreign.agency)).toEqual([foreignAbsence]);
   },
 );

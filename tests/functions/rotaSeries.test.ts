@@ -7,7 +7,7 @@ import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
 import { extendSeries } from '@/functions/src/rota/extendSeries';
 import { cancelClientVisits, unassignCarerVisits } from '@/functions/src/rota/releaseFutureVisits';
-import type { Client } from '@/src/domain/clients/client';
+import { CLIENTS, type Client } from '@/src/domain/clients/client';
 import { ADD_SECOND_CARER, CREATE_VISIT, SET_CLIENT_PAUSE } from '@/src/domain/rota/rotaCallables';
 import { VISIT_SERIES, type Recurrence } from '@/src/domain/rota/visitSeries';
 import { getIsoWeekday } from '@/src/domain/time/zonedTime';
@@ -123,7 +123,7 @@ describe('this and following', () => {
     expect((await readOccurrence(29)).tasks).toEqual([]);
   });
 
-  it('leaves an individually edited visit alone and reports it', async () => {
+  it('skips an individually edited visit and reports it', async () => {
     const { series, carerId, clientId, readOccurrence } = await addSeries();
     await updateVisit(await readOccurrence(2), { endTime: '11:00' });
 
@@ -217,10 +217,12 @@ describe('setClientPause', () => {
 
   it("refuses another organisation's client", async () => {
     const foreign = await createVisitScenario();
+    const clientRef = foreign.agency.database.getCollection(CLIENTS).doc(foreign.client.id);
 
     const request = setPause(foreign.client.id, { startDate: getDate(0), endDate: null });
 
     await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect((await clientRef.get()).data()).toEqual(foreign.client);
     expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
   });
 });

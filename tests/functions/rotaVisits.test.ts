@@ -313,11 +313,21 @@ describe('addSecondCarer', () => {
 });
 
 describe("another organisation's ids", () => {
+  const recurrence: VisitPlan['recurrence'] = { weekdays: [1], intervalWeeks: 1, endDate: null };
+
   it.each<[string, (ownVisit: Visit) => Promise<unknown>]>([
     ['createVisit for its client', () => createVisit({ clientId: foreign.client.id })],
     [
       'createVisit for its carer',
       ({ clientId }) => createVisit({ clientId, carerId: foreign.carer.id }),
+    ],
+    [
+      'a recurring createVisit for its client',
+      () => createVisit({ clientId: foreign.client.id, recurrence }),
+    ],
+    [
+      'a recurring createVisit for its carer',
+      ({ clientId }) => createVisit({ clientId, carerId: foreign.carer.id, recurrence }),
     ],
     ['updateVisit of its visit', () => updateVisit(foreign.visit, { carerId: null })],
     ['updateVisit to its carer', (visit) => updateVisit(visit, { carerId: foreign.carer.id })],
@@ -330,6 +340,7 @@ describe("another organisation's ids", () => {
     await expect(sendRequest(visit)).rejects.toMatchObject(NOT_FOUND);
 
     expect(await readClientVisits(clientId)).toEqual([visit]);
+    expect(await readClientVisits(foreign.client.id)).toEqual([]);
     expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
   });
 });
