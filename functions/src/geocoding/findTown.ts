@@ -3,13 +3,13 @@ import { minBy } from 'es-toolkit';
 import { getDistanceMeters } from '@/src/domain/geo/coordinates';
 
 import { findLocalityNames } from './localityNames';
-import { normalizeName, type Town, type TownIndex } from './townIndex';
+import { normaliseName, type Town, type TownIndex } from './townIndex';
 
 /** A postal county can be next to the administrative one: "Richmond, Surrey" is in Greater London. */
 const MAX_COUNTY_DISTANCE_METERS = 40_000;
 
 function isCountyNamesake(town: Town): boolean {
-  return `${normalizeName(town.county)} `.startsWith(`${normalizeName(town.name)} `);
+  return `${normaliseName(town.county)} `.startsWith(`${normaliseName(town.name)} `);
 }
 
 /** Returns the one of `towns` that is in or nearest to the county of `countyTowns`, if any is near. */

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { normalizeName, type TownIndex } from './townIndex';
+import { normaliseName, type TownIndex } from './townIndex';
 
 const MAX_NAME_WORD_COUNT = 6;
 
@@ -71,12 +71,12 @@ export function findLocalityNames(address: string, index: TownIndex): string[] {
     .split(/[,;\n]/)
     .flatMap((part) => {
       // Removes a trailing partial postcode or phone number: "Leeds LS8".
-      const text = normalizeName(part).replace(/( [a-z]*\d\w*)+$/, '');
+      const text = normaliseName(part).replace(/( [a-z]*\d\w*)+$/, '');
       return findTrailingNames(text.split(' '), index);
     })
     .filter((name) => !IGNORED_REGION_NAMES.has(name));
 }
 
 export function endsWithLocalityName(text: string, index: TownIndex): boolean {
-  return countTrailingNameWords(normalizeName(text).split(' '), index) > 0;
+  return countTrailingNameWords(normaliseName(text).split(' '), index) > 0;
 }

@@ -12,7 +12,7 @@ export interface Town extends Coordinates {
   nation: string;
 }
 
-/** Keys are names in the form that `normalizeName` returns. */
+/** Keys are names in the form that `normaliseName` returns. */
 export interface TownIndex {
   townsByName: Map<string, Town[]>;
   townsByCounty: Map<string, Town[]>;
@@ -22,7 +22,7 @@ const COUNTY_TITLE_PATTERN =
   /^.*\b(city|borough|county|district) of |^(the|sir) | (county borough|city|council)$/gi;
 
 /** Returns lower-case words separated by one space: "Saint Mary’s Bay" becomes "st marys bay". */
-export function normalizeName(name: string): string {
+export function normaliseName(name: string): string {
   return deburr(name)
     .toLowerCase()
     .replace(/['’]/g, '')
@@ -36,7 +36,7 @@ export function normalizeName(name: string): string {
 
 /** Returns the full and the everyday name of `town`: "stoke on trent" and "stoke". */
 function getNameKeys(town: Town): string[] {
-  const fullName = normalizeName(town.name);
+  const fullName = normaliseName(town.name);
   const shortName = fullName === 'kingston on hull' ? 'hull' : fullName.replace(/ on .*/, '');
   return uniq([fullName, shortName]);
 }
@@ -79,6 +79,6 @@ export async function loadTownIndex(): Promise<TownIndex> {
   const towns = await loadTowns();
   return {
     townsByName: indexTowns(towns, getNameKeys),
-    townsByCounty: indexTowns(towns, (town) => [normalizeName(town.county)]),
+    townsByCounty: indexTowns(towns, (town) => [normaliseName(town.county)]),
   };
 }

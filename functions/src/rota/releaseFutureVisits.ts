@@ -23,8 +23,8 @@ interface PersonFilter {
   id: string;
 }
 
-/** Cancels the client's upcoming visits and ends their series. Returns the number of visits. */
-export function cancelClientVisits(context: ManagerContext, clientId: string): Promise<number> {
+/** Cancels the client's upcoming visits and ends their series. */
+export function cancelClientVisits(context: ManagerContext, clientId: string): Promise<void> {
   const today = toLocalDate(context.now, context.organisation.timeZone);
   return editUpcomingVisits(
     context,
@@ -34,8 +34,8 @@ export function cancelClientVisits(context: ManagerContext, clientId: string): P
   );
 }
 
-/** Removes the carer from their upcoming visits and their series. Returns the number of visits. */
-export function unassignCarerVisits(context: ManagerContext, staffId: string): Promise<number> {
+/** Removes the carer from their upcoming visits and their series. */
+export function unassignCarerVisits(context: ManagerContext, staffId: string): Promise<void> {
   return editUpcomingVisits(
     context,
     { field: 'carerId', id: staffId },
@@ -61,7 +61,7 @@ function editUpcomingVisits(
   filter: PersonFilter,
   visitFields: Partial<Visit>,
   editSeries: (series: VisitSeries) => VisitSeries,
-): Promise<number> {
+): Promise<void> {
   const { database, organisation, managerId, now } = context;
   const seriesCollection = database.getCollection(VISIT_SERIES);
   const today = toLocalDate(now, organisation.timeZone);
@@ -81,6 +81,5 @@ function editUpcomingVisits(
         ...getNextRevision(series, managerId),
       });
     }
-    return visits.length;
   });
 }

@@ -13,7 +13,7 @@ interface QueryPlaceholderProps {
   skeleton?: ReactNode;
 }
 
-/** Stands in for content whose data has not arrived: an error, an offline notice or a skeleton. */
+/** Renders an error, an offline notice or a skeleton while one of `queries` has no data. */
 export function QueryPlaceholder({ queries, skeleton = <ListSkeleton /> }: QueryPlaceholderProps) {
   const isOnline = useIsOnline();
   const failedQueries = queries.filter((query) => query.hasError);

@@ -18,7 +18,7 @@ export type EditScope = z.infer<typeof editScopeSchema>;
 const visitVersionSchema = z.object({ visitId: idSchema, revision: revisionSchema });
 export type VisitVersion = z.infer<typeof visitVersionSchema>;
 
-/** `skippedCount` is the number of later visits left alone because they were edited individually. */
+/** `skippedCount` is the number of later visits that an individual edit excludes from the change. */
 const seriesEditOutputSchema = z.object({ skippedCount: z.int() });
 export type SeriesEditOutput = z.infer<typeof seriesEditOutputSchema>;
 

@@ -128,7 +128,14 @@ function ClientSchedule({ client }: { client: Client }) {
           </>
         }
         emptyState={
-          !pause && (
+          pause ? (
+            <EmptyState
+              icon="pause"
+              tone="neutral"
+              title="No visits while paused"
+              message="Resume visits to see or change them."
+            />
+          ) : (
             <EmptyState
               icon="calendar-plus"
               title="No visits planned"

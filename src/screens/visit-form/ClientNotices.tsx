@@ -19,8 +19,8 @@ export function ClientNotices({ clientId }: { clientId: string }) {
         <InlineMessage
           tone="warning"
           icon="location-dot"
-          message="Carers can’t start a visit until this client’s pin is set."
-          action={{ label: 'Set pin', onPress: () => router.push(`/clients/${clientId}/edit`) }}
+          message="Carers can’t start visits until the pin is on the front door."
+          action={{ label: 'Place pin', onPress: () => router.push(`/clients/${clientId}/edit`) }}
         />
       )}
       {pause && (
