@@ -9,6 +9,7 @@ export function useAlertDeliveries(): AlertDelivery[] {
   const sources = useSyncState(
     useShallow(({ records, pendingActions, rejectedActions, isOnline }) => ({
       alerts: records.alerts,
+      staffDirectory: records.staffDirectory,
       pendingActions,
       rejectedActions,
       isOnline,

@@ -76,6 +76,15 @@ describe('acknowledgeAlert', () => {
     expect(await readRaiserNotifications(alert)).toMatchObject([{ kind: 'alert_update' }]);
   });
 
+  it('does not notify a manager who acknowledges their own alert', async () => {
+    const alert = await addAlert(agency, { raisedBy: agency.manager.id });
+
+    await manager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
+
+    const route = `/my-alerts/${alert.id}`;
+    expect(await readNotificationsForRoute(agency, agency.manager.id, route)).toEqual([]);
+  });
+
   it('does not reopen a resolved alert', async () => {
     const alert = await addAlert(agency, { status: 'resolved' });
 

@@ -19,7 +19,7 @@ export function writeAcknowledgement(
     ackBy: managerId,
     ackAt: now,
   });
-  notifyRaiser(transaction, database, alert, 'A manager has seen your alert');
+  notifyRaiser(transaction, { database, managerId }, alert, 'A manager has seen your alert');
 }
 
 /** A manager's resolution also acknowledges an open alert. Without `managerId`, the server resolves it. */
@@ -37,7 +37,7 @@ export function writeResolution(
     resolvedAt: now,
     resolutionNote,
   });
-  notifyRaiser(transaction, database, alert, 'A manager has dealt with your alert');
+  notifyRaiser(transaction, { database, managerId }, alert, 'A manager has dealt with your alert');
 }
 
 export async function readUnresolvedAlerts(
@@ -52,13 +52,14 @@ export async function readUnresolvedAlerts(
   );
 }
 
+/** A manager who responds to their own alert is not told that a manager has responded. */
 function notifyRaiser(
   transaction: Transaction,
-  database: OrgDatabase,
+  { database, managerId }: { database: OrgDatabase; managerId: string | undefined },
   alert: Alert,
   title: string,
 ): void {
-  if (!alert.raisedBy) return;
+  if (!alert.raisedBy || alert.raisedBy === managerId) return;
   writeNotification(transaction, database, alert.raisedBy, {
     id: randomUUID(),
     kind: 'alert_update',

@@ -1,6 +1,7 @@
 import { addSeconds } from 'date-fns';
 import { orderBy } from 'es-toolkit';
 
+import type { DirectoryEntry } from '../staff/staff';
 import { toAlert } from '../sync/actionDocuments';
 import type { PendingAction } from '../sync/pendingAction';
 import type { Table } from '../sync/records';
@@ -9,8 +10,12 @@ import type { Alert } from './alert';
 
 const ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 60;
 
-/** `queued` is unsent and awaiting a retry. `failed` was rejected by the server and is not retried. */
-export type DeliveryStatus = 'sending' | 'queued' | 'failed' | 'sent' | 'acknowledged' | 'resolved';
+/**
+ * `queued` is unsent and awaiting a retry. `failed` was rejected by the server and is not retried.
+ * `no_recipient` reached the server but notified nobody, because its raiser is the only manager.
+ */
+export type DeliveryStatus =
+  'sending' | 'queued' | 'failed' | 'no_recipient' | 'sent' | 'acknowledged' | 'resolved';
 
 /** An alert as its raiser's phone knows it. */
 export interface AlertDelivery {
@@ -23,6 +28,7 @@ export interface DeliverySources {
   alerts: Table<Alert>;
   pendingActions: readonly PendingAction[];
   rejectedActions: readonly RejectedAction[];
+  staffDirectory: Table<DirectoryEntry>;
   isOnline: boolean;
 }
 
@@ -31,13 +37,17 @@ export function getAlertDeliveries(sources: DeliverySources): AlertDelivery[] {
   const pendingAlerts = sources.pendingActions.filter(({ kind }) => kind === 'raiseAlert');
   // Alerts are sent one at a time, so one failed attempt delays all of them.
   const isDelayed = !sources.isOnline || pendingAlerts.some(({ attempts }) => attempts > 0);
+  const managers = Object.values(sources.staffDirectory).filter(
+    ({ role, active }) => role === 'manager' && active,
+  );
+  const soleManagerId = managers.length === 1 ? managers[0]?.id : undefined;
 
   function getStatus(alert: Alert): DeliveryStatus {
     if (alert.status !== 'open') return alert.status;
     // The listener can deliver the server's copy while the reply to the write is lost.
     const isUnsent = alert.receivedAt === null && pendingAlerts.some(({ id }) => id === alert.id);
-    if (!isUnsent) return 'sent';
-    return isDelayed ? 'queued' : 'sending';
+    if (isUnsent) return isDelayed ? 'queued' : 'sending';
+    return alert.raisedBy === soleManagerId ? 'no_recipient' : 'sent';
   }
 
   const deliveries = Object.values(sources.alerts).map((alert) => ({
@@ -57,6 +67,7 @@ export function isSeenByManager({ status }: AlertDelivery): boolean {
 /** Returns whether the raiser should call or text instead of waiting. `now` is the device time. */
 export function needsPhoneFallback(delivery: AlertDelivery, isOnline: boolean, now: Date): boolean {
   if (isSeenByManager(delivery)) return false;
-  if (!isOnline || delivery.status === 'queued' || delivery.status === 'failed') return true;
+  const isResponseExpected = delivery.status === 'sending' || delivery.status === 'sent';
+  if (!isOnline || !isResponseExpected) return true;
   return now >= addSeconds(delivery.alert.createdAt, ACKNOWLEDGEMENT_TIMEOUT_SECONDS);
 }

@@ -4,6 +4,7 @@ export const DELIVERY_STATUS_LABELS: Record<DeliveryStatus, string> = {
   sending: 'Sending…',
   queued: 'Queued – will send when online',
   failed: 'Not sent',
+  no_recipient: 'No other manager to notify',
   sent: 'Sent to every manager',
   acknowledged: 'Acknowledged',
   resolved: 'Resolved',
@@ -43,6 +44,12 @@ export function describeDelivery(
       return {
         title: 'This alert was not sent',
         message: 'It could not be delivered. Call or text a manager now.',
+      };
+    case 'no_recipient':
+      return {
+        title: 'No one else has been told',
+        message:
+          'It is on record, but you are the only manager. If you need help, call someone now.',
       };
     case 'sent':
       return describeSentAlert(isOnline, needsFallback);

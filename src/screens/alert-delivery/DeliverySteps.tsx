@@ -31,7 +31,7 @@ export function DeliverySteps({ delivery, isClientDataHidden }: DeliveryStepsPro
     <ListCard>
       <StorageStep {...delivery} />
       {status === 'queued' ? <QueuedStep /> : <TransferStep {...delivery} />}
-      {alert.status === 'open' && status !== 'failed' && (
+      {alert.status === 'open' && status !== 'failed' && status !== 'no_recipient' && (
         <Step icon="user" tone="neutral" title="Waiting for a manager" />
       )}
       {alert.ackAt && (
@@ -90,7 +90,7 @@ function QueuedStep() {
 
 function TransferStep({ alert, status }: AlertDelivery) {
   const timeZone = useTimeZone();
-  if (status === 'sending' || status === 'failed') {
+  if (status === 'sending' || status === 'failed' || status === 'no_recipient') {
     return <Step {...DELIVERY_APPEARANCES[status]} title={DELIVERY_STATUS_LABELS[status]} />;
   }
   return (

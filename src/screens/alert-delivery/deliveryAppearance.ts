@@ -6,6 +6,7 @@ export const DELIVERY_APPEARANCES: Record<DeliveryStatus, { icon: IconName; tone
   sending: { icon: 'paper-plane', tone: 'info' },
   queued: { icon: 'clock', tone: 'warning' },
   failed: { icon: 'xmark', tone: 'danger' },
+  no_recipient: { icon: 'triangle-exclamation', tone: 'danger' },
   sent: { icon: 'paper-plane', tone: 'info' },
   acknowledged: { icon: 'user-check', tone: 'success' },
   resolved: { icon: 'check', tone: 'success' },

@@ -30,7 +30,7 @@ export function SosCountdown({ remainingSeconds, onCancel }: SosCountdownProps) 
           Sending in {formatCount(remainingSeconds, 'second')}
         </Text>
         <Text color="muted" align="center">
-          Every manager will be alerted. You don’t need to do anything else.
+          It sends by itself. The next screen shows whether a manager has seen it.
         </Text>
       </Column>
     </Screen>

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
-import { buildAction, buildVisit } from '@/dev/fixtures/builders';
+import { buildAction, buildStaff, buildVisit } from '@/dev/fixtures/builders';
 import { buildAlertRequest } from '@/dev/fixtures/requests';
 import { buildAlert } from '@/dev/fixtures/safetyBuilders';
 
@@ -18,6 +18,7 @@ const UNSENT: DeliverySources = {
   alerts: { [ACTION.id]: { ...SERVER_ALERT, receivedAt: null } },
   pendingActions: [ACTION],
   rejectedActions: [],
+  staffDirectory: {},
   isOnline: true,
 };
 
@@ -47,6 +48,24 @@ describe('getAlertDeliveries', () => {
 
     expect(deliveries).toMatchObject([{ status: expectedStatus }]);
   });
+
+  it.each([
+    ['no_recipient', 'a carer', { role: 'carer', active: true }],
+    ['no_recipient', 'an inactive manager', { role: 'manager', active: false }],
+    ['sent', 'an active manager', { role: 'manager', active: true }],
+  ] as const)("returns %s if a manager's only colleague is %s", (expectedStatus, _, fields) => {
+    const deliveries = getAlertDeliveries({
+      ...UNSENT,
+      pendingActions: [],
+      alerts: { [ACTION.id]: { ...SERVER_ALERT, raisedBy: 'raiser' } },
+      staffDirectory: {
+        raiser: { ...buildStaff({ id: 'raiser', role: 'manager' }), updatedAt: new Date() },
+        colleague: { ...buildStaff({ id: 'colleague', ...fields }), updatedAt: new Date() },
+      },
+    });
+
+    expect(deliveries).toMatchObject([{ status: expectedStatus }]);
+  });
 });
 
 describe('needsPhoneFallback', () => {
@@ -56,6 +75,7 @@ describe('needsPhoneFallback', () => {
     { status: 'sent', isOnline: false, ageSeconds: 0, expected: true },
     { status: 'queued', isOnline: true, ageSeconds: 0, expected: true },
     { status: 'failed', isOnline: true, ageSeconds: 0, expected: true },
+    { status: 'no_recipient', isOnline: true, ageSeconds: 0, expected: true },
     { status: 'acknowledged', isOnline: false, ageSeconds: 60, expected: false },
   ] as const)(
     'returns $expected for $status after $ageSeconds s with isOnline $isOnline',
