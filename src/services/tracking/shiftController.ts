@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { instantSchema } from '@/src/domain/schema/fields';
-import { getDuty, hasOngoingSos, type Duty } from '@/src/domain/tracking/duty';
+import { getDuty, hasOngoingSos, isUnacknowledgedSos, type Duty } from '@/src/domain/tracking/duty';
 import type { DeviceServices } from '@/src/platform/services';
 
 import { combineSubscriptions } from '../combineSubscriptions';
@@ -25,11 +25,13 @@ export interface ShiftController {
   store: StoreApi<ShiftState>;
   /** Does nothing during a shift. */
   startShift(): void;
+  /** Does nothing while an SOS is unacknowledged. */
   endShift(): void;
   /** Returns the duty at this instant, after ending an expired shift. It needs no timer. */
   refreshDuty(): Duty | null;
   /** Returns whether an SOS of this shift is unresolved. */
   isSosOngoing: () => boolean;
+  hasUnacknowledgedSos(): boolean;
   stop(): Promise<void>;
 }
 
@@ -60,6 +62,10 @@ export async function openShiftController(
     return store.getState().duty;
   }
 
+  function hasUnacknowledgedSos(): boolean {
+    return Object.values(syncStore.getState().records.alerts).some(isUnacknowledgedSos);
+  }
+
   function storeShiftStart(shiftStartedAt: Date | null): Promise<void> {
     return shiftStartedAt
       ? rowWriter.writeRows([{ key: SHIFT_START_KEY, value: shiftStartedAt }])
@@ -81,11 +87,14 @@ export async function openShiftController(
   return {
     store,
     refreshDuty,
+    hasUnacknowledgedSos,
     startShift() {
       refreshDuty();
       applyShiftStart(store.getState().shiftStartedAt ?? estimateServerTime(syncStore, clock));
     },
-    endShift: () => applyShiftStart(null),
+    endShift() {
+      if (!hasUnacknowledgedSos()) applyShiftStart(null);
+    },
     isSosOngoing() {
       const { shiftStartedAt } = store.getState();
       const alerts = Object.values(syncStore.getState().records.alerts);

@@ -29,7 +29,10 @@ export interface Tracker {
   sendPendingPings(): Promise<void>;
   /** Starts or stops location updates to match the duty and the permission. */
   refreshUpdates(): Promise<void>;
-  /** For sign-out: stops the background service and, if the server answers, hides the position. */
+  /**
+   * For sign-out: stops the background service and, if the server answers, hides the position.
+   * While an SOS is unacknowledged, the last position stays visible until it expires.
+   */
   endSharing(): Promise<void>;
   /** Leaves the background service running, so that the system restarts the app with new fixes. */
   stop(): Promise<void>;
@@ -123,7 +126,8 @@ export function startTracker(
     refreshUpdates,
     sendPendingPings: () => pingQueue.flush(),
     async endSharing() {
-      const finalWrite = getCurrentDuty() ? hidePosition() : pingQueue.flush();
+      const shouldHide = getCurrentDuty() !== null && !shift.hasUnacknowledgedSos();
+      const finalWrite = shouldHide ? hidePosition() : pingQueue.flush();
       isStopped = true;
       await refreshUpdates();
       await withTimeout(() => finalWrite, SIGN_OUT_FLUSH_TIMEOUT_MS).catch(noop);

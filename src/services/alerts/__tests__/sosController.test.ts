@@ -108,4 +108,29 @@ describe('SosController', () => {
 
     expect(shift.store.getState().duty).toEqual({ visitId: null, endsAt: null });
   });
+
+  it('prevents the end of the shift while the SOS is unacknowledged', async () => {
+    const { sos, shift, setVisits } = await createSosSimulation();
+    setVisits([]);
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    shift.endShift();
+
+    expect(shift.store.getState().duty).not.toBeNull();
+  });
+
+  it('keeps the last position visible after a sign-out', async () => {
+    const { sos, shift, tracker, setVisits, writes } = await createSosSimulation();
+    setVisits([]);
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+    await tracker.recordFixes([buildFix()]);
+
+    shift.endShift();
+    await tracker.endSharing();
+
+    const updates = writes.filter((write) => !Array.isArray(write));
+    expect(updates.at(-1)).toMatchObject({ kind: 'show' });
+  });
 });
