@@ -63,9 +63,10 @@ export function createNativeLocalNotifications(): LocalNotifications {
 
   return {
     async getPermission() {
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return 'granted';
-      // Android reports the status `denied` before the first prompt, so `status` is not used.
+      const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // On Android `granted` is only the runtime permission; `status` also reflects the app's switch.
+      if (granted) return status === Notifications.PermissionStatus.DENIED ? 'denied' : 'granted';
+      // Android reports the status `denied` before the first prompt, so `canAskAgain` decides.
       return canAskAgain ? 'undetermined' : 'denied';
     },
 

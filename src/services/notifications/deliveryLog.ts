@@ -1,4 +1,4 @@
-import { differenceBy, sortBy } from 'es-toolkit';
+import { differenceBy, sortBy, uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { notificationSchema } from '@/src/domain/notifications/notification';
@@ -41,7 +41,10 @@ export async function openDeliveryLog(storage: EncryptedStore): Promise<StoredDe
       }
       const undelivered = differenceBy(notifications, entries, getEntryKey);
       if (undelivered.length > 0) addEntries(undelivered);
-      return sortBy(undelivered, ['createdAt']);
+      // A backlog holds one reminder per minute for an SOS. Only its oldest notification is delivered.
+      return uniqBy(sortBy(undelivered, ['createdAt']), ({ id, kind, route }) =>
+        kind === 'sos' ? route : id,
+      );
     },
     stop: () => rowWriter.stop(),
   };

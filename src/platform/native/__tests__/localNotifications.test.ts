@@ -6,6 +6,7 @@ import { createNativeLocalNotifications } from '../localNotifications';
 
 const expoNotifications = vi.hoisted(() => ({
   AndroidImportance: { LOW: 4, HIGH: 6 },
+  PermissionStatus: { DENIED: 'denied' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: vi.fn<(listener: (response: object) => void) => void>(),
   clearLastNotificationResponse: vi.fn(),
@@ -37,6 +38,7 @@ it.each([
   ['granted', { status: 'granted', granted: true, canAskAgain: true }],
   ['undetermined', { status: 'denied', granted: false, canAskAgain: true }],
   ['denied', { status: 'denied', granted: false, canAskAgain: false }],
+  ['denied', { status: 'denied', granted: true, canAskAgain: true }],
 ])('returns the permission %s for %j', async (expected, response) => {
   expoNotifications.getPermissionsAsync.mockResolvedValue(response);
 

@@ -8,6 +8,8 @@ import { buildNotification } from './buildNotification';
 
 const EARLIER = buildNotification({ id: 'earlier', createdAt: new Date('2027-01-12T10:00Z') });
 const LATER = buildNotification({ id: 'later', createdAt: new Date('2027-01-12T10:01Z') });
+const SOS = buildNotification({ ...EARLIER, kind: 'sos', route: '/alerts/sos' });
+const SOS_REMINDER = buildNotification({ ...LATER, kind: 'sos', route: SOS.route });
 
 async function createLog() {
   const device = createFakeDevice();
@@ -52,6 +54,21 @@ describe('claimNotifications', () => {
     const reopenedLog = await openDeliveryLog(storage);
 
     expect(reopenedLog.claimNotifications([LATER, EARLIER])).toEqual([LATER]);
+  });
+
+  it('returns one notification per SOS from a backlog of reminders', async () => {
+    const { log } = await createLog();
+    log.claimNotifications([]);
+
+    expect(log.claimNotifications([SOS_REMINDER, SOS])).toEqual([SOS]);
+  });
+
+  it('returns a reminder that arrives after its SOS was delivered', async () => {
+    const { log } = await createLog();
+    log.claimNotifications([]);
+    log.claimNotifications([SOS]);
+
+    expect(log.claimNotifications([SOS_REMINDER, SOS])).toEqual([SOS_REMINDER]);
   });
 
   it('returns a notification once with storage full', async () => {
