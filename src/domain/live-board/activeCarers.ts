@@ -1,5 +1,5 @@
 import { differenceInMinutes, max } from 'date-fns';
-import { compact, sortBy, union } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
 
 import { formatAge, formatDuration } from '../time/format';
 import type { LatestPosition } from '../tracking/locationPing';
@@ -18,7 +18,7 @@ export interface ActiveCarer {
   status: 'sos' | 'stale' | 'current';
 }
 
-const STATUS_ORDER: ActiveCarer['status'][] = ['sos', 'stale', 'current'];
+const STATUS_RANKS: Record<ActiveCarer['status'], number> = { sos: 0, stale: 1, current: 2 };
 
 interface CarerActivity {
   positions: readonly LatestPosition[];
@@ -60,10 +60,19 @@ export function getActiveCarers(
     return [{ staffId, position, visit, lastSeenAt, status }];
   });
 
-  return sortBy(carers, [
-    (carer) => STATUS_ORDER.indexOf(carer.status),
-    (carer) => carer.visit?.arrivedAt?.getTime() ?? Infinity,
-  ]);
+  return sortByUrgency(carers);
+}
+
+/** Computes each sort key once, whereas `sortBy` computes it in every comparison. */
+function sortByUrgency(carers: readonly ActiveCarer[]): ActiveCarer[] {
+  return carers
+    .map((carer) => ({
+      carer,
+      statusRank: STATUS_RANKS[carer.status],
+      arrivalMs: carer.visit?.arrivedAt?.getTime() ?? Number.MAX_SAFE_INTEGER,
+    }))
+    .sort((left, right) => left.statusRank - right.statusRank || left.arrivalMs - right.arrivalMs)
+    .map(({ carer }) => carer);
 }
 
 /** "SOS", "Stale · 14 min" or "2 min ago". */
