@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { DEMO_LOGINS } from '@/dev/demo/logins';
+import { startPositionRefresh } from '@/dev/demo/safety';
 import { seedDemoAgency } from '@/dev/demo/seedDemoAgency';
 import {
   areEmulatorsListening,
@@ -40,7 +41,7 @@ async function assertPortsAreFree(): Promise<void> {
 async function startBackend(supervisor: Supervisor, options: DevOptions): Promise<void> {
   await startEmulators(supervisor, options);
   watchFunctions(supervisor);
-  if (!options.isEmpty) await seedDemoAgency();
+  if (!options.isEmpty) startPositionRefresh(await seedDemoAgency());
   startScheduler();
 }
 

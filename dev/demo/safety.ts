@@ -13,6 +13,7 @@ import { buildAlert, buildLatestPosition } from '../fixtures/safetyBuilders';
 import type { DemoAgency } from './demoAgency';
 
 const WRONG_PIN_METERS = 260;
+const POSITION_REFRESH_INTERVAL_MS = 120_000;
 
 const POSITIONS = [
   { carer: 'tom', client: 'peter', northMeters: 12, ageMinutes: 14, batteryPercent: 18 },
@@ -72,6 +73,18 @@ export async function seedSafety(demo: DemoAgency): Promise<void> {
     ...visits.flatMap((visit) => buildUnresolvedAlert(demo, visit) ?? []),
     ...buildPastAlerts(demo),
   ]);
+}
+
+/** Keeps the seeded positions current, except Tom's: it stays stale until his test login is used. */
+export function startPositionRefresh(demo: DemoAgency): void {
+  setInterval(() => {
+    const positions = buildPositions({ ...demo, now: new Date() }).filter(
+      ({ staffId }) => staffId !== demo.staff.tom.id,
+    );
+    writeEntities(demo.database.getCollection(LATEST_POSITIONS), positions).catch(
+      (error: unknown) => console.warn(`Writing the demo positions failed: ${String(error)}`),
+    );
+  }, POSITION_REFRESH_INTERVAL_MS);
 }
 
 function buildPositions({ staff, clients, now }: DemoAgency): LatestPosition[] {
