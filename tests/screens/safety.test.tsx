@@ -1,5 +1,3 @@
-import { globSync } from 'node:fs';
-
 import { describe, expect, it } from '@jest/globals';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -17,6 +15,7 @@ import type { VisitStatus } from '@/src/domain/visits/visit';
 import { SosProvider } from '@/src/screens/sos/SosProvider';
 
 import { COMPONENTS, launchAppAs, openPhone, renderApp } from '../support/renderApp';
+import { fillRoutePattern, listRoutePatterns } from '../support/routes';
 import { enterText, pressButton, pressControl } from '../support/userSteps';
 
 const DESCRIPTION = 'Slipped getting out of her chair';
@@ -47,18 +46,6 @@ async function waitForServerAlert({ database }: Agency): Promise<Alert> {
     if (!alert) throw new Error('No alert has reached the server');
     return alert;
   });
-}
-
-/** Returns the path of every signed-in route outside the manager's group, with `parameters` filled in. */
-function listCarerPaths(parameters: Record<string, string>): string[] {
-  return globSync('**/*.tsx', { cwd: 'app/(staff)' })
-    .filter((file) => !file.startsWith('(manager)') && !file.endsWith('_layout.tsx'))
-    .map((file) =>
-      `/${file}`
-        .replace('/(tabs)', '')
-        .replace(/(\/index)?\.tsx$/, '')
-        .replace(/\[(\w+)\]/g, (_, name: string) => parameters[name] ?? 'unknown'),
-    );
 }
 
 describe('Alerts', () => {
@@ -146,11 +133,14 @@ describe('SOS', () => {
   it('has exactly one button on every carer screen during a visit', async () => {
     const { agency, carer, visit } = await openVisit('in_progress');
     const alert = await addAlert(agency, { raisedBy: carer.id });
-    const paths = listCarerPaths({
+    const parameters = {
       alertId: alert.id,
       conversationId: `management_${carer.id}`,
       visitId: visit.id,
-    });
+    };
+    const paths = [...listRoutePatterns().carer, '/your-data'].map((pattern) =>
+      fillRoutePattern(pattern, parameters),
+    );
     const buttonCounts: Record<string, number> = {};
 
     for (const path of paths) {

@@ -11,17 +11,24 @@ import { UnsentUpdatesSheet } from './UnsentUpdatesSheet';
 /** Sends what is queued, then signs out. If anything is still unsent, the user stays signed in. */
 export function SignOutButton() {
   const sessionManager = useSessionManager();
-  const { sync } = useSession();
+  const { sync, shift } = useSession();
   const confirm = useConfirm();
   const visitInProgress = useVisitInProgress();
   const [isUnsentSheetOpen, setIsUnsentSheetOpen] = useState(false);
 
+  function getWarning(): string {
+    if (shift.hasUnacknowledgedSos()) {
+      return 'No one has answered your SOS yet. If you sign out, your location stops updating and you won’t see their reply.';
+    }
+    return visitInProgress
+      ? 'You have a visit in progress. If you sign out it stays open, your location is not shared and SOS is unavailable.'
+      : 'Client information will be removed from this phone. You will need a connection to sign in again.';
+  }
+
   async function signOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message: visitInProgress
-        ? 'You have a visit in progress. If you sign out it stays open, your location is not shared and SOS is unavailable.'
-        : 'Client information will be removed from this phone. You will need a connection to sign in again.',
+      message: getWarning(),
       confirmLabel: 'Sign out',
       isDestructive: true,
     });

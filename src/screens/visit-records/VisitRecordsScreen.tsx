@@ -70,6 +70,7 @@ export function VisitRecordsScreen() {
         header={
           <>
             <ClientSelectInput
+              isArchivedListed
               isLabelHidden
               label="Client"
               placeholder="All clients"

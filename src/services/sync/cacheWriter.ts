@@ -28,6 +28,8 @@ export interface CacheWriter {
   flush(): Promise<void>;
   /** Removes the evictable rows and runs `write` before the cache can use the freed space. */
   evictAndRun(write: () => Promise<void>): Promise<void>;
+  /** Writes each of `keys` again from the state, or removes it if the state has no such record. */
+  replaceRows(keys: readonly string[]): Promise<void>;
   /** Resolves once no write is in progress. Nothing is written afterwards. */
   stop(): Promise<void>;
 }
@@ -102,6 +104,11 @@ export function startCacheWriter(
         isDirty = true;
         await write();
       }),
+    replaceRows(keys) {
+      for (const key of keys) storedValues.set(key, null);
+      isDirty = true;
+      return flush();
+    },
     stop() {
       isStopped = true;
       unsubscribe();

@@ -29,7 +29,6 @@ export async function openLocalState(
     readCachedRecords(storage),
     readStoredQueue(storage),
   ]);
-  await storage.removeRows(cache.unreadableKeys);
 
   const serverTime = addMilliseconds(services.clock.getNow(), metadata.clockOffsetMs);
   const serverRecords = removeExpiredRecords(cache.records, serverTime);
@@ -45,6 +44,13 @@ export async function openLocalState(
 
   const cacheWriter = startCacheWriter(store, storage, services.clock, cache.records);
   await cacheWriter.flush();
+
+  // Unreadable rows stay until the server answers, so that an offline launch cannot hide the gap.
+  const unsubscribe = store.subscribe(({ lastSyncedAt }) => {
+    if (lastSyncedAt === metadata.lastSyncedAt) return;
+    unsubscribe();
+    void cacheWriter.replaceRows(cache.unreadableKeys);
+  });
 
   return {
     store,
