@@ -20,12 +20,15 @@ export function Text({
   align,
   flex,
   style,
+  'aria-live': ariaLive,
   ...textProps
 }: TextProps) {
   const textColor = useForegroundColor({ color, tone });
   const isHeadline = HEADLINE_VARIANTS.includes(variant);
   return (
     <NativeText
+      // React Native converts `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       maxFontSizeMultiplier={isHeadline ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles.text,

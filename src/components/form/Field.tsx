@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorAnnouncement } from '@/src/components/shared/ErrorAnnouncement';
 import { Text } from '@/src/design-system/Text';
 
 export interface FieldProps {
@@ -30,6 +31,7 @@ export function Field({
           {error}
         </Text>
       ) : null}
+      {error ? <ErrorAnnouncement message={`${label}: ${error}`} /> : null}
       {hint && !error ? <Text variant="meta">{hint}</Text> : null}
     </View>
   );

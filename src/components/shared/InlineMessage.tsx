@@ -9,6 +9,7 @@ import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { useTheme } from '@/src/design-system/useTheme';
 
 import type { LabeledAction } from './Button';
+import { ErrorAnnouncement } from './ErrorAnnouncement';
 import { getToneIcon } from './getToneIcon';
 import { Touchable } from './Touchable';
 
@@ -39,6 +40,7 @@ export function InlineMessage({
         >
           {message}
         </Text>
+        {tone === 'danger' && <ErrorAnnouncement message={message} />}
       </Row>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
