@@ -1,5 +1,4 @@
 import { format } from 'date-fns';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/src/context/ServicesContext';
@@ -7,6 +6,7 @@ import type { LocalDate } from '@/src/domain/schema/fields';
 import { formatLocalDate } from '@/src/domain/time/zonedTime';
 
 import { PickerInput, type PickerFieldProps } from './PickerInput';
+import { usePickerVisibility } from './usePickerVisibility';
 
 export interface DateInputProps extends PickerFieldProps {
   value: LocalDate | null;
@@ -27,7 +27,7 @@ export function DateInput({
   ...fieldProps
 }: DateInputProps) {
   const { clock, components } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  const { isPickerVisible, openPicker, closePicker } = usePickerVisibility();
 
   function getDefaultDate(): LocalDate {
     const today = format(clock.getNow(), 'yyyy-MM-dd');
@@ -37,7 +37,7 @@ export function DateInput({
   }
 
   function confirmDate(date: LocalDate) {
-    setIsOpen(false);
+    closePicker();
     onChange(date);
   }
 
@@ -47,10 +47,10 @@ export function DateInput({
         icon="calendar-days"
         valueText={value ? formatLocalDate(value, 'EEE d MMM yyyy') : undefined}
         placeholder={placeholder}
-        onOpen={() => setIsOpen(true)}
+        onOpen={openPicker}
         {...fieldProps}
       />
-      {isOpen && (
+      {isPickerVisible && (
         <components.DateTimePicker
           mode="date"
           title={fieldProps.label}
@@ -58,7 +58,7 @@ export function DateInput({
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={confirmDate}
-          onCancel={() => setIsOpen(false)}
+          onCancel={closePicker}
         />
       )}
     </View>

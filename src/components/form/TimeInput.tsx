@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/src/context/ServicesContext';
 import type { LocalTime } from '@/src/domain/schema/fields';
 
 import { PickerInput, type PickerFieldProps } from './PickerInput';
+import { usePickerVisibility } from './usePickerVisibility';
 
 export interface TimeInputProps extends PickerFieldProps {
   value: LocalTime | null;
@@ -21,10 +21,10 @@ export function TimeInput({
   ...fieldProps
 }: TimeInputProps) {
   const { DateTimePicker } = useServices().components;
-  const [isOpen, setIsOpen] = useState(false);
+  const { isPickerVisible, openPicker, closePicker } = usePickerVisibility();
 
   function confirmTime(time: LocalTime) {
-    setIsOpen(false);
+    closePicker();
     onChange(time);
   }
 
@@ -34,16 +34,16 @@ export function TimeInput({
         icon="clock"
         valueText={value || undefined}
         placeholder={placeholder}
-        onOpen={() => setIsOpen(true)}
+        onOpen={openPicker}
         {...fieldProps}
       />
-      {isOpen && (
+      {isPickerVisible && (
         <DateTimePicker
           mode="time"
           title={fieldProps.label}
           value={value || initialTime}
           onConfirm={confirmTime}
-          onCancel={() => setIsOpen(false)}
+          onCancel={closePicker}
         />
       )}
     </View>
