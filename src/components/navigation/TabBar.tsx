@@ -7,6 +7,8 @@ import { spacing } from '@/src/design-system/tokens';
 
 import { TabBarItem, type TabAppearance } from './TabBarItem';
 
+const ACCESSORY_MARGIN = spacing.sm;
+
 export interface TabDefinition extends TabAppearance {
   /** The name of the route inside the tab navigator. */
   name: string;
@@ -34,6 +36,7 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs, accessory 
       style={styles.container}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <View style={styles.topEdge} />
       {accessory}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs.map(({ name, ...appearance }) => {
@@ -55,14 +58,17 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs, accessory 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The container owns the gutter and gap, so an `accessory` that renders null takes no space.
+  // The negative margins of `topEdge` and `bar` each remove half a gap. That leaves ACCESSORY_MARGIN
+  // above and below an `accessory`, and no space if it renders null.
   container: {
-    gap: spacing.sm,
+    gap: 2 * ACCESSORY_MARGIN,
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.background,
   },
+  topEdge: { marginBottom: -ACCESSORY_MARGIN },
   bar: {
     flexDirection: 'row',
+    marginTop: -ACCESSORY_MARGIN,
     marginHorizontal: -spacing.gutter,
     paddingHorizontal: spacing.xs,
     borderTopWidth: 1,

@@ -63,7 +63,7 @@ export function Screen({
   const bottomBarHeight = footer ? footerHeight : safeAreaInset;
   const floatingButtonClearance = floatingButton ? FLOATING_BUTTON_CLEARANCE : 0;
   const paddingBottom = spacing.lg + floatingButtonClearance + (footer ? 0 : safeAreaInset);
-  // The keyboard covers the tab bar and the safe area, so content moves by that much less.
+  // The keyboard covers the tab bar and the safe area, so the footer moves by that much less.
   const keyboardOverlap = tabBarHeight + safeAreaInset;
   useSnackbarOffset(tabBarHeight + bottomBarHeight + floatingButtonClearance);
 
@@ -71,7 +71,8 @@ export function Screen({
     <KeyboardAvoidingView
       enabled={!isScrollable}
       behavior="padding"
-      keyboardVerticalOffset={-keyboardOverlap}
+      // The view measures its own frame, which already ends above the tab bar.
+      keyboardVerticalOffset={-safeAreaInset}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.header}>
