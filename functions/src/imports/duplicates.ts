@@ -8,13 +8,14 @@ import { normaliseText } from '@/src/domain/text/search';
 import { addLocalDays, getIsoWeekday } from '@/src/domain/time/zonedTime';
 
 import { findPostcodeCandidates } from '../geocoding/postcodeCandidates';
-import { toNameKey } from './cells/names';
+import { hasHonorificConflict, toNameKey } from './cells/names';
 
 /** Every series repeats within this period. */
 const RECURRENCE_PERIOD_DAYS = 14;
 
-/** The normalised fields by which two records of one client are recognised. */
+/** The fields by which two records of one client are recognised. */
 interface ClientIdentity {
+  name: string;
   nameKey: string;
   dateOfBirth: LocalDate | null;
   addressKeys: string[];
@@ -27,12 +28,12 @@ export function getAddressKeys(address: string): string[] {
 }
 
 export function getClientIdentity({ name, address, dateOfBirth }: ClientDetails): ClientIdentity {
-  return { nameKey: toNameKey(name), dateOfBirth, addressKeys: getAddressKeys(address) };
+  return { name, nameKey: toNameKey(name), dateOfBirth, addressKeys: getAddressKeys(address) };
 }
 
 /** Clients of one name are compared by date of birth, or by address if either date is unknown. */
 export function isSameClient(left: ClientIdentity, right: ClientIdentity): boolean {
-  if (left.nameKey !== right.nameKey) return false;
+  if (left.nameKey !== right.nameKey || hasHonorificConflict(left.name, right.name)) return false;
   if (left.dateOfBirth && right.dateOfBirth) return left.dateOfBirth === right.dateOfBirth;
   return left.addressKeys.some((key) => right.addressKeys.includes(key));
 }

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 
 import { Button, type LabeledAction } from '@/src/components/shared/Button';
 import { Card } from '@/src/components/shared/Card';
+import { CardList } from '@/src/components/shared/CardList';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { Screen } from '@/src/components/shared/Screen';
 import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
-import { CardList } from '@/src/components/shared/CardList';
 import {
   isPinNeeded,
   selectRows,

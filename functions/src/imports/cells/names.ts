@@ -1,8 +1,9 @@
-import { isSubset } from 'es-toolkit';
+import { intersection, isSubset } from 'es-toolkit';
 
 import { normaliseText } from '@/src/domain/text/search';
 
-const HONORIFICS: ReadonlySet<string> = new Set(['mr', 'mrs', 'miss', 'ms', 'mx', 'dr', 'rev']);
+const FEMALE_HONORIFICS = ['mrs', 'miss', 'ms'];
+const HONORIFICS: ReadonlySet<string> = new Set(['mr', ...FEMALE_HONORIFICS, 'mx', 'dr', 'rev']);
 
 function getNameWords(name: string): string[] {
   return normaliseText(name)
@@ -13,6 +14,18 @@ function getNameWords(name: string): string[] {
 /** Gives "Mrs Zoë O’Neill" and "ONEILL, Zoe" the same key. */
 export function toNameKey(name: string): string {
   return getNameWords(name).sort().join(' ');
+}
+
+function getHonorificGender(name: string): 'male' | 'female' | null {
+  const words = normaliseText(name).split(' ');
+  if (words.includes('mr')) return 'male';
+  return intersection(words, FEMALE_HONORIFICS).length > 0 ? 'female' : null;
+}
+
+/** Distinguishes "Mr J Smith" from "Mrs J Smith", who share a name key and often an address. */
+export function hasHonorificConflict(leftName: string, rightName: string): boolean {
+  const genders = [leftName, rightName].map(getHonorificGender);
+  return genders.includes('male') && genders.includes('female');
 }
 
 /** `name` is a first name, a full name, or a full name in the form "Ellis, Margaret". */

@@ -23,7 +23,7 @@ import {
   type KnownSeries,
   type VisitOutcome,
 } from './seriesChecks';
-import { createVisitRowSchema, type VisitRow } from './visitRow';
+import { createVisitRowSchema, isClientAddress, type VisitRow } from './visitRow';
 
 /** An earlier start is more likely to be an afternoon time that lacks "pm". */
 const EARLIEST_USUAL_START_TIME = '06:00';
@@ -61,7 +61,7 @@ export async function previewVisits(
     return {
       status: 'new',
       summary: formatSummary(row),
-      warnings: getTimeWarnings(row),
+      warnings: getRowWarnings(row),
       record: { kind: 'visits', details, secondCarerId: row.secondCarer?.id ?? null },
     };
   }
@@ -82,8 +82,10 @@ function toSeriesDetails(row: VisitRow, today: LocalDate): SeriesDetails {
   };
 }
 
-function getTimeWarnings({ startTime, endTime }: VisitRow): string[] {
+function getRowWarnings({ client, clientAddress, startTime, endTime }: VisitRow): string[] {
+  const hasOtherAddress = clientAddress !== '' && !isClientAddress(client, clientAddress);
   return compact([
+    hasOtherAddress && `This client’s address is ${client.address}. Check it’s the same person`,
     startTime < EARLIEST_USUAL_START_TIME &&
       `Starts at ${startTime}, in the night. For the afternoon, add “pm”`,
     endTime < startTime && `Runs overnight, until ${endTime} the next day`,

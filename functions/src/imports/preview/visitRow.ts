@@ -10,7 +10,7 @@ import type { Staff } from '@/src/domain/staff/staff';
 
 import { createChoiceSchema, listCellSchema } from '../cells/cellSchema';
 import { createDateCellSchema } from '../cells/dates';
-import { toNameKey } from '../cells/names';
+import { hasHonorificConflict, toNameKey } from '../cells/names';
 import {
   formatMinuteOfDay,
   optionalTimeCellSchema,
@@ -58,8 +58,9 @@ function createClientCellSchema(clients: readonly Client[]) {
   return z.string().transform((text, context) => {
     if (text === '') return rejectValue(context, 'Enter the client’s full name');
 
-    const matches = clientsByName.get(toNameKey(text));
-    if (!matches) {
+    const sameNameClients = clientsByName.get(toNameKey(text)) ?? [];
+    const matches = sameNameClients.filter((client) => !hasHonorificConflict(client.name, text));
+    if (matches.length === 0) {
       return rejectValue(context, 'No client has this name. Check the spelling, or add them first');
     }
     const activeMatches = matches.filter((client) => !client.archived);
@@ -92,14 +93,15 @@ function createCarerCellSchema(staff: readonly Staff[]) {
   });
 }
 
+export function isClientAddress(client: Client, address: string): boolean {
+  return intersection(getAddressKeys(client.address), getAddressKeys(address)).length > 0;
+}
+
 /** Returns the only one of `clients`, or else the only one who lives at `address`. */
 function selectClient(clients: Client[], address: string): Client | undefined {
   if (clients.length === 1) return clients[0];
 
-  const addressKeys = getAddressKeys(address);
-  const matches = clients.filter(
-    (client) => intersection(getAddressKeys(client.address), addressKeys).length > 0,
-  );
+  const matches = clients.filter((client) => isClientAddress(client, address));
   return matches.length === 1 ? matches[0] : undefined;
 }
 

@@ -124,6 +124,16 @@ describe('previewClients', () => {
     expect(row).toHaveProperty('warnings', [expect.stringContaining('Another client')]);
   });
 
+  it('adds both of a couple whose names differ only by honorific', async () => {
+    const row = await previewLastLine(
+      'Name;Address',
+      'Mr J Hirst;2 Oak Road, Leeds',
+      'Mrs J Hirst;2 Oak Road, Leeds',
+    );
+
+    expect(row).toMatchObject({ status: 'new' });
+  });
+
   it('skips the client of an earlier row', async () => {
     const line = 'Joan Firth;2 Oak Road, Leeds';
 

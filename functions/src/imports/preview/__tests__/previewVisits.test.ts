@@ -27,6 +27,8 @@ const CONTEXT = {
     buildClient({ id: 'oak-road', name: 'John Smith', address: '2 Oak Road, Leeds LS7 3AB' }),
     buildClient({ id: 'elm-close', name: 'John Smith', address: '9 Elm Close, Leeds LS8 1AA' }),
     buildClient({ name: 'Joan Firth', archived: true }),
+    buildClient({ id: 'husband', name: 'Mr J Hirst' }),
+    buildClient({ id: 'wife', name: 'Mrs J Hirst' }),
   ],
   staff: [
     buildStaff({ id: 'carer', displayName: 'Amy Khan' }),
@@ -88,6 +90,12 @@ describe('previewVisits', () => {
     });
   });
 
+  it('selects one of a couple by honorific', async () => {
+    const preview = await previewRows([{ client: 'Mrs J Hirst' }]);
+
+    expect(getNewRecords(preview)[0]?.details).toMatchObject({ clientId: 'wife' });
+  });
+
   it('computes endTime from a duration', async () => {
     const file = buildCsvFile([
       'Service user,Day,Time,Length (mins)',
@@ -120,6 +128,7 @@ describe('previewVisits', () => {
   it.each<[Cells, string]>([
     [{ startTime: '4:30', endTime: '5:00' }, 'For the afternoon, add “pm”'],
     [{ startTime: '12:30', endTime: '1:00' }, 'Runs overnight'],
+    [{ clientAddress: 'LS21 1AA' }, 'Check it’s the same person'],
   ])('warns about %j', async (cells, expected) => {
     const { rows } = await previewRows([cells]);
 
