@@ -5,6 +5,7 @@ import path from 'node:path';
 import * as z from 'zod';
 
 import { findBundleProblems, formatBundleSize, type Bundle } from './build/bundleChecks';
+import { reportFailure } from './reportFailure';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
@@ -63,7 +64,4 @@ async function buildApp(): Promise<void> {
   if (problems.length > 0) throw new Error(problems.join('\n'));
 }
 
-buildApp().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+buildApp().catch(reportFailure);

@@ -6,6 +6,7 @@ import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '@/dev/emulat
 
 import indexFile from '../firestore.indexes.json';
 import { findMissingIndexes, indexFileSchema, indexUsageSchema } from './indexes/compareIndexes';
+import { reportFailure } from './reportFailure';
 
 const PROJECT_PATH = `projects/${EMULATOR_PROJECT_ID}`;
 const USAGE_URL = `http://${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1/${PROJECT_PATH}:indexUsage?database=${PROJECT_PATH}/databases/(default)`;
@@ -29,7 +30,4 @@ async function checkIndexes(): Promise<void> {
   );
 }
 
-checkIndexes().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+checkIndexes().catch(reportFailure);

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { checkAndroidProject } from './native-config/checkAndroidProject';
 import { checkIosProject } from './native-config/checkIosProject';
 import { PLACEHOLDER_ENVIRONMENT, copyPrebuildInputs, runPrebuild } from './native-config/prebuild';
+import { reportFailure } from './reportFailure';
 
 async function checkNativeConfig(): Promise<void> {
   const projectDirectory = await mkdtemp(path.join(tmpdir(), 'homeround-prebuild-'));
@@ -26,7 +27,4 @@ async function checkNativeConfig(): Promise<void> {
   );
 }
 
-checkNativeConfig().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+checkNativeConfig().catch(reportFailure);

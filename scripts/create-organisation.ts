@@ -9,6 +9,8 @@ import {
   newOrganisationSchema,
 } from '@/functions/src/accounts/createOrganisation';
 
+import { reportFailure } from './reportFailure';
+
 const USAGE = `Usage: npm run org:create -- --name <name> --manager-email <address> --manager-name <name>
   --on-call-phone <number> [--time-zone Europe/London] [--project <Firebase project id>]
 Without --project, the organisation is created in the running emulators.`;
@@ -21,7 +23,7 @@ async function connectToFirestore(projectId: string | undefined): Promise<Firest
   return connectToRunningEmulator();
 }
 
-async function main(): Promise<void> {
+async function createOrganisationFromArguments(): Promise<void> {
   const { values } = parseArgs({
     options: {
       name: { type: 'string', default: '' },
@@ -54,7 +56,4 @@ async function main(): Promise<void> {
   console.log(`${staff.displayName} can now sign in with ${staff.email}.`);
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+createOrganisationFromArguments().catch(reportFailure);

@@ -1,5 +1,6 @@
 import { importPostcodes } from './postcodes/importPostcodes';
 import { DEPLOYED_TABLE_DIRECTORY } from './postcodes/tableDirectory';
+import { reportFailure } from './reportFailure';
 
 const USAGE = `Usage: npm run postcodes:import -- <path>
 <path> is the ONS Postcode Directory CSV, or a directory of postcode,lat,lng .csv or .csv.gz files.`;
@@ -15,7 +16,4 @@ async function runImport(): Promise<void> {
   );
 }
 
-runImport().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runImport().catch(reportFailure);

@@ -3,7 +3,6 @@ import type { Unsubscribe } from '@/src/platform/unsubscribe';
 interface Emitter<Value> {
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
   emit: (value: Value) => void;
-  hasListeners: () => boolean;
 }
 
 export function createEmitter<Value = void>(): Emitter<Value> {
@@ -18,6 +17,5 @@ export function createEmitter<Value = void>(): Emitter<Value> {
     emit(value) {
       for (const listener of [...listeners]) listener(value);
     },
-    hasListeners: () => listeners.size > 0,
   };
 }

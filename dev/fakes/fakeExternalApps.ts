@@ -12,20 +12,16 @@ export type ExternalAppRequest =
   | { type: 'share'; text: string };
 
 export interface FakeExternalApps extends ExternalApps {
-  /** Returns the successful requests, oldest first. */
+  /** Returns the requests, oldest first. */
   getRequests(): ExternalAppRequest[];
   onRequest(listener: (request: ExternalAppRequest) => void): Unsubscribe;
-  /** While `isAvailable` is false, every request rejects. */
-  setAvailable(isAvailable: boolean): void;
 }
 
 export function createFakeExternalApps(): FakeExternalApps {
   const requests: ExternalAppRequest[] = [];
   const requestEvents = createEmitter<ExternalAppRequest>();
-  let areAppsAvailable = true;
 
   async function recordRequest(request: ExternalAppRequest): Promise<void> {
-    if (!areAppsAvailable) throw new Error(`No app handles requests of type ${request.type}`);
     requests.push(request);
     requestEvents.emit(request);
   }
@@ -38,8 +34,5 @@ export function createFakeExternalApps(): FakeExternalApps {
     shareText: (text) => recordRequest({ type: 'share', text }),
     getRequests: () => [...requests],
     onRequest: requestEvents.subscribe,
-    setAvailable(isAvailable) {
-      areAppsAvailable = isAvailable;
-    },
   };
 }

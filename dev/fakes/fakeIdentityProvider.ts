@@ -6,10 +6,8 @@ export type ChooseEmail = () => Promise<string | null>;
 export interface FakeIdentityProvider extends IdentityProvider {
   /** Replaces `chooseEmail` with a fixed result. Null means that the user cancels. */
   setEmail(email: string | null): void;
-  setEmailVerified(isVerified: boolean): void;
   /** While `error` is not null, `requestIdToken` rejects with it. */
   setError(error: Error | null): void;
-  getSignOutCount(): number;
 }
 
 /** Returns an unsigned Google ID token, which only the Auth emulator accepts. */
@@ -21,28 +19,20 @@ export function createFakeIdentityProvider(
   chooseEmail: ChooseEmail = async () => null,
 ): FakeIdentityProvider {
   let getEmail = chooseEmail;
-  let isEmailVerified = true;
   let requestError: Error | null = null;
-  let signOutCount = 0;
 
   return {
     async requestIdToken() {
       if (requestError) throw requestError;
       const email = await getEmail();
-      return email === null ? null : buildGoogleIdToken(email, isEmailVerified);
+      return email === null ? null : buildGoogleIdToken(email);
     },
-    async signOut() {
-      signOutCount += 1;
-    },
+    signOut: () => Promise.resolve(),
     setEmail(email) {
       getEmail = async () => email;
-    },
-    setEmailVerified(isVerified) {
-      isEmailVerified = isVerified;
     },
     setError(error) {
       requestError = error;
     },
-    getSignOutCount: () => signOutCount,
   };
 }

@@ -19,7 +19,6 @@ export interface FakeLocation extends LocationProvider {
    * an accuracy of 8 m, not mocked, and the clock's time at each report.
    */
   setPosition(fix: Partial<PositionFix> | null): void;
-  isWatching(): boolean;
 }
 
 /** Starts with permission granted and an accurate fix in central Leeds. */
@@ -74,6 +73,5 @@ export function createFakeLocation(clock: Clock): FakeLocation {
       currentFix = fix;
       changes.emit();
     },
-    isWatching: changes.hasListeners,
   };
 }

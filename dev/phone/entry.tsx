@@ -8,6 +8,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { AppRoot } from '@/src/AppRoot';
 import { DrawnMap } from '@/src/components/map/DrawnMap';
 import { createNativeAppLifecycle } from '@/src/platform/native/appLifecycle';
+import { createNativeBackgroundLocation } from '@/src/platform/native/backgroundLocation';
 import { createNativeBattery } from '@/src/platform/native/battery';
 import { createNativeClock } from '@/src/platform/native/clock';
 import { createNativeConnectivity } from '@/src/platform/native/connectivity';
@@ -22,7 +23,6 @@ import { createNativeLocalNotifications } from '@/src/platform/native/localNotif
 import { createNativeLocation } from '@/src/platform/native/location';
 import { NativeDateTimePicker } from '@/src/platform/native/NativeDateTimePicker';
 import { createNativeSecureStore } from '@/src/platform/native/secureStore';
-import { createNativeBackgroundLocation } from '@/src/platform/native/backgroundLocation';
 import type { Services } from '@/src/platform/services';
 import { createFirestorePushGateway } from '@/src/services/notifications/firestorePushGateway';
 import { createSessionManager } from '@/src/services/session/sessionManager';
