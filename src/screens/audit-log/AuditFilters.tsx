@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DateInput } from '@/src/components/form/DateInput';
-import { FieldRow } from '@/src/components/form/FieldRow';
 import { SelectInput } from '@/src/components/form/SelectInput';
 import { CarerSelectInput } from '@/src/components/rota/CarerSelectInput';
 import { ClientSelectInput } from '@/src/components/rota/ClientSelectInput';
 import { IconCircle } from '@/src/components/shared/IconCircle';
+import { Row } from '@/src/design-system/layout';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { auditCategorySchema } from '@/src/domain/audit/auditEvent';
 
 import { AUDIT_APPEARANCES } from './auditAppearance';
@@ -25,25 +28,47 @@ export function AuditFilters({ params }: { params: AuditParams }) {
   });
 
   return (
-    <>
-      <FieldRow>
+    <Row gap="md" wrap>
+      <FilterCell>
         <SelectInput
           label="Kind of change"
           placeholder="All kinds"
           options={CATEGORY_OPTIONS}
           {...getInputProps('category')}
         />
+      </FilterCell>
+      <FilterCell hasLongValue={params.date !== undefined}>
         <DateInput label="Date" placeholder="All dates" {...getInputProps('date')} />
-      </FieldRow>
-      <FieldRow>
+      </FilterCell>
+      <FilterCell hasLongValue={params.actorId !== undefined}>
         <CarerSelectInput
           isInactiveListed
           label="Made by"
           placeholder="By anyone"
           {...getInputProps('actorId')}
         />
-        <ClientSelectInput placeholder="All clients" {...getInputProps('clientId')} />
-      </FieldRow>
-    </>
+      </FilterCell>
+      <FilterCell hasLongValue={params.clientId !== undefined}>
+        <ClientSelectInput
+          isArchivedListed
+          placeholder="All clients"
+          {...getInputProps('clientId')}
+        />
+      </FilterCell>
+    </Row>
   );
 }
+
+/** Takes half of a row, or a whole row for text that would otherwise wrap. */
+function FilterCell({
+  hasLongValue = false,
+  children,
+}: PropsWithChildren<{ hasLongValue?: boolean }>) {
+  const isFullWidth = useIsLargeText() || hasLongValue;
+  return <View style={isFullWidth ? styles.fullWidth : styles.halfWidth}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+});

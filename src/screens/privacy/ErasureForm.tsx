@@ -8,7 +8,9 @@ import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { Screen } from '@/src/components/shared/Screen';
 import { useSession } from '@/src/context/SessionContext';
+import { Text } from '@/src/design-system/Text';
 import type { Client } from '@/src/domain/clients/client';
+import { splitAddress } from '@/src/domain/clients/formatClient';
 import { isErasureConfirmed } from '@/src/domain/privacy/erasure';
 import type { RefusalDetails } from '@/src/domain/schema/callable';
 import { formatCount } from '@/src/domain/text/format';
@@ -34,22 +36,31 @@ export function ErasureForm({
   onChangeTypedName,
   onSubmit,
 }: ErasureFormProps) {
+  const isConfirmed = isErasureConfirmed(typedName, client.name);
+
   return (
     <Screen
       title={ERASURE_TITLE}
       subtitle="This can’t be undone"
       footer={
-        <SubmitButton
-          variant="danger"
-          icon="eraser"
-          label="Erase for good"
-          failure={failure}
-          isDisabled={!isErasureConfirmed(typedName, client.name)}
-          onPress={onSubmit}
-        />
+        <>
+          {!isConfirmed && (
+            <Text variant="meta" align="center">
+              Type “{client.name}” above to confirm.
+            </Text>
+          )}
+          <SubmitButton
+            variant="danger"
+            icon="eraser"
+            label="Erase for good"
+            failure={failure}
+            isDisabled={!isConfirmed}
+            onPress={onSubmit}
+          />
+        </>
       }
     >
-      <SubjectCard name={client.name} detail={client.address} />
+      <SubjectCard name={client.name} detail={splitAddress(client.address).street} />
       <UninvoicedVisitsNotice clientId={client.id} />
       <ListCard>
         <ListItem
@@ -70,7 +81,6 @@ export function ErasureForm({
       </ListCard>
       <LabeledTextInput
         label="Client’s full name"
-        hint={`Type “${client.name}” to confirm`}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

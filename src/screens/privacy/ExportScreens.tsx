@@ -11,6 +11,7 @@ import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
 import { CLIENTS } from '@/src/domain/clients/client';
+import { splitAddress } from '@/src/domain/clients/formatClient';
 import { EXPORT_OMISSIONS, type DataSubject } from '@/src/domain/privacy/dataExport';
 import { STAFF } from '@/src/domain/staff/staff';
 import {
@@ -44,7 +45,12 @@ export function ExportClientScreen() {
   return (
     <RecordLoader collection={CLIENTS} id={clientId} title={TITLE}>
       {({ id, name, address }) => (
-        <SubjectExport key={id} subject={{ kind: 'client', id }} name={name} detail={address} />
+        <SubjectExport
+          key={id}
+          subject={{ kind: 'client', id }}
+          name={name}
+          detail={splitAddress(address).street}
+        />
       )}
     </RecordLoader>
   );

@@ -40,7 +40,7 @@ export const NOTICE_SECTIONS: NoticeSection[] = [
       {
         icon: 'map-location-dot',
         title: 'Only managers see your location',
-        subtitle: `They see where you are on shift, and can export where you have been. If your phone goes silent, your last location stays on their map for up to ${OPEN_ENDED_VISIBILITY_HOURS} hours or until your shift was due to end.`,
+        subtitle: `They see where you are on shift, and can export where you have been. If your phone goes silent, your last location stays on their map until your shift was due to end, or for ${OPEN_ENDED_VISIBILITY_HOURS} hours during a visit or an SOS.`,
       },
       {
         icon: 'user-tie',

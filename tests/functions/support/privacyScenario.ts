@@ -21,7 +21,7 @@ import { VISIT_SERIES } from '@/src/domain/rota/visitSeries';
 import { ACTION_RECEIPTS } from '@/src/domain/sync/actionReceipt';
 import { LOCATION_PINGS } from '@/src/domain/tracking/locationPing';
 
-const HOME = { lat: 53.812345, lng: -1.554321 };
+const DEFAULT_HOME = { lat: 53.812345, lng: -1.554321 };
 
 /** The texts that `addClientHistory` stores, each followed by the client's name. */
 export const CARE_TEXTS = [
@@ -39,11 +39,11 @@ export const CARE_TEXTS = [
 export type ClientHistory = Awaited<ReturnType<typeof addClientHistory>>;
 
 /** Adds a carer and an archived client who has a record in each collection that can describe them. */
-export async function addClientHistory(agency: Agency, name: string) {
+export async function addClientHistory(agency: Agency, name: string, home = DEFAULT_HOME) {
   const { database } = agency;
   const [carer, client] = await Promise.all([
     agency.addStaff(),
-    agency.addClient({ ...HOME, name, archived: true, keySafeCode: 'KS-4821' }),
+    agency.addClient({ ...home, name, archived: true, keySafeCode: 'KS-4821' }),
   ]);
   const clientId = client.id;
   const visit = await agency.addVisit({
@@ -53,11 +53,11 @@ export async function addClientHistory(agency: Agency, name: string) {
     scheduledStart: subDays(new Date(), 2),
     tasks: [{ id: 'task', title: `Task for ${name}` }],
     note: `Note about ${name}`,
-    arriveLat: HOME.lat,
-    arriveLng: HOME.lng,
+    arriveLat: home.lat,
+    arriveLng: home.lng,
   });
 
-  const ping = { ...HOME, staffId: carer.id, visitId: visit.id };
+  const ping = { ...home, staffId: carer.id, visitId: visit.id };
   const alert = { clientId, visitId: visit.id, raisedBy: carer.id, status: 'resolved' } as const;
   const buildNote = (text: string) =>
     buildLog({ clientId, visitId: null, authorId: carer.id, type: 'note', value: null, text });
@@ -80,7 +80,7 @@ export async function addClientHistory(agency: Agency, name: string) {
     addAlert(agency, {
       ...alert,
       category: 'sos',
-      position: { ...HOME, accuracyM: 8, at: new Date() },
+      position: { ...home, accuracyM: 8, at: new Date() },
       resolutionNote: 'Police attended',
     }),
     addAlert(agency, { ...alert, description: `Alert about ${name}` }),
@@ -101,17 +101,15 @@ export async function addClientHistory(agency: Agency, name: string) {
   return { carer, client, visit, sos };
 }
 
-/** Returns the JSON of every document under `parentRef`, by path, whatever its collection. */
-export async function readDocumentTree(
-  parentRef: DocumentReference<unknown>,
-): Promise<{ path: string; json: string }[]> {
+/** Returns the data of every document under `parentRef`, whatever its collection. */
+export async function readDocumentTree(parentRef: DocumentReference<unknown>): Promise<unknown[]> {
   const collections = await parentRef.listCollections();
   const references = await Promise.all(collections.map((collection) => collection.listDocuments()));
   const subtrees = await Promise.all(
     references
       .flat()
       .map(async (reference) => [
-        { path: reference.path, json: JSON.stringify((await reference.get()).data() ?? null) },
+        (await reference.get()).data(),
         ...(await readDocumentTree(reference)),
       ]),
   );
