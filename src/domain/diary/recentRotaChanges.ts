@@ -1,14 +1,14 @@
-import { isEqual, min } from 'date-fns';
+import { isEqual, max, subHours } from 'date-fns';
 import { sortBy } from 'es-toolkit';
 
 import type { StaffNotification } from '../notifications/notification';
 import { formatRelativeDateTime } from '../time/format';
 import { formatInTimeZone, toLocalDate } from '../time/zonedTime';
-import type { RotaChange } from '../visits/rotaChange';
+import { NOTICE_PERIOD_HOURS, type RotaChange } from '../visits/rotaChange';
 
 /**
- * Returns the net change to each visit in `notifications`, in time order. A change is omitted once
- * the first day that it affects is before `dayStart`.
+ * Returns the net change to each visit in `notifications`, in time order. `dayStart` is the start of
+ * today, which decides the changes that have expired.
  */
 export function getRecentRotaChanges(
   notifications: readonly Pick<StaffNotification, 'createdAt' | 'rotaChanges'>[],
@@ -17,7 +17,7 @@ export function getRecentRotaChanges(
   const changesByVisitId = new Map<string, RotaChange>();
   for (const { createdAt, rotaChanges } of sortBy(notifications, ['createdAt'])) {
     for (const change of rotaChanges) {
-      if (createdAt < dayStart && getEarliestStart(change) < dayStart) continue;
+      if (hasExpired(change, createdAt, dayStart)) continue;
       changesByVisitId.set(
         change.visitId,
         mergeChanges(changesByVisitId.get(change.visitId), change),
@@ -32,8 +32,11 @@ export function describeRotaChange(change: RotaChange, now: Date, timeZone: stri
   return `${formatRelativeDateTime(change.scheduledStart, now, timeZone)} · ${describeEffect(change, timeZone)}`;
 }
 
-function getEarliestStart({ scheduledStart, previousScheduledStart }: RotaChange): Date {
-  return min([scheduledStart, previousScheduledStart ?? scheduledStart]);
+/** A change expires after the last day that it affects, or the last day of its notice period. */
+function hasExpired(change: RotaChange, createdAt: Date, dayStart: Date): boolean {
+  if (createdAt < subHours(dayStart, NOTICE_PERIOD_HOURS)) return true;
+  const { scheduledStart, previousScheduledStart } = change;
+  return max([createdAt, scheduledStart, previousScheduledStart ?? scheduledStart]) < dayStart;
 }
 
 /** A visit that is added or moved, and then moved, keeps the kind and the previous time of `earlier`. */

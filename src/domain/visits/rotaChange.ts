@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from '../schema/fields';
 import type { Visit } from './visit';
 
-const NOTICE_PERIOD_HOURS = 48;
+export const NOTICE_PERIOD_HOURS = 48;
 
 /** A write to one visit. `before` is null for a creation and `after` is null for a deletion. */
 export interface VisitChange {

@@ -36,6 +36,23 @@ describe('getRecentRotaChanges', () => {
     expect(getRecentRotaChanges([notification], DAY_START)).toEqual([]);
   });
 
+  it('keeps yesterday’s move of a visit from yesterday to today', () => {
+    const change = buildChange('moved', '12T07:00', '11T22:00');
+
+    const changes = getRecentRotaChanges([buildNotification('11T21:00', change)], DAY_START);
+
+    expect(changes).toEqual([change]);
+  });
+
+  it('omits a move to a distant date after its notice period', () => {
+    const notification = buildNotification(
+      '09T08:00',
+      buildChange('moved', '25T09:00', '09T09:00'),
+    );
+
+    expect(getRecentRotaChanges([notification], DAY_START)).toEqual([]);
+  });
+
   it('reports a visit that was added and then moved as added at its new time', () => {
     const notifications = [
       buildNotification('12T08:05', buildChange('moved', '12T15:00', '12T14:00')),
