@@ -6,7 +6,7 @@ export default defineConfig({
     // Each of these has hundreds of modules, which every test file would otherwise load one by one.
     deps: {
       optimizer: {
-        ssr: { enabled: true, include: ['date-fns', 'es-toolkit', 'libphonenumber-js', 'zod'] },
+        ssr: { enabled: true, include: ['date-fns', 'es-toolkit', 'zod'] },
       },
     },
     projects: [

@@ -12,6 +12,7 @@ import { formatCount } from '@/src/domain/text/format';
 import { formatAge } from '@/src/domain/time/format';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 
+import { ErrorAnnouncement } from '../shared/ErrorAnnouncement';
 import { InlineMessage } from '../shared/InlineMessage';
 import { Touchable } from '../shared/Touchable';
 
@@ -40,6 +41,7 @@ export function SosBanner({ sosAlerts, now }: { sosAlerts: readonly Alert[]; now
   }
   return (
     <Touchable onPress={openAlert} style={styles.banner}>
+      <ErrorAnnouncement message={title} />
       <Icon name="tower-broadcast" size="large" color="onSos" />
       <Column flex={1}>
         <Text

@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import * as z from 'zod';
 
 import { createRequiredTextSchema, idSchema } from '../schema/fields';
@@ -17,13 +18,8 @@ export const organisationSchema = revisionedSchema.extend({
 export type Organisation = z.infer<typeof organisationSchema>;
 
 function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    // Intl also accepts abbreviations, and reads BST as Bangladesh Standard Time.
-    return timeZone.includes('/');
-  } catch {
-    return false;
-  }
+  // Intl also accepts abbreviations, and reads BST as Bangladesh Standard Time.
+  return timeZone.includes('/') && IANAZone.isValidZone(timeZone);
 }
 
 export const organisationDetailsSchema = z.object({

@@ -1,5 +1,6 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
-import { addDays, addMinutes, format, formatISO, getISODay, parseISO } from 'date-fns';
+import { addDays, addMinutes, format, formatISO, getISODay, min, parseISO } from 'date-fns';
+// Luxon works on Hermes' own Intl. The time zone package of date-fns needs 0.9 MB of polyfills.
+import { DateTime, IANAZone } from 'luxon';
 
 import type { LocalDate, LocalTime } from '../schema/fields';
 
@@ -9,9 +10,9 @@ export interface TimeRange {
   end: Date;
 }
 
-/** Formats `instant` in `timeZone` with a date-fns `pattern`. */
+/** Formats `instant` in `timeZone` with a Luxon `pattern`. */
 export function formatInTimeZone(instant: Date, timeZone: string, pattern: string): string {
-  return format(new TZDate(instant, timeZone), pattern);
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(pattern, { locale: 'en-US' });
 }
 
 /** Formats `date` with a date-fns `pattern`. The device's time zone has no effect. */
@@ -27,18 +28,13 @@ export function toLocalTime(instant: Date, timeZone: string): LocalTime {
   return toWallClockIso(instant, timeZone).slice(11, 16);
 }
 
-/** Returns the instant at which clocks in `timeZone` show `date` and `time`. */
+/**
+ * Returns the first instant at which clocks in `timeZone` show `date` and `time`. A time that a
+ * clock change skips moves forward with the clocks.
+ */
 export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Date {
-  const wallClock = new Date(`${date}T${time}:00Z`);
-  const zonedDate = new TZDate(
-    wallClock.getUTCFullYear(),
-    wallClock.getUTCMonth(),
-    wallClock.getUTCDate(),
-    wallClock.getUTCHours(),
-    wallClock.getUTCMinutes(),
-    timeZone,
-  );
-  return new Date(zonedDate.getTime());
+  const candidates = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).getPossibleOffsets();
+  return min(candidates.map((candidate) => candidate.toJSDate()));
 }
 
 /** Returns the range from `startTime` on `date` to the next `endTime`, which may be on the next day. */
@@ -80,7 +76,6 @@ export function getWeekDates(date: LocalDate): LocalDate[] {
   return Array.from({ length: 7 }, (_, dayIndex) => addLocalDays(weekStart, dayIndex));
 }
 
-/** Makes one Intl call where a TZDate makes six. Intl is a slow polyfill on a phone. */
 function toWallClockIso(instant: Date, timeZone: string): string {
-  return addMinutes(instant, tzOffset(timeZone, instant)).toISOString();
+  return addMinutes(instant, IANAZone.create(timeZone).offset(instant.getTime())).toISOString();
 }

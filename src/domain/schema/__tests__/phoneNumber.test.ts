@@ -11,6 +11,16 @@ describe('phoneNumberSchema', () => {
   );
 
   it.each([
+    ['(0113) 496-0123', '0113 496 0123'],
+    ['0044 20 7946 0123', '020 7946 0123'],
+    ['01632960123', '01632 960123'],
+    ['03069990123', '0306 999 0123'],
+    ['+353 20 912 3456', '+353209123456'],
+  ])('formats "%s" as %s', (text, expected) => {
+    expect(phoneNumberSchema.parse(text)).toBe(expected);
+  });
+
+  it.each([
     ['0113 496', 'This number is too short'],
     ['0113 496 0100 222', 'This number is too long'],
     ['ask her son', 'Enter a phone number, such as 0113 496 0123'],

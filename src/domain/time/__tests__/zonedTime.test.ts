@@ -15,6 +15,14 @@ describe('toInstant', () => {
   ])('converts 10:00 on %s in London to %s', (date, expected) => {
     expect(toInstant(date, '10:00', LONDON).toISOString()).toBe(expected);
   });
+
+  it('moves a skipped time forward', () => {
+    expect(toInstant('2027-03-28', '01:30', LONDON)).toEqual(new Date('2027-03-28T02:30+01:00'));
+  });
+
+  it('takes the first occurrence of a repeated time', () => {
+    expect(toInstant('2027-10-31', '01:30', LONDON)).toEqual(new Date('2027-10-31T01:30+01:00'));
+  });
 });
 
 describe('toTimeRange', () => {
