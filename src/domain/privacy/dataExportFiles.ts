@@ -11,7 +11,7 @@ body { font: 15px/1.4 system-ui, sans-serif; margin: 2em; }
 table { border-collapse: collapse; }
 th, td { border: 1px solid silver; padding: 0.4em 0.6em; text-align: left; vertical-align: top; }
 th { background: whitesmoke; }
-td { white-space: pre-wrap; }`;
+td { min-width: 6em; white-space: pre-wrap; }`;
 
 export interface DataExport {
   subjectName: string;
@@ -84,8 +84,11 @@ function renderCells(records: DataSection['records']): string[][] {
       renderText('td', value),
     ]);
   }
+  const usedLabels = Object.keys(firstRecord).filter((label) =>
+    records.some((record) => record[label] !== ''),
+  );
   return [
-    Object.keys(firstRecord).map((label) => renderText('th', label)),
-    ...records.map((record) => Object.values(record).map((value) => renderText('td', value))),
+    usedLabels.map((label) => renderText('th', label)),
+    ...records.map((record) => usedLabels.map((label) => renderText('td', record[label] ?? ''))),
   ];
 }

@@ -76,7 +76,7 @@ export function listClientCareSources(context: SubjectContext): DataSource[] {
             Value: value === null ? null : formatLogValue(type, value),
             Text: text,
             'Recorded by': getStaffName(authorId),
-            'Marks as an error the log of': correctedLog?.recordedAt ?? null,
+            'Corrects the log of': correctedLog?.recordedAt ?? null,
           },
         ];
       },

@@ -32,6 +32,16 @@ describe('buildHtmlFile', () => {
     expect(buildHtmlFile(buildExport()).text).toContain('<th>Phone</th><td>0113 496 0000</td>');
   });
 
+  it('omits a column that is empty in every record', () => {
+    const record = { Type: 'Pain', Comment: '' };
+
+    const { text } = buildHtmlFile(
+      buildExport({ sections: [{ title: 'Logs', records: [record, record] }] }),
+    );
+
+    expect(text).not.toContain('Comment');
+  });
+
   it('escapes markup in typed text', () => {
     const markup = '<script>alert(1)</script>';
     const dataExport = buildExport({
