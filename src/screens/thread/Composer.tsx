@@ -1,4 +1,5 @@
 import { LabeledTextInput } from '@/src/components/form/LabeledTextInput';
+import { ErrorAnnouncement } from '@/src/components/shared/ErrorAnnouncement';
 import { IconButton } from '@/src/components/shared/IconButton';
 import { playSuccessHaptic } from '@/src/design-system/haptics';
 import { Column, Row } from '@/src/design-system/layout';
@@ -58,9 +59,12 @@ function LengthCounter({ remainingCount }: { remainingCount: number }) {
     return <Text variant="meta">{formatCount(remainingCount, 'character')} left</Text>;
 
   return (
-    <Text role="alert" variant="meta" tone="danger">
-      Too long by {(-remainingCount).toLocaleString('en-GB')}. The limit is{' '}
-      {formatCount(MAX_MESSAGE_LENGTH, 'character')}.
-    </Text>
+    <>
+      <Text role="alert" aria-live="polite" variant="meta" tone="danger">
+        Too long by {(-remainingCount).toLocaleString('en-GB')}. The limit is{' '}
+        {formatCount(MAX_MESSAGE_LENGTH, 'character')}.
+      </Text>
+      <ErrorAnnouncement message="Message too long" />
+    </>
   );
 }

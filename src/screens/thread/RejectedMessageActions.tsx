@@ -1,5 +1,6 @@
 import { Button } from '@/src/components/shared/Button';
 import { useConfirm } from '@/src/components/shared/ConfirmDialog';
+import { ErrorAnnouncement } from '@/src/components/shared/ErrorAnnouncement';
 import { useSession } from '@/src/context/SessionContext';
 import { Icon } from '@/src/design-system/Icon';
 import { Row } from '@/src/design-system/layout';
@@ -32,9 +33,10 @@ export function RejectedMessageActions({ message }: { message: Message }) {
     <Row gap="sm" justify="end" wrap>
       <Row gap="xs">
         <Icon name="circle-exclamation" size="tiny" tone="danger" />
-        <Text role="alert" variant="meta" tone="danger">
+        <Text role="alert" aria-live="polite" variant="meta" tone="danger">
           Not sent
         </Text>
+        <ErrorAnnouncement message="Message not sent" />
       </Row>
       <Button variant="dangerText" label="Discard" onPress={discardMessage} />
       <Button variant="text" label="Send again" onPress={resendMessage} />
