@@ -121,14 +121,8 @@ async function readAdjustedVisit(
 
 function assertNoNegativeTotal(quantities: readonly Quantities[]): void {
   const totals = sumQuantities(quantities);
-  if (
-    Math.min(
-      totals.workedMinutes,
-      totals.travelMinutes,
-      totals.travelMeters + MILEAGE_ROUNDING_METERS,
-    ) >= 0
-  )
-    return;
+  const { workedMinutes, travelMinutes, travelMeters } = totals;
+  if (workedMinutes >= 0 && travelMinutes >= 0 && travelMeters >= -MILEAGE_ROUNDING_METERS) return;
 
   throw createRefusal(
     'failed-precondition',

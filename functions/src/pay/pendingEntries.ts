@@ -1,8 +1,17 @@
 import { sumBy } from 'es-toolkit';
-import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import type { ExportedEntry } from '@/src/domain/pay/exportRows';
-import { isPending, PENDING_ENTRY_FIELDS, type ExportRequest } from '@/src/domain/pay/payExport';
+import {
+  PENDING_ENTRY_FIELDS,
+  type ExportKind,
+  type ExportRequest,
+} from '@/src/domain/pay/payExport';
 import { TIMESHEET_ADJUSTMENTS } from '@/src/domain/pay/timesheetAdjustment';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 
@@ -59,7 +68,14 @@ export async function readPendingChunk(
   const snapshots = refs.length > 0 ? await transaction.getAll(...refs) : [];
   const documents = snapshots.flatMap((snapshot) => {
     const entry = snapshot.data();
-    return entry && isPending(entry, request.kind) ? [{ ref: snapshot.ref, entry }] : [];
+    return entry && isPending(snapshot, request.kind) ? [{ ref: snapshot.ref, entry }] : [];
   });
   return { documents, isLast: refs.length < maxCount };
+}
+
+/** Another export can mark an entry between the query and the transaction's read. */
+function isPending(snapshot: DocumentSnapshot<ExportedEntry>, kind: ExportKind): boolean {
+  return Object.entries(PENDING_ENTRY_FIELDS[kind]).every(
+    ([field, value]) => snapshot.get(field) === value,
+  );
 }

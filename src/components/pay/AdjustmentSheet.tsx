@@ -143,6 +143,7 @@ export function AdjustmentSheet({
           control={control}
           name="isChargeable"
           label="Apply to the client’s invoice"
+          hint="The carer’s pay changes either way."
         />
       ) : null}
     </ModalSheet>

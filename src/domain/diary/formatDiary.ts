@@ -1,19 +1,15 @@
+import { formatPeriod, formatPeriodWithYear, getWeekPeriod } from '../pay/period';
 import type { LocalDate } from '../schema/fields';
 import { formatCount } from '../text/format';
 import { formatDuration } from '../time/format';
-import { addLocalDays, formatLocalDate, getWeekStart } from '../time/zonedTime';
+import { formatLocalDate } from '../time/zonedTime';
 import { getFirstVisibleDate, type DiaryDay, type VisitTotals } from './diaryWeek';
 
-/** "11–17 Jan" or "29 Mar – 4 Apr", with the year if the week does not end in the year of `today`. */
+/** "11–17 Jan" or "29 Mar–4 Apr", with the year if `date` is not in the year of `today`. */
 export function formatWeekRange(date: LocalDate, today: LocalDate): string {
-  const monday = getWeekStart(date);
-  const sunday = addLocalDays(monday, 6);
-  const isCurrentYear = formatLocalDate(sunday, 'yyyy') === formatLocalDate(today, 'yyyy');
-  const isOneMonth = formatLocalDate(monday, 'M') === formatLocalDate(sunday, 'M');
-  const end = formatLocalDate(sunday, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
-  return isOneMonth
-    ? `${formatLocalDate(monday, 'd')}–${end}`
-    : `${formatLocalDate(monday, 'd MMM')} – ${end}`;
+  const week = getWeekPeriod(date);
+  const isCurrentYear = formatLocalDate(date, 'yyyy') === formatLocalDate(today, 'yyyy');
+  return isCurrentYear ? formatPeriod(week) : formatPeriodWithYear(week);
 }
 
 /** "2 visits · 1 h 15 min", with no-break spaces so that it wraps only at the separator. */

@@ -2,6 +2,8 @@ import { compact } from 'es-toolkit';
 
 import { formatMiles } from '../geo/formatDistance';
 import { formatCount } from '../text/format';
+import { formatTimeRange } from '../time/format';
+import { toLocalTime } from '../time/zonedTime';
 import { MANAGER_ENTRY_LABELS } from '../visits/visit';
 import { formatMoney } from './money';
 import type { PayRate } from './rates';
@@ -69,6 +71,16 @@ export function getReviewLabels({ kind, flags }: TimesheetReview): string[] {
   if (kind === 'in_progress') return ['Still in progress'];
   if (kind === 'rejection') return ['Carer’s update not accepted'];
   return flags.map((flag) => LINE_FLAG_LABELS[flag]);
+}
+
+/** "10:00–10:45", "Arrived 10:00" or "Left 10:45". Null if neither time is known. */
+export function formatReviewTimes(
+  { arrivedAt, departedAt }: Pick<TimesheetReview, 'arrivedAt' | 'departedAt'>,
+  timeZone: string,
+): string | null {
+  if (arrivedAt && departedAt) return formatTimeRange(arrivedAt, departedAt, timeZone);
+  if (arrivedAt) return `Arrived ${toLocalTime(arrivedAt, timeZone)}`;
+  return departedAt ? `Left ${toLocalTime(departedAt, timeZone)}` : null;
 }
 
 /** "12 min recorded · 45 min planned". Omits a figure that is unknown. */

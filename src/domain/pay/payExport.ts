@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import * as z from 'zod';
 
 import { defineCollection, defineSubcollection } from '../schema/collection';
@@ -81,7 +80,3 @@ export const PENDING_ENTRY_FIELDS: Record<ExportKind, Partial<TimesheetEntry>> =
   payroll: { exportedAt: null, isUnderReview: false },
   invoice: { invoicedAt: null, isUnderReview: false, isChargeable: true },
 };
-
-export function isPending(entry: TimesheetEntry, kind: ExportKind): boolean {
-  return isEqual(entry, { ...entry, ...PENDING_ENTRY_FIELDS[kind] });
-}

@@ -101,7 +101,10 @@ export function formatPeriod({ startDate, endDate }: Period): string {
   return `${formatLocalDate(startDate, isWithinMonth ? 'd' : 'd MMM')}–${end}`;
 }
 
-/** "4–10 Jan 2027". */
+/** "4–10 Jan 2027" or "28 Dec 2026–3 Jan 2027". */
 export function formatPeriodWithYear(period: Period): string {
-  return `${formatPeriod(period)} ${formatLocalDate(period.endDate, 'yyyy')}`;
+  const { startDate, endDate } = period;
+  const endYear = formatLocalDate(endDate, 'yyyy');
+  if (formatLocalDate(startDate, 'yyyy') === endYear) return `${formatPeriod(period)} ${endYear}`;
+  return `${formatLocalDate(startDate, 'd MMM yyyy')}–${formatLocalDate(endDate, 'd MMM yyyy')}`;
 }

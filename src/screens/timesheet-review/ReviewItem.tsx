@@ -10,10 +10,10 @@ import { ListItem } from '@/src/components/shared/ListItem';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { spacing } from '@/src/design-system/tokens';
-import { formatRecordedTime, getReviewLabels } from '@/src/domain/pay/formatPay';
+import { formatRecordedTime, formatReviewTimes, getReviewLabels } from '@/src/domain/pay/formatPay';
 import { getRecordedMinutes, type TimesheetReview } from '@/src/domain/pay/timesheetReview';
 import { REJECTION_MESSAGES } from '@/src/domain/sync/rejection';
-import { formatLocalDate, toLocalTime } from '@/src/domain/time/zonedTime';
+import { formatLocalDate } from '@/src/domain/time/zonedTime';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useTimeZone } from '@/src/hooks/useProfile';
@@ -35,9 +35,7 @@ export function ReviewItem({ review, onAccept, onCorrect }: ReviewItemProps) {
   const carerName = useGetStaffName()(review.staffId);
   const client = useClientById(review.clientId);
   const labels = BUTTON_LABELS[review.kind];
-  const times = compact([review.arrivedAt, review.departedAt])
-    .map((instant) => toLocalTime(instant, timeZone))
-    .join('–');
+  const times = formatReviewTimes(review, timeZone);
   const dayAndTimes = compact([formatLocalDate(review.date, 'EEE d MMM'), times]).join(' · ');
 
   return (

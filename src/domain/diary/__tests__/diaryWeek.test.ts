@@ -173,8 +173,9 @@ describe('formatDaySummary', () => {
 describe('formatWeekRange', () => {
   it.each([
     { date: '2027-01-13', expected: '11–17 Jan' },
-    { date: '2027-03-31', expected: '29 Mar – 4 Apr' },
-    { date: '2027-12-31', expected: '27 Dec – 2 Jan 2028' },
+    { date: '2027-03-31', expected: '29 Mar–4 Apr' },
+    { date: '2027-12-31', expected: '27 Dec–2 Jan' },
+    { date: '2028-01-03', expected: '3–9 Jan 2028' },
   ])('returns "$expected" for $date', ({ date, expected }) => {
     expect(formatWeekRange(date, '2027-01-13')).toBe(expected);
   });

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   formatPeriod,
+  formatPeriodWithYear,
   getDayCount,
   getPeriodUnit,
   listRecentPeriods,
@@ -25,6 +26,15 @@ describe('listRecentPeriods', () => {
       { startDate: '2028-03-01', endDate: '2028-03-31' },
       { startDate: '2028-02-01', endDate: '2028-02-29' },
     ]);
+  });
+});
+
+describe('formatPeriodWithYear', () => {
+  it.each([
+    ['2027-01-04', '4–10 Jan 2027'],
+    ['2026-01-11', '11 Jan 2026–10 Jan 2027'],
+  ])('formats the period from %s as %s', (startDate, expectedText) => {
+    expect(formatPeriodWithYear({ startDate, endDate: '2027-01-10' })).toBe(expectedText);
   });
 });
 
