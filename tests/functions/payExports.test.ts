@@ -9,10 +9,11 @@ import {
   SAMPLE_WEEK,
 } from '@/dev/fixtures/payBuilders';
 import { startExport } from '@/functions/src/pay/writeExport';
-import { INVOICE_SETTINGS } from '@/src/domain/pay/invoiceSettings';
+import { DEFAULT_INVOICE_SETTINGS, INVOICE_SETTINGS } from '@/src/domain/pay/invoiceSettings';
 import {
   ADD_TIMESHEET_ADJUSTMENT,
   SAVE_PAY_RATE,
+  START_INVOICE_EXPORT,
   START_PAYROLL_EXPORT,
 } from '@/src/domain/pay/payCallables';
 import { EXPORT_COLLECTIONS, type PayExport } from '@/src/domain/pay/payExport';
@@ -25,6 +26,7 @@ import { createPayScenario, readColumns, type PayScenario } from './support/payS
 
 const NEXT_WEEK = { startDate: '2024-10-28', endDate: '2024-11-03' };
 const PAYROLL_EXPORTS = EXPORT_COLLECTIONS.payroll.records;
+const INVOICE_EXPORTS = EXPORT_COLLECTIONS.invoice.records;
 /** Each line has its own length, which identifies it in a file. */
 const LINE_MINUTES = [41, 42, 43, 44, 45];
 
@@ -102,6 +104,21 @@ describe('a payroll export', () => {
     await startInterruptedExport(scenario);
 
     await expect(scenario.exportPayroll()).rejects.toThrow('is not complete');
+  });
+
+  it('cannot be started again by another organisation', async () => {
+    const [scenario, otherScenario] = await Promise.all([
+      createScenarioWithLines(),
+      createPayScenario(),
+    ]);
+    const payExport = await startInterruptedExport(scenario);
+    const { id, period } = payExport;
+
+    const attempt = otherScenario.manager.callFunction(START_PAYROLL_EXPORT, { id, period });
+
+    await expect(attempt).rejects.toThrow('No entry is pending');
+    expect(await scenario.readEntities(PAYROLL_EXPORTS)).toEqual([payExport]);
+    expect(await otherScenario.readEntities(PAYROLL_EXPORTS)).toEqual([]);
   });
 
   it('cannot be continued by another organisation', async () => {
@@ -227,6 +244,26 @@ describe('an invoice export', () => {
     await addLine();
 
     await expect(exportInvoices()).rejects.toThrow('nextNumber must be at least 2');
+  });
+
+  it('cannot be started again by another organisation', async () => {
+    const [scenario, otherScenario] = await Promise.all([
+      createChargedScenario(),
+      createPayScenario(),
+    ]);
+    const { id } = await scenario.exportInvoices();
+    const originalExports = await scenario.readEntities(INVOICE_EXPORTS);
+
+    const attempt = otherScenario.manager.callFunction(START_INVOICE_EXPORT, {
+      id,
+      period: SAMPLE_WEEK,
+      invoiceDate: NEXT_WEEK.startDate,
+      settings: DEFAULT_INVOICE_SETTINGS,
+    });
+
+    await expect(attempt).rejects.toThrow('No entry is pending');
+    expect(await scenario.readEntities(INVOICE_EXPORTS)).toEqual(originalExports);
+    expect(await otherScenario.readEntities(INVOICE_EXPORTS)).toEqual([]);
   });
 
   it('adds the street to a name that two clients share', async () => {

@@ -57,6 +57,20 @@ describe('rates', () => {
     expect(await readEntities(CHARGE_RATES)).toEqual([]);
   });
 
+  it('refuses to delete another organisation’s rate', async () => {
+    const [scenario, otherScenario] = await Promise.all([createPayScenario(), createPayScenario()]);
+    const rate = buildPayRate({ personId: otherScenario.carer.id });
+    await otherScenario.addEntities(PAY_RATES, [rate]);
+
+    const attempt = scenario.manager.callFunction(DELETE_RATE, {
+      kind: 'payroll',
+      rateId: rate.id,
+    });
+
+    await expect(attempt).rejects.toMatchObject(NOT_FOUND);
+    expect(await otherScenario.readEntities(PAY_RATES)).toEqual([rate]);
+  });
+
   it('deletes a rate only in the caller’s organisation', async () => {
     const rate = buildPayRate();
     const [scenario, otherScenario] = await Promise.all([createPayScenario(), createPayScenario()]);

@@ -5,7 +5,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { createAgency, writeEntities } from '@/dev/fixtures/agency';
 import { buildAction } from '@/dev/fixtures/builders';
-import { buildAdjustmentInput } from '@/dev/fixtures/payBuilders';
+import { buildAdjustmentInput, buildLine } from '@/dev/fixtures/payBuilders';
 import { buildStartRequest } from '@/dev/fixtures/requests';
 import { signInAs } from '@/dev/fixtures/signedInUser';
 import { writeRejectionReview } from '@/functions/src/timesheets/writeRejectionReview';
@@ -147,6 +147,19 @@ describe('the review of a visit in progress', () => {
     expect(await readReview('in_progress', visit)).toBeUndefined();
   });
 
+  it('cannot be accepted by another organisation', async () => {
+    const visit = await addVisit({ status: 'in_progress' });
+    const otherManager = await signInForTest((await createAgency()).manager);
+
+    const attempt = otherManager.callFunction(
+      ACCEPT_TIMESHEET_REVIEW,
+      toReviewKey('in_progress', visit),
+    );
+
+    await expect(attempt).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect(await readReview('in_progress', visit)).toBeUndefined();
+  });
+
   it('cannot be accepted after the visit ends', async () => {
     const visit = await completeVisit(45);
 
@@ -238,6 +251,16 @@ describe('addTimesheetAdjustment', () => {
 
   it('refuses a future date', async () => {
     await expect(addAdjustment({ date: '2099-01-01' })).rejects.toThrow('is in the future');
+  });
+
+  it('refuses another organisation’s visit', async () => {
+    const otherAgency = await createAgency();
+    const line = buildLine();
+    await writeEntities(otherAgency.database.getCollection(TIMESHEET_LINES), [line]);
+    const input = { id: randomUUID(), visitId: line.visitId };
+
+    await expect(addAdjustment(input)).rejects.toMatchObject({ code: 'functions/not-found' });
+    expect(await readEntity(TIMESHEET_ADJUSTMENTS, input.id)).toBeUndefined();
   });
 
   it('refuses another organisation’s carer', async () => {

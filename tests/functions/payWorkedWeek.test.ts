@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import {
   buildAdjustmentInput,
@@ -6,6 +6,7 @@ import {
   buildPayRate,
   SAMPLE_WEEK,
 } from '@/dev/fixtures/payBuilders';
+import { signInAs } from '@/dev/fixtures/signedInUser';
 import { writeTimesheetLine } from '@/functions/src/timesheets/writeTimesheetLine';
 import { ADD_TIMESHEET_ADJUSTMENT } from '@/src/domain/pay/payCallables';
 import { CHARGE_RATES, PAY_RATES } from '@/src/domain/pay/rates';
@@ -28,7 +29,7 @@ const [MONDAY, WEDNESDAY, FRIDAY, SATURDAY, SUNDAY] = [
  * takes 7 minutes in Amy's car and 11 on Tom's bicycle. The clocks go back on Saturday night.
  */
 async function createWorkedWeek(): Promise<PayScenario> {
-  const scenario = await createPayScenario();
+  const scenario = await createPayScenario(signInAs);
   const { agency, carer: amy, client: margaret, manager, addEntities } = scenario;
   const [tom, harold, joan] = await Promise.all([
     agency.addStaff({ displayName: 'Tom Reid', travelMode: 'bicycle' }),
@@ -93,8 +94,15 @@ async function createWorkedWeek(): Promise<PayScenario> {
 }
 
 describe('a worked week', () => {
+  // The tests can share it, because neither export affects the other or the summaries.
+  let workedWeek: PayScenario;
+  beforeAll(async () => {
+    workedWeek = await createWorkedWeek();
+  });
+  afterAll(() => workedWeek.manager.close());
+
   it('matches the payroll files to the penny', async () => {
-    const { exportPayroll, downloadFiles } = await createWorkedWeek();
+    const { exportPayroll, downloadFiles } = workedWeek;
 
     const [carerFile, visitFile] = await downloadFiles(await exportPayroll());
 
@@ -118,7 +126,7 @@ describe('a worked week', () => {
   });
 
   it('matches the Xero file to the penny', async () => {
-    const { exportInvoices, downloadFiles } = await createWorkedWeek();
+    const { exportInvoices, downloadFiles } = workedWeek;
 
     const [xeroFile] = await downloadFiles(await exportInvoices());
 
@@ -132,7 +140,7 @@ describe('a worked week', () => {
   });
 
   it('has the invoice totals in the summary by client', async () => {
-    const { managerDatabase, readEntities } = await createWorkedWeek();
+    const { managerDatabase, readEntities } = workedWeek;
 
     const { items } = await fetchClientSummaries(
       managerDatabase,
@@ -145,7 +153,7 @@ describe('a worked week', () => {
   });
 
   it('has the payroll quantities in the summary by carer', async () => {
-    const { agency, carer, managerDatabase } = await createWorkedWeek();
+    const { agency, carer, managerDatabase } = workedWeek;
 
     const { items } = await fetchCarerSummaries(
       managerDatabase,
@@ -163,7 +171,7 @@ describe('a worked week', () => {
   });
 
   it('charts each visit on the day it began', async () => {
-    const { managerDatabase } = await createWorkedWeek();
+    const { managerDatabase } = workedWeek;
 
     const bars = await fetchChartTotals(managerDatabase, SAMPLE_WEEK);
 

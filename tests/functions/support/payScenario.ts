@@ -18,13 +18,13 @@ import { signInForTest } from './adminScenario';
 
 export type PayScenario = Awaited<ReturnType<typeof createPayScenario>>;
 
-/** Creates a London agency with a carer, a client and a manager who is signed in for the test. */
-export async function createPayScenario() {
+/** Creates a London agency with a carer, a client and a manager who is signed in by `signIn`. */
+export async function createPayScenario(signIn = signInForTest) {
   const agency = await createAgency({ timeZone: 'Europe/London' });
   const [carer, client, manager] = await Promise.all([
     agency.addStaff(),
     agency.addClient(),
-    signInForTest(agency.manager),
+    signIn(agency.manager),
   ]);
   const managerDatabase = createDatabase(manager.firestore, agency.organisation.id);
 
