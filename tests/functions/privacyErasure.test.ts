@@ -121,11 +121,45 @@ describe('eraseClient', () => {
     await expect(runErasure(manager, client)).rejects.toThrow('has a visit in progress');
   });
 
+  it('refuses while a carer’s travel pay may depend on a recent visit', async () => {
+    const client = await agency.addClient({ archived: true });
+    await agency.addVisit({
+      clientId: client.id,
+      carerId: agency.manager.id,
+      status: 'completed',
+      scheduledStart: subDays(new Date(), 1),
+    });
+
+    await expect(runErasure(manager, client)).rejects.toThrow('has a recently completed visit');
+  });
+
   it('refuses while an alert is unresolved', async () => {
     const client = await agency.addClient({ archived: true });
     await addAlert(agency, { clientId: client.id, status: 'acknowledged' });
 
     await expect(runErasure(manager, client)).rejects.toThrow('has an unresolved alert');
+  });
+
+  it('keeps the paid travel to a visit that had no timesheet line yet', async () => {
+    const previousClient = await agency.addClient(OTHER_HOME);
+    const client = await agency.addClient({ archived: true });
+    const attendance = { carerId: agency.manager.id, status: 'completed' } as const;
+    const previousVisit = await agency.addVisit({
+      ...attendance,
+      clientId: previousClient.id,
+      scheduledStart: subDays(new Date(), 3),
+    });
+    const visit = await agency.addVisit({
+      ...attendance,
+      clientId: client.id,
+      scheduledStart: previousVisit.scheduledEnd,
+      previousVisitId: previousVisit.id,
+    });
+
+    await runErasure(manager, client);
+
+    const line = await agency.database.getCollection(TIMESHEET_LINES).doc(visit.id).get();
+    expect(line.data()?.travelMeters).toBeGreaterThan(0);
   });
 
   it('does not erase a client of another organisation', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
 
 import { createAgency, writeEntities } from '@/dev/fixtures/agency';
 import { buildLine } from '@/dev/fixtures/payBuilders';
@@ -69,7 +70,10 @@ describe('Export data', () => {
 
 describe('Erase a client', () => {
   async function openErasure(status: VisitStatus = 'completed'): Promise<void> {
-    const { agency, client, visit } = await createVisitScenario({ status }, { archived: true });
+    const { agency, client, visit } = await createVisitScenario(
+      { status, scheduledStart: subDays(new Date(), 3) },
+      { archived: true },
+    );
     await writeEntities(agency.database.getCollection(TIMESHEET_LINES), [
       buildLine({ id: visit.id, clientId: client.id }),
     ]);

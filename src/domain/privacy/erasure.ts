@@ -4,6 +4,9 @@ import { defineCallable } from '../schema/callable';
 import { createRequiredTextSchema, idSchema } from '../schema/fields';
 import { normaliseText } from '../text/search';
 
+/** The minimum time between a visit's `departedAt` and the erasure of its client. */
+export const ERASURE_DELAY_HOURS = 48;
+
 const erasureProgressSchema = z.object({
   isComplete: z.boolean(),
   /** The client's visits when the erasure started. */

@@ -50,7 +50,7 @@ export async function addClientHistory(agency: Agency, name: string, home = DEFA
     clientId,
     carerId: carer.id,
     status: 'completed',
-    scheduledStart: subDays(new Date(), 2),
+    scheduledStart: subDays(new Date(), 3),
     tasks: [{ id: 'task', title: `Task for ${name}` }],
     note: `Note about ${name}`,
     arriveLat: home.lat,

@@ -1,23 +1,31 @@
+import { subHours } from 'date-fns';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { ALERTS } from '@/src/domain/alerts/alert';
 import { CLIENTS, type Client } from '@/src/domain/clients/client';
-import { ERASE_CLIENT, isErasureConfirmed } from '@/src/domain/privacy/erasure';
+import {
+  ERASE_CLIENT,
+  ERASURE_DELAY_HOURS,
+  isErasureConfirmed,
+} from '@/src/domain/privacy/erasure';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { writeAuditEvent } from '../../shared/audit';
 import { createManagerCallable } from '../../shared/callable';
-import type { ManagerContext } from '../../shared/context';
+import type { ManagerContext, OrgContext } from '../../shared/context';
 import type { OrgDatabase } from '../../shared/database';
 import { createRefusal } from '../../shared/refusal';
 import { requireEntity } from '../../shared/snapshots';
 import { CLIENT_ERASURES, type ClientErasure } from './clientErasure';
 import { continueErasure, countClientVisits } from './continueErasure';
+import { writeMissingTimesheetLines } from './writeMissingTimesheetLines';
 
 export const eraseClient = createManagerCallable(
   ERASE_CLIENT,
-  async ({ clientId, typedName }, context) =>
-    continueErasure(context, await startErasure(context, clientId, typedName)),
+  async ({ clientId, typedName }, context) => {
+    await writeMissingTimesheetLines(context, clientId);
+    return continueErasure(context, await startErasure(context, clientId, typedName));
+  },
 );
 
 /**
@@ -39,6 +47,7 @@ function startErasure(
 
     assertArchivedAndConfirmed(client, typedName);
     await assertNoVisitInProgress(transaction, database, clientId);
+    await assertNoRecentVisit(transaction, context, clientId);
     await assertNoUnresolvedAlert(transaction, database, clientId);
 
     const visitCount = await countClientVisits(database, clientId);
@@ -81,6 +90,23 @@ async function assertNoVisitInProgress(
 
   throw createRefusal('failed-precondition', `Client ${clientId} has a visit in progress`, {
     userMessage: 'A visit to this client is still in progress. Close it in Visit records first.',
+  });
+}
+
+/** The timesheet lines of a visit and of the carer's next visit need this client's coordinates. */
+async function assertNoRecentVisit(
+  transaction: Transaction,
+  { database, now }: OrgContext,
+  clientId: string,
+): Promise<void> {
+  const visits = database
+    .getCollection(VISITS)
+    .where('clientId', '==', clientId)
+    .where('departedAt', '>', subHours(now, ERASURE_DELAY_HOURS));
+  if ((await transaction.get(visits.limit(1))).empty) return;
+
+  throw createRefusal('failed-precondition', `Client ${clientId} has a recently completed visit`, {
+    userMessage: `Wait until ${ERASURE_DELAY_HOURS} hours after this client’s last visit. Their address is still needed for the carer’s travel pay.`,
   });
 }
 

@@ -8,7 +8,6 @@ import type { Visit } from '@/src/domain/visits/visit';
 
 import type { OrgContext } from '../../shared/context';
 import type { OrgDatabase } from '../../shared/database';
-import { writeTimesheetLine } from '../../timesheets/writeTimesheetLine';
 import { writeVisitChanges } from '../../visits/writeVisitChanges';
 import { deleteMatching } from '../deleteMatching';
 import { buildRejectedReceiptsQuery } from '../rejectedReceipts';
@@ -26,12 +25,6 @@ const ANONYMOUS_SOS_FIELDS = {
 /** Deletes `visits` last, because a repeated step finds the other records through their ids. */
 export async function eraseVisits(context: OrgContext, visits: readonly Visit[]): Promise<void> {
   const { database } = context;
-
-  // `onVisitUpdated` may not have run yet, and it cannot create the line of a deleted visit.
-  const visitsWithoutLine = visits.filter(
-    ({ status, travelSeconds }) => status === 'completed' && travelSeconds === null,
-  );
-  for (const visit of visitsWithoutLine) await writeTimesheetLine(context, visit);
 
   const visitIds = visits.map((visit) => visit.id);
   await Promise.all(
