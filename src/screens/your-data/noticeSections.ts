@@ -55,8 +55,9 @@ export const NOTICE_SECTIONS: NoticeSection[] = [
       },
       {
         icon: 'comments',
-        title: 'Private messages stay private',
-        subtitle: 'In Homeround, only you and the person you write to can read or export them.',
+        title: 'Private messages',
+        subtitle:
+          'Only your account and the other person’s can open them. If a manager changes your e-mail address, you are signed out and whoever has the new address can read them.',
       },
     ],
   },

@@ -32,8 +32,8 @@ export interface AppLock {
   /** Call when a sign-in starts. It replaces the prompt, unless `requireUnlockAfterSignIn` was called. */
   prepareForSignIn(): Promise<void>;
   /**
-   * Call before signing out of a locked app. Google signs a phone's account in without a password,
-   * so signing out and in again would otherwise bypass the lock.
+   * Call when a session ends without the user having unlocked the app. Google signs a phone's
+   * account in without a password, so signing in again would otherwise bypass the lock.
    */
   requireUnlockAfterSignIn(): Promise<void>;
 }

@@ -26,9 +26,17 @@ export function startDeviceProtection(
 
   return combineSubscriptions(
     appLock.watchLifecycle(),
-    sessionStore.subscribe(({ status }) => {
-      if (status === 'signingIn') void appLock.prepareForSignIn();
-      if (status === 'signedOut') deleteTemporaryFiles();
+    sessionStore.subscribe((state, previousState) => {
+      if (state.status === 'signingIn') void appLock.prepareForSignIn();
+      if (state.status !== 'signedOut') return;
+
+      deleteTemporaryFiles();
+      const wasEndedByServer = previousState.status === 'signedIn' && state.reason !== null;
+      if (wasEndedByServer) {
+        appLock.requireUnlockAfterSignIn().catch((error: unknown) => {
+          console.warn('appLock.requireUnlockAfterSignIn failed', error);
+        });
+      }
     }),
   );
 }
