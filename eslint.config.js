@@ -27,8 +27,17 @@ const IMPORT_ZONES = [
   { target: ['src/domain', 'functions'], from: 'src', except: ['./domain'] },
 ];
 
+/** Metro bundles all of a package's index. */
+const PACKAGE_INDEXES = ['date-fns', 'es-toolkit'].map((name) => ({
+  name,
+  message: 'Import the function from its own module, which keeps the bundle small.',
+  allowTypeImports: true,
+}));
+
 function restrictImports(regex, message) {
-  return { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] };
+  return {
+    'no-restricted-imports': ['error', { paths: PACKAGE_INDEXES, patterns: [{ regex, message }] }],
+  };
 }
 
 module.exports = defineConfig(
@@ -72,6 +81,11 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['src/**'],
+    ignores: [UNIT_TESTS],
+    rules: { 'no-restricted-imports': ['error', { paths: PACKAGE_INDEXES }] },
+  },
+  {
     files: ['app/**', 'src/{screens,components,design-system}/**'],
     ignores: [UNIT_TESTS],
     rules: restrictImports(FIREBASE_PACKAGES, 'Use Firebase through src/services.'),
@@ -88,9 +102,9 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         ...[
-          'NewExpression[callee.name=/^(TZ)?Date$/][arguments.length=0]',
+          'NewExpression[callee.name="Date"][arguments.length=0]',
           'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
-          'ImportDeclaration[source.value="date-fns"] > ImportSpecifier[imported.name=/Now|Today|Tomorrow|Yesterday|^isThis|^isPast$|^isFuture$/]',
+          'ImportDeclaration[source.value=/^date-fns/] > ImportSpecifier[imported.name=/Now|Today|Tomorrow|Yesterday|^isThis|^isPast$|^isFuture$/]',
         ].map((selector) => ({
           selector,
           message: 'The domain layer reads no clock. Take `now` as a parameter.',

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import type { TextStyle, ViewStyle } from 'react-native';
 
 import type { Theme } from './themes';

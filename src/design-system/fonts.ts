@@ -4,7 +4,7 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { FontSource } from 'expo-font';
 
 import { fontFamilies } from './tokens';

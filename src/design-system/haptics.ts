@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
 // Rejections are ignored: a device without a haptic engine must not fail the user's action.

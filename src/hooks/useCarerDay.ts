@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { useSession } from '@/src/context/SessionContext';
 import { buildRotaDay, type CarerDay, type RotaDay } from '@/src/domain/rota/rotaDay';

@@ -1,6 +1,8 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { minutesToMilliseconds } from 'date-fns';
-import { compact, keyBy, uniq } from 'es-toolkit';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { compact } from 'es-toolkit/array/compact';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { useSession } from '@/src/context/SessionContext';
 import { CLIENTS, type Client } from '@/src/domain/clients/client';

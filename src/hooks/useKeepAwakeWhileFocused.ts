@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 

@@ -1,5 +1,7 @@
-import { addHours, max } from 'date-fns';
-import { keyBy, unionBy } from 'es-toolkit';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 

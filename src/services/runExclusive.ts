@@ -1,4 +1,4 @@
-import type { Mutex } from 'es-toolkit';
+import type { Mutex } from 'es-toolkit/promise/mutex';
 
 /** Runs `operation` after every earlier operation on `mutex` has settled. */
 export async function runExclusive<Result>(

@@ -105,7 +105,7 @@ describe('Alerts', () => {
   it('sends the reason and the position of a visit that cannot be started', async () => {
     const { agency, visit } = await openVisit('scheduled');
 
-    await pressButton('I can’t start this visit');
+    await pressButton("I can't start this visit");
     await pressControl('radio', 'The map pin is wrong');
     await screen.findByText(/^Includes your location/);
     await pressButton('Send alert');

@@ -33,7 +33,7 @@ test('a shift, and trouble at the door', async ({ openPhone }) => {
   await expect(page.getByText(/^You are 420 m away/)).toBeVisible();
   await phone.capture('visit');
 
-  await page.getByRole('button', { name: 'I can’t start this visit' }).click();
+  await page.getByRole('button', { name: "I can't start this visit" }).click();
   await page.getByRole('radio', { name: 'The map pin is wrong' }).click();
   await phone.capture('cannot-start');
 

@@ -5,6 +5,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
 import { createPhone, type Phone } from '@/dev/fixtures/phone';
+import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { AppProviders } from '@/src/AppProviders';
 import { DrawnMap } from '@/src/components/map/DrawnMap';
 import type { Staff } from '@/src/domain/staff/staff';
@@ -27,7 +28,11 @@ afterEach(async () => {
 export async function openPhone(staff?: Staff): Promise<Phone> {
   const phone = await createPhone();
   openPhones.push(phone);
-  if (staff) await phone.signIn(staff);
+  if (staff) {
+    await phone.signIn(staff);
+    // A test's own writes must not race with the start of the listeners.
+    await waitUntil(() => staff.id in phone.getSyncState().records.staffDirectory);
+  }
   return phone;
 }
 

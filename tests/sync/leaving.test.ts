@@ -5,6 +5,7 @@ import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { writeStaff } from '@/functions/src/accounts/writeStaff';
 import { requireEntity } from '@/functions/src/shared/snapshots';
 import { STAFF } from '@/src/domain/staff/staff';
+import { createAppLock } from '@/src/services/lock/appLock';
 import { DRAFT_KEY_PREFIX } from '@/src/services/storage/draftStore';
 import { CACHE_KEY_PREFIX } from '@/src/services/sync/cacheRows';
 
@@ -57,6 +58,15 @@ describe('deactivation', () => {
     const keys = await phone.device.keyValueStore.getKeys();
     expect(keys.filter((key) => key.includes(CACHE_KEY_PREFIX))).toEqual([]);
     expect(keys.filter((key) => key.includes(DRAFT_KEY_PREFIX))).toEqual([]);
+  });
+
+  it('makes the next sign-in ask for the passcode', async () => {
+    const { phone } = await deactivateWithQueuedNote();
+    const appLock = createAppLock(phone.device);
+
+    await appLock.prepareForSignIn();
+
+    expect(appLock.store.getState().status).toBe('locked');
   });
 
   it('sends the queue once the carer is enabled again', async () => {

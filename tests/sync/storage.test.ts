@@ -38,7 +38,9 @@ describe('the key-value store', () => {
 
     const pairs = await keyValueStore.getItems(await keyValueStore.getKeys());
 
-    const content = pairs.map(([key, value]) => [key, value, atob(value)].join()).join();
+    const content = pairs
+      .map(([key, value]) => [key, value, Buffer.from(value, 'base64').toString()].join())
+      .join();
     for (const text of ['Margaret', 'Alder Grove', LOG_TEXT, END_NOTE, 'Half a sentence']) {
       expect(content).not.toContain(text);
     }

@@ -1,4 +1,5 @@
-import { compact, range } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 import { View } from 'react-native';
 
 import { Card } from '@/src/components/shared/Card';

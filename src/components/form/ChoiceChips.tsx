@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 
 import type { Option, OptionValue } from '@/src/components/shared/option';
 import { Touchable } from '@/src/components/shared/Touchable';

@@ -1,4 +1,5 @@
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Tone } from '@/src/design-system/themes';
 import type { Client } from '@/src/domain/clients/client';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Client } from '@/src/domain/clients/client';
 import type { Position } from '@/src/domain/geo/positionFix';

@@ -1,4 +1,5 @@
-import { partition, uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 

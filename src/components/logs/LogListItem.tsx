@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/src/design-system/layout';

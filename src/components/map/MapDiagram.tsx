@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { useTheme } from '@/src/design-system/useTheme';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { useSession } from '@/src/context/SessionContext';
 import { createInProgressReview, type TimesheetReview } from '@/src/domain/pay/timesheetReview';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { ROLE_LABELS } from '@/src/domain/staff/staff';
 import { normaliseText } from '@/src/domain/text/search';

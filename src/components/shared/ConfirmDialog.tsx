@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,5 @@
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { Children, createContext, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 

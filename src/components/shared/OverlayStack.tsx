@@ -1,4 +1,5 @@
-import { noop, without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
+import { noop } from 'es-toolkit/function/noop';
 import {
   createContext,
   use,

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { useRef, useState } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;

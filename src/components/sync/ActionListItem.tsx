@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';

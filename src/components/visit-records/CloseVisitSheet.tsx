@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { useForm } from 'react-hook-form';
 
 import { formatRelativeDateTime } from '@/src/domain/time/format';

@@ -1,5 +1,5 @@
-import { addSeconds } from 'date-fns';
-import { orderBy } from 'es-toolkit';
+import { addSeconds } from 'date-fns/addSeconds';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { DirectoryEntry } from '../staff/staff';
 import { toAlert } from '../sync/actionDocuments';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { CANNOT_START_REASON_LABELS, type Alert } from './alert';
 import { OVERDUE_THRESHOLD_MINUTES } from './serverAlert';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Profile } from '../staff/profile';
 import { toLocalTime } from '../time/zonedTime';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { formatDuration } from '../time/format';
 import { formatTimeOrDay } from '../time/formatTimeOrDay';

@@ -1,4 +1,5 @@
-import { differenceBy, range } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
 import { localDateSchema, localTimeSchema, type LocalDate } from '../schema/fields';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import * as z from 'zod';
 
 import { defineCallable } from '../schema/callable';

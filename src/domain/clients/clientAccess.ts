@@ -1,5 +1,6 @@
-import { addHours, subHours } from 'date-fns';
-import { sortBy } from 'es-toolkit';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import * as z from 'zod';
 
 import { defineSubcollection } from '../schema/collection';

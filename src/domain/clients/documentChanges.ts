@@ -1,4 +1,6 @@
-import { compact, differenceBy, groupBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { parseDocument } from './documentText';
 

@@ -1,5 +1,6 @@
-import { differenceInYears, parseISO } from 'date-fns';
-import { upperFirst } from 'es-toolkit';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import type { LocalDate } from '../schema/fields';
 import type { Client, ClientWarning } from './client';

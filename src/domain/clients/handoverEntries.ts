@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { ObservationLog } from '../logs/observationLog';
 import type { Visit } from '../visits/visit';

@@ -1,4 +1,5 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Availability } from '../availability/availability';
 import { ACCESS_DAYS_AHEAD, ACCESS_DAYS_BACK } from '../clients/clientAccess';

@@ -1,5 +1,7 @@
-import { isEqual, max, subHours } from 'date-fns';
-import { sortBy } from 'es-toolkit';
+import { isEqual } from 'date-fns/isEqual';
+import { max } from 'date-fns/max';
+import { subHours } from 'date-fns/subHours';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { StaffNotification } from '../notifications/notification';
 import { formatRelativeDateTime } from '../time/format';

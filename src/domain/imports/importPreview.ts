@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import * as z from 'zod';
 
 import { clientDetailsSchema, clientPinSchema } from '../clients/clientDetails';

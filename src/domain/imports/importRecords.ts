@@ -1,4 +1,6 @@
-import { chunk, sortBy, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { ImportRecord } from './importPreview';
 

@@ -1,5 +1,7 @@
-import { differenceInMinutes, max } from 'date-fns';
-import { compact, union } from 'es-toolkit';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { max } from 'date-fns/max';
+import { compact } from 'es-toolkit/array/compact';
+import { union } from 'es-toolkit/array/union';
 
 import { formatAge, formatDuration } from '../time/format';
 import type { LatestPosition } from '../tracking/locationPing';

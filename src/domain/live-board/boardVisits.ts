@@ -1,4 +1,4 @@
-import { roundToNearestMinutes } from 'date-fns';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import type { Visit } from '../visits/visit';
 import { getVisitStatus } from '../visits/visitStatus';

@@ -1,4 +1,5 @@
-import { compact, partition } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
 
 import { clusterByDistance, type Cluster } from '../geo/clusterByDistance';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';

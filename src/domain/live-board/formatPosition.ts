@@ -1,5 +1,5 @@
-import { differenceInMinutes } from 'date-fns';
-import { compact } from 'es-toolkit';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Client } from '../clients/client';
 import { splitAddress } from '../clients/formatClient';

@@ -1,5 +1,6 @@
-import { subMonths } from 'date-fns';
-import { maxBy, round } from 'es-toolkit';
+import { subMonths } from 'date-fns/subMonths';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { round } from 'es-toolkit/math/round';
 
 import type { Reading } from './logEntries';
 import { formatLogValue, LOG_TYPE_LABELS, type LogType } from './observationLog';

@@ -1,4 +1,7 @@
-import { inRange, range, round, sum } from 'es-toolkit';
+import { inRange } from 'es-toolkit/math/inRange';
+import { range } from 'es-toolkit/math/range';
+import { round } from 'es-toolkit/math/round';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { LocalDate } from '../schema/fields';
 import { addLocalDays, formatInTimeZone, formatLocalDate, getDayRange } from '../time/zonedTime';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { Staff } from '../staff/staff';
 import type { Records } from '../sync/records';

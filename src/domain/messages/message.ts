@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import * as z from 'zod';
 
 import { defineSubcollection } from '../schema/collection';

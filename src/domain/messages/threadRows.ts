@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { LocalDate } from '../schema/fields';
 import { formatInTimeZone, getDayRange, toLocalDate, toLocalTime } from '../time/zonedTime';

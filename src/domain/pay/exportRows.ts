@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import * as z from 'zod';
 
 import { travelModeSchema } from '../geo/travel';

@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatCount } from '../text/format';
 import { formatDuration } from '../time/format';

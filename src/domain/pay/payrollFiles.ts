@@ -1,4 +1,6 @@
-import { compact, groupBy, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { METERS_PER_MILE, TRAVEL_MODE_LABELS } from '../geo/travel';
 import { formatCount } from '../text/format';

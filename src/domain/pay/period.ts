@@ -1,5 +1,7 @@
-import { differenceInCalendarDays, getDaysInMonth, parseISO } from 'date-fns';
-import { range } from 'es-toolkit';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
 import { localDateSchema, type LocalDate } from '../schema/fields';

@@ -1,4 +1,5 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as z from 'zod';
 
 import { defineCollection, type CollectionDefinition } from '../schema/collection';

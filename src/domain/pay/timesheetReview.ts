@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import * as z from 'zod';
 
 import { defineCollection } from '../schema/collection';

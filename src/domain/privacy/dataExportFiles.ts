@@ -1,4 +1,5 @@
-import { escape, kebabCase } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 
 import type { LocalDate } from '../schema/fields';
 import { formatCount } from '../text/format';

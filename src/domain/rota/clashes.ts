@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Coordinates } from '../geo/coordinates';
 import { estimateTravel, type TravelSettings } from '../geo/travel';

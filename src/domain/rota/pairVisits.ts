@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { getNextRevision } from '../schema/revision';
 import type { VisitChange } from '../visits/rotaChange';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Visit } from '../visits/visit';
 import { isFree, rankCarers, type Candidate } from './rankCarers';

@@ -1,4 +1,5 @@
-import { countBy, sortBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Visit } from '../visits/visit';
 import {

@@ -1,4 +1,8 @@
-import { groupBy, keyBy, memoize, sortBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { memoize } from 'es-toolkit/function/memoize';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getAvailabilityRange, type Availability } from '../availability/availability';
 import type { Client } from '../clients/client';

@@ -1,4 +1,5 @@
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Client } from '../clients/client';
 import type { LocalDate } from '../schema/fields';

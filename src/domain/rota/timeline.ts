@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { LocalTime } from '../schema/fields';
 import { toTimeRange, type TimeRange } from '../time/zonedTime';

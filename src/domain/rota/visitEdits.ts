@@ -1,4 +1,4 @@
-import { isEqual } from 'date-fns';
+import { isEqual } from 'date-fns/isEqual';
 
 import type { Client } from '../clients/client';
 import type { LocalDate } from '../schema/fields';

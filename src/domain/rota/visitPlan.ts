@@ -1,5 +1,7 @@
-import { addMinutes } from 'date-fns';
-import { isEqual, omit, pick } from 'es-toolkit';
+import { addMinutes } from 'date-fns/addMinutes';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { LocalTime } from '../schema/fields';
 import { NEW_RECORD_REVISION } from '../schema/revision';

@@ -1,5 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
-import { range, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
 import { defineCollection } from '../schema/collection';

@@ -1,4 +1,5 @@
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 /** Fields that are merged as one unit, such as an address and its pin. */
 export interface FieldGroup<Values> {

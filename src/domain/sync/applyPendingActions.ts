@@ -1,4 +1,5 @@
-import { isEqual, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Visit } from '../visits/visit';
 import { hasStarted } from '../visits/visitStatus';

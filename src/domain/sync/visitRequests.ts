@@ -1,4 +1,5 @@
-import { addSeconds, max } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { max } from 'date-fns/max';
 
 import type { Position } from '../geo/positionFix';
 import { findPreviousVisit } from '../visits/previousVisit';

@@ -1,4 +1,5 @@
-import { deburr, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { deburr } from 'es-toolkit/string/deburr';
 
 const MAX_TERM_LENGTH = 24;
 

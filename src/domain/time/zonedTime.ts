@@ -1,4 +1,10 @@
-import { addDays, addMinutes, format, formatISO, getISODay, min, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
 // Luxon works on Hermes' own Intl. The time zone package of date-fns needs 0.9 MB of polyfills.
 import { DateTime, IANAZone } from 'luxon';
 

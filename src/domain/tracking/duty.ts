@@ -1,4 +1,6 @@
-import { addHours, addMinutes, max } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 
 import type { Alert } from '../alerts/alert';
 import { isOnVisitDay, type Visit } from '../visits/visit';

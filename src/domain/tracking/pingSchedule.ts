@@ -1,4 +1,6 @@
-import { addMilliseconds, addMinutes, subMinutes } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Position } from '../geo/positionFix';
 

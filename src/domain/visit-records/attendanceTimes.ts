@@ -1,4 +1,5 @@
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import type { TimeRange } from '../time/zonedTime';
 import { getPlannedMinutes, type Visit } from '../visits/visit';

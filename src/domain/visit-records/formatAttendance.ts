@@ -1,4 +1,5 @@
-import { differenceInMinutes, millisecondsToMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
 import type { Client } from '../clients/client';
 import { getDistanceMeters } from '../geo/coordinates';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { isEditable } from '../rota/visitEdits';
 import type { Visit } from '../visits/visit';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { Alert } from '../alerts/alert';
 import { formatMeters } from '../geo/formatDistance';

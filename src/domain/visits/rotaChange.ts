@@ -1,4 +1,5 @@
-import { addHours, isEqual } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isEqual } from 'date-fns/isEqual';
 import * as z from 'zod';
 
 import { idSchema, instantSchema } from '../schema/fields';

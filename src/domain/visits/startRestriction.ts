@@ -1,4 +1,5 @@
-import { subMinutes, subSeconds } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import type { Client } from '../clients/client';
 import { getDistanceMeters } from '../geo/coordinates';

@@ -1,4 +1,5 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { TimeRange } from '../time/zonedTime';
 import { getRoundedMinutes, type Visit } from './visit';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import * as z from 'zod';
 
 import { defineCollection } from '../schema/collection';

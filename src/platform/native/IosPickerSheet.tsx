@@ -1,9 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/src/components/shared/Button';
+import { SosButton } from '@/src/components/shared/SosButton';
+import { SosContext } from '@/src/context/SosContext';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
@@ -21,6 +23,15 @@ export function IosPickerSheet(props: DateTimePickerProps) {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const sosTrigger = use(SosContext);
+  // A native modal covers the whole app, so it must close for the countdown to show.
+  const closingSosTrigger = sosTrigger && {
+    ...sosTrigger,
+    startCountdown: () => {
+      sosTrigger.startCountdown();
+      onCancel();
+    },
+  };
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
@@ -31,6 +42,9 @@ export function IosPickerSheet(props: DateTimePickerProps) {
             <Text variant="title" role="heading" flex={1}>
               {title}
             </Text>
+            <SosContext value={closingSosTrigger}>
+              <SosButton />
+            </SosContext>
           </Row>
           <DateTimePicker
             mode={mode}

@@ -2,7 +2,9 @@
  * Converts between wall-clock strings and the Dates, in the device's time zone, that the native
  * pickers use. Their `timeZoneName` prop is avoided: with `minimumDate` it can crash iOS.
  */
-import { endOfDay, format, parse } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
 

@@ -3,7 +3,9 @@
  * one of two slots, and a header names the current slot. A write fills the other slot and then
  * replaces the header, so an interrupted write leaves either the old value or the new one.
  */
-import { Mutex, chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import * as ExpoSecureStore from 'expo-secure-store';
 import * as z from 'zod';
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '@/src/components/data/SubmitButton';

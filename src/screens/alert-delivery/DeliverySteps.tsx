@@ -1,5 +1,5 @@
-import { differenceInSeconds } from 'date-fns';
-import { compact } from 'es-toolkit';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { compact } from 'es-toolkit/array/compact';
 
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListCard } from '@/src/components/shared/ListCard';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { DetailRow } from '@/src/components/shared/DetailRow';
 import { ListCard } from '@/src/components/shared/ListCard';

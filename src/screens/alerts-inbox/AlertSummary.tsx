@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { ALERT_APPEARANCES } from '@/src/components/alerts/alertAppearance';
 import { Chip } from '@/src/components/shared/Chip';

@@ -1,4 +1,5 @@
-import { partition, unionBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useState, type ComponentProps } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

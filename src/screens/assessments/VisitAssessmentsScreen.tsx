@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { router } from 'expo-router';
 
 import { SavedOnPhoneChip } from '@/src/components/documents/SavedOnPhoneChip';

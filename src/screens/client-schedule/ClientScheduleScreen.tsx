@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 

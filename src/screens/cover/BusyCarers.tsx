@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { Avatar } from '@/src/components/shared/Avatar';
 import { ListCard } from '@/src/components/shared/ListCard';

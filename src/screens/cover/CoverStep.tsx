@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 

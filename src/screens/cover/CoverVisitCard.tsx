@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { HeroCard } from '@/src/components/shared/HeroCard';
 import { Touchable } from '@/src/components/shared/Touchable';

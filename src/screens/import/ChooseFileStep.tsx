@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { Button } from '@/src/components/shared/Button';
 import { Card } from '@/src/components/shared/Card';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { router } from 'expo-router';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

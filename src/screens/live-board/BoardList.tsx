@@ -1,4 +1,5 @@
-import { compact, unionBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

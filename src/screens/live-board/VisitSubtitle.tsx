@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { memo } from 'react';
 
 import { Text } from '@/src/design-system/Text';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChips } from '@/src/components/form/ChoiceChips';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { AdaptiveMap } from '@/src/components/map/AdaptiveMap';
 import { MapScaffold } from '@/src/components/map/MapScaffold';

@@ -1,5 +1,5 @@
-import { differenceInSeconds } from 'date-fns';
-import { noop } from 'es-toolkit';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/src/context/ServicesContext';

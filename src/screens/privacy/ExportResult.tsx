@@ -1,4 +1,5 @@
-import { sumBy, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState } from 'react';
 
 import { Checkbox } from '@/src/components/form/Checkbox';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useState, type ComponentType } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

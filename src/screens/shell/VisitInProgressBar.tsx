@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 

@@ -17,7 +17,10 @@ export function RejectedActions() {
         title="Not accepted"
         action={{ label: 'Dismiss', onPress: () => sync.dismissRejectedActions(actionIds) }}
       />
-      <Text variant="meta">Nothing is lost: the office has a copy of each one.</Text>
+      <Text variant="meta">
+        The office has a copy of every care record here. You can send a message again from its
+        conversation.
+      </Text>
       <ListCard>
         {rejectedActions.map(({ action, reason }) => (
           <ActionListItem key={action.id} action={action} reason={reason} />

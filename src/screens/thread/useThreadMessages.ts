@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useEffect, useState } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

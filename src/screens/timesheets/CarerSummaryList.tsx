@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { router } from 'expo-router';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

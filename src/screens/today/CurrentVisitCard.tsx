@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
 
 import { Button } from '@/src/components/shared/Button';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 
 import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';

@@ -28,6 +28,11 @@ export function TravelToClient({ client, plannedTravel }: TravelToClientProps) {
     <Row gap="sm">
       <Icon name={hasArrived ? 'location-dot' : TRAVEL_MODE_ICONS[settings.travelMode]} />
       <Text variant="bodyStrong">{hasArrived ? 'You’ve arrived' : formatTravel(travel)}</Text>
+      {!hasArrived && (
+        <Text variant="meta" aria-label="estimated">
+          est.
+        </Text>
+      )}
     </Row>
   );
 }

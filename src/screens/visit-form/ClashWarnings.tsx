@@ -1,4 +1,4 @@
-import { lowerFirst } from 'es-toolkit';
+import { lowerFirst } from 'es-toolkit/string/lowerFirst';
 
 import { CLASH_APPEARANCES } from '@/src/components/rota/clashAppearance';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';

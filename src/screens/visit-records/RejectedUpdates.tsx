@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';

@@ -15,7 +15,7 @@ export function ArrivalProblemLinks({ visit, client }: VisitWithClient) {
     <Row justify="around" wrap>
       <Button
         variant="text"
-        label="I can’t start this visit"
+        label="I can't start this visit"
         onPress={() => setOpenSheet('cannotStart')}
       />
       <Button

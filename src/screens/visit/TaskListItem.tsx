@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import { IconButton } from '@/src/components/shared/IconButton';
 import { ListItem } from '@/src/components/shared/ListItem';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { DeviceReadings } from '@/src/domain/alerts/alertRequest';
 import { isCurrentFix, toServerPosition } from '@/src/domain/tracking/pingSchedule';

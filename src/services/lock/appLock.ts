@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppLifecycleState } from '@/src/platform/appLifecycle';
@@ -7,9 +7,7 @@ import type { DeviceServices } from '@/src/platform/services';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
 import { hasLockTimeoutExpired, readClocks, type ClockReading } from './lockTimeout';
-
-/** Stored, so that restarting the app does not clear it. */
-const UNLOCK_REQUIRED_KEY = 'isUnlockRequiredAfterSignIn';
+import { requireUnlockAfterSignIn, UNLOCK_REQUIRED_KEY } from './unlockRequirement';
 
 export type LockState =
   | { status: 'unlocked' }
@@ -107,6 +105,6 @@ export function createAppLock({
       setState(LOCKED);
       if (await canSkipPrompt()) unlockApp();
     },
-    requireUnlockAfterSignIn: () => keyValueStore.setItems([[UNLOCK_REQUIRED_KEY, 'true']]),
+    requireUnlockAfterSignIn: () => requireUnlockAfterSignIn(keyValueStore),
   };
 }

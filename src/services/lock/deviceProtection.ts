@@ -26,17 +26,9 @@ export function startDeviceProtection(
 
   return combineSubscriptions(
     appLock.watchLifecycle(),
-    sessionStore.subscribe((state, previousState) => {
+    sessionStore.subscribe((state) => {
       if (state.status === 'signingIn') void appLock.prepareForSignIn();
-      if (state.status !== 'signedOut') return;
-
-      deleteTemporaryFiles();
-      const wasEndedByServer = previousState.status === 'signedIn' && state.reason !== null;
-      if (wasEndedByServer) {
-        appLock.requireUnlockAfterSignIn().catch((error: unknown) => {
-          console.warn('appLock.requireUnlockAfterSignIn failed', error);
-        });
-      }
+      if (state.status === 'signedOut') deleteTemporaryFiles();
     }),
   );
 }

@@ -1,4 +1,6 @@
-import { differenceBy, sortBy, uniqBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as z from 'zod';
 
 import { notificationSchema } from '@/src/domain/notifications/notification';

@@ -1,5 +1,5 @@
-import { subSeconds } from 'date-fns';
-import { withTimeout } from 'es-toolkit';
+import { subSeconds } from 'date-fns/subSeconds';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { limit, orderBy, query, where, type Firestore, type Query } from 'firebase/firestore';
 
 import { NOTIFICATIONS, type StaffNotification } from '@/src/domain/notifications/notification';

@@ -1,5 +1,5 @@
-import { subMilliseconds } from 'date-fns';
-import { isEqual } from 'es-toolkit';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { findVisitInProgress } from '@/src/domain/visits/visitStatus';
 import type { DeviceServices } from '@/src/platform/services';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   documentId,
   getDocsFromServer,
@@ -49,12 +49,10 @@ export async function fetchCarerSummaries(
 ): Promise<SummaryPage<CarerSummary, number>> {
   const endIndex = startIndex + PEOPLE_PER_PAGE;
   const summaries = await Promise.all(
-    staffIds
-      .slice(startIndex, endIndex)
-      .map(async (staffId) => ({
-        staffId,
-        totals: await fetchTotals(database, period, { staffId }),
-      })),
+    staffIds.slice(startIndex, endIndex).map(async (staffId) => ({
+      staffId,
+      totals: await fetchTotals(database, period, { staffId }),
+    })),
   );
   return {
     items: summaries.filter((summary) => hasWork(summary.totals)),

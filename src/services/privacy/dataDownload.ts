@@ -1,4 +1,6 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Functions } from 'firebase/functions';
 
 import {

@@ -1,4 +1,5 @@
-import { TimeoutError, withTimeout } from 'es-toolkit';
+import { TimeoutError } from 'es-toolkit/error/TimeoutError';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { GoogleAuthProvider, signInWithCredential, signOut } from 'firebase/auth';
 
 import { CLAIM_INVITATION, type Profile } from '@/src/domain/staff/profile';

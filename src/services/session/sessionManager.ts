@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Profile } from '@/src/domain/staff/profile';
@@ -6,6 +6,7 @@ import { STAFF } from '@/src/domain/staff/staff';
 import type { CoreServices } from '@/src/platform/services';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
+import { requireUnlockAfterSignIn } from '../lock/unlockRequirement';
 import { runExclusive } from '../runExclusive';
 import { DRAFT_KEY_PREFIX } from '../storage/draftStore';
 import { deleteEncryptedStore, openEncryptedStore } from '../storage/encryptedStore';
@@ -99,6 +100,7 @@ export function createSessionManager(services: CoreServices): SessionManager {
       await session.storage.removeByPrefix(CACHE_KEY_PREFIX);
       // A manager's draft holds a whole care plan.
       await session.storage.removeByPrefix(DRAFT_KEY_PREFIX);
+      await requireUnlockAfterSignIn(keyValueStore);
     } else {
       await deleteEncryptedStore(services, session.staffId);
     }

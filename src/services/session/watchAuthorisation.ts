@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { onAuthStateChanged, type User } from 'firebase/auth';
 import type { DocumentReference } from 'firebase/firestore';
 

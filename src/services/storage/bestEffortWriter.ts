@@ -1,4 +1,5 @@
-import { Mutex, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import { runExclusive } from '../runExclusive';
 import type { EncryptedStore, Row } from './encryptedStore';

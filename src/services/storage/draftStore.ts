@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import * as z from 'zod';
 
 import { getAccessWindow } from '@/src/domain/clients/clientAccess';

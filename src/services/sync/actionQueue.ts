@@ -1,4 +1,5 @@
-import { Mutex, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import { applyPendingActions } from '@/src/domain/sync/applyPendingActions';
 import {

@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import { isUserUpdate, type PendingAction } from '@/src/domain/sync/pendingAction';
 import type { RejectionReason } from '@/src/domain/sync/rejection';

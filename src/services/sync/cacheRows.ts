@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import * as z from 'zod';
 
 import { instantSchema } from '@/src/domain/schema/fields';

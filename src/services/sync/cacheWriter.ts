@@ -1,5 +1,7 @@
-import { differenceInHours } from 'date-fns';
-import { isEqual, Mutex, partition } from 'es-toolkit';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { partition } from 'es-toolkit/array/partition';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import { TABLE_NAMES, type Records, type TableName } from '@/src/domain/sync/records';
 import type { Clock } from '@/src/platform/clock';

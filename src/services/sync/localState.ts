@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { createStore } from 'zustand/vanilla';
 
 import { applyPendingActions } from '@/src/domain/sync/applyPendingActions';

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 
 import { GET_SERVER_TIME } from '@/src/domain/sync/clockOffset';
 import type { CoreServices } from '@/src/platform/services';

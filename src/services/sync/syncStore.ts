@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Profile } from '@/src/domain/staff/profile';

@@ -89,7 +89,8 @@ export function writeActionReceipt(
     receivedAt: serverTimestamp(),
     outcome: rejectionReason ? 'rejected' : 'accepted',
     rejectionReason,
-    payloadJson: rejectionReason ? JSON.stringify(payload) : null,
+    // Managers read receipts, so a rejected message stays only on its sender's phone.
+    payloadJson: rejectionReason && kind !== 'sendMessage' ? JSON.stringify(payload) : null,
   });
 }
 

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 import type { PositionFix } from '@/src/domain/geo/positionFix';
 import type { DeviceServices } from '@/src/platform/services';

@@ -1,4 +1,6 @@
-import { difference, dropRight, sortBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { dropRight } from 'es-toolkit/array/dropRight';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { getBackoffDelayMs } from '../backoff';
 import { createBestEffortWriter } from '../storage/bestEffortWriter';

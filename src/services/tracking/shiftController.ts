@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { instantSchema } from '@/src/domain/schema/fields';

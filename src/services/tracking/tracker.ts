@@ -1,4 +1,5 @@
-import { noop, withTimeout } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Position, PositionFix } from '@/src/domain/geo/positionFix';

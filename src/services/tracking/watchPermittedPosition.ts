@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { LocationPermission, PositionFix } from '@/src/domain/geo/positionFix';
 import type { LocationProvider } from '@/src/platform/location';

@@ -1,4 +1,4 @@
-import { subSeconds } from 'date-fns';
+import { subSeconds } from 'date-fns/subSeconds';
 import { router } from 'expo-router';
 
 import { Button } from '@/src/components/shared/Button';

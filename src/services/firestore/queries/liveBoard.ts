@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { getCountFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { LATEST_POSITIONS, type LatestPosition } from '@/src/domain/tracking/locationPing';

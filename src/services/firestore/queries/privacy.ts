@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { getCountFromServer, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { AUDIT_EVENTS, type AuditCategory, type AuditEvent } from '@/src/domain/audit/auditEvent';

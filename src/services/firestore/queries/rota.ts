@@ -1,5 +1,5 @@
-import { subHours } from 'date-fns';
-import { compact } from 'es-toolkit';
+import { subHours } from 'date-fns/subHours';
+import { compact } from 'es-toolkit/array/compact';
 import {
   getCountFromServer,
   getDocsFromServer,

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { ALERTS, type Alert } from '@/src/domain/alerts/alert';

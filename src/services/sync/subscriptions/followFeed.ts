@@ -1,4 +1,5 @@
-import { orderBy as sortRecords, uniqBy } from 'es-toolkit';
+import { orderBy as sortRecords } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import type { RecordOf, TableName } from '@/src/domain/sync/records';

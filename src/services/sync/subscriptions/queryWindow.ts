@@ -1,4 +1,6 @@
-import { addMilliseconds, addMinutes, subMinutes } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { getAccessWindow } from '@/src/domain/clients/clientAccess';
 import type { TimeRange } from '@/src/domain/time/zonedTime';

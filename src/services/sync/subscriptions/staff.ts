@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Profile } from '@/src/domain/staff/profile';
 import { STAFF, STAFF_DIRECTORY } from '@/src/domain/staff/staff';

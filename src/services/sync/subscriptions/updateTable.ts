@@ -1,4 +1,5 @@
-import { isEqual, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { RecordOf, Table, TableName } from '@/src/domain/sync/records';
 
