@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const EARTH_RADIUS_METERS = 6_371_000;
+const EARTH_RADIUS_METERS = 6_371_000;
 export const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 
 export const coordinatesSchema = z.object({

@@ -21,7 +21,7 @@ export const staffDetailsSchema = z.object({
 export type StaffDetails = z.infer<typeof staffDetailsSchema>;
 
 /** Returns the stored fields that are computed from `displayName`. */
-export function deriveStaffFields(displayName: string): Pick<Staff, 'sortName' | 'searchTerms'> {
+function deriveStaffFields(displayName: string): Pick<Staff, 'sortName' | 'searchTerms'> {
   return { sortName: normaliseText(displayName), searchTerms: buildSearchTerms(displayName) };
 }
 

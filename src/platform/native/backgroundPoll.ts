@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-export const BACKGROUND_POLL_TASK = 'homeround-background-poll';
+const BACKGROUND_POLL_TASK = 'homeround-background-poll';
 
 /** The shortest interval that Android allows. Both systems can wait much longer. */
 const MINIMUM_INTERVAL_MINUTES = 15;
