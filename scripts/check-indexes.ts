@@ -17,10 +17,7 @@ async function checkIndexes(): Promise<void> {
   if (neededIndexes.length === 0)
     throw new Error('The emulator has run no queries. Run the tests first.');
 
-  const missingIndexes = findMissingIndexes(
-    neededIndexes,
-    indexFileSchema.parse(indexFile).indexes,
-  );
+  const missingIndexes = findMissingIndexes(neededIndexes, indexFileSchema.parse(indexFile));
   if (missingIndexes.length > 0) {
     const lines = missingIndexes.map((index) => JSON.stringify(index));
     throw new Error(`Add these indexes to firestore.indexes.json:\n${lines.join(',\n')}`);

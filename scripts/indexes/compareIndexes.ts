@@ -13,7 +13,25 @@ const indexSchema = z.object({
 });
 type Index = z.infer<typeof indexSchema>;
 
-export const indexFileSchema = z.object({ indexes: z.array(indexSchema) });
+const fieldOverrideSchema = z.object({
+  collectionGroup: z.string(),
+  fieldPath: z.string(),
+  indexes: z.array(z.object({ order: z.string(), queryScope: z.string() })),
+});
+
+/** Lists the composite and the single-field indexes that the index file declares. */
+export const indexFileSchema = z
+  .object({ indexes: z.array(indexSchema), fieldOverrides: z.array(fieldOverrideSchema) })
+  .transform((file): Index[] => [
+    ...file.indexes,
+    ...file.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
+      indexes.map(({ order, queryScope }) => ({
+        collectionGroup,
+        queryScope,
+        fields: [{ fieldPath, order }],
+      })),
+    ),
+  ]);
 
 /** Converts the emulator's report of the indexes that queries needed to the format of the index file. */
 export const indexUsageSchema = z
