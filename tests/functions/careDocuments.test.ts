@@ -5,10 +5,10 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { readClientRecords } from '@/dev/fixtures/careRecords';
 import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
-import { getEntities } from '@/functions/src/shared/snapshots';
-import { AUDIT_EVENTS } from '@/src/domain/audit/auditEvent';
 import { ASSESSMENTS, SAVE_ASSESSMENT, type Assessment } from '@/src/domain/clients/assessment';
 import { CARE_PLANS, MAX_CARE_PLAN_LENGTH, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
+
+import { readAuditSummaries } from './support/adminScenario';
 
 let agency: Agency;
 let manager: SignedInUser;
@@ -31,14 +31,8 @@ beforeEach(async () => {
 
 afterAll(() => Promise.all([manager, secondManager, outsideManager].map((user) => user.close())));
 
-async function readAuditSummaries(): Promise<string[]> {
-  const events = await agency.database
-    .getCollection(AUDIT_EVENTS)
-    .where('clientId', '==', clientId)
-    .get();
-  return getEntities(events)
-    .map(({ summary }) => summary)
-    .sort();
+async function readSortedSummaries(): Promise<string[]> {
+  return (await readAuditSummaries(agency, 'clientId', clientId)).sort();
 }
 
 describe('saveCarePlan', () => {
@@ -60,7 +54,7 @@ describe('saveCarePlan', () => {
   it('writes an audit event', async () => {
     await saveCarePlan('First', 0);
 
-    expect(await readAuditSummaries()).toEqual(['Saved version 1 of a care plan']);
+    expect(await readSortedSummaries()).toEqual(['Saved version 1 of a care plan']);
   });
 
   it('adds no version for a repeated request', async () => {
@@ -149,7 +143,7 @@ describe('saveAssessment', () => {
     await saveAssessment({ revision: 2, archived: true });
     await saveAssessment({ revision: 3, archived: false });
 
-    expect(await readAuditSummaries()).toEqual([
+    expect(await readSortedSummaries()).toEqual([
       'Added an assessment',
       'Archived an assessment',
       'Edited an assessment',

@@ -20,7 +20,7 @@ import { EXPORT_COLLECTIONS, type PayExport } from '@/src/domain/pay/payExport';
 import { CHARGE_RATES, PAY_RATES } from '@/src/domain/pay/rates';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { STAFF } from '@/src/domain/staff/staff';
-import { finishExport } from '@/src/services/pay/loadExport';
+import { finishExport } from '@/src/services/pay/finishExport';
 
 import { createPayScenario, readColumns, type PayScenario } from './support/payScenario';
 

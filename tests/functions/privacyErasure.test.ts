@@ -9,7 +9,6 @@ import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
 import {
   countClientVisits,
   finishInterruptedErasures,
-  VISITS_PER_STEP,
 } from '@/functions/src/privacy/erasure/continueErasure';
 import { CLIENTS, type Client } from '@/src/domain/clients/client';
 import { CLIENT_ACCESS } from '@/src/domain/clients/clientAccess';
@@ -25,6 +24,7 @@ import {
   type ClientHistory,
 } from './support/privacyScenario';
 
+const VISITS_PER_STEP = 240;
 const OTHER_HOME = { lat: 53.9, lng: -1.6 };
 
 let agency: Agency;

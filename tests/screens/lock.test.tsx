@@ -15,7 +15,7 @@ import type { PlatformComponents } from '@/src/platform/services';
 import { RootErrorFallback } from '@/src/screens/crash/RootErrorFallback';
 
 import { COMPONENTS, launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { enterText, pressButton } from '../support/userSteps';
+import { confirmSignOut, enterText, pressButton } from '../support/userSteps';
 
 const LOCK_HEADING = 'Welcome back, Amy';
 const ERROR_HEADING = 'This screen stopped working';
@@ -37,12 +37,6 @@ async function lockApp({ device }: Phone): Promise<void> {
     device.appLifecycle.setState('active');
   });
   await screen.findByRole('button', { name: 'Unlock', disabled: false });
-}
-
-async function confirmSignOut(): Promise<void> {
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
 }
 
 describe('a launch with a stored session', () => {

@@ -8,7 +8,7 @@ import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
-import { formatShortDay } from '@/src/domain/rota/formatSeries';
+import { formatShortDay } from '@/src/domain/time/format';
 import { addLocalDays, toInstant, toLocalDate } from '@/src/domain/time/zonedTime';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 

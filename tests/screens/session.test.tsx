@@ -10,7 +10,7 @@ import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userSteps';
+import { confirmSignOut, pressButton } from '../support/userSteps';
 
 async function openSignIn(email: string) {
   const phone = await openPhone();
@@ -29,12 +29,6 @@ async function queueNoteOffline() {
     .getSession()
     .sync.dispatchAction(buildNoteRequest(scenario.visit, 'Hip is sore today'));
   return { ...scenario, phone };
-}
-
-async function confirmSignOut(): Promise<void> {
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
 }
 
 describe('Sign-in', () => {

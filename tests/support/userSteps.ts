@@ -20,3 +20,9 @@ export async function pickValue(label: string, value: string): Promise<void> {
   await pressButton(new RegExp(`^${label}`));
   await fireEvent.changeText(await screen.findByTestId(PICKER_TEST_ID), value);
 }
+
+export async function confirmSignOut(): Promise<void> {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+}

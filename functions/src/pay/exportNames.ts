@@ -8,10 +8,8 @@ import { ERASED_CLIENT_NAME, type ExportNames, type NamedPerson } from '@/src/do
 import { STAFF } from '@/src/domain/staff/staff';
 import { normaliseText } from '@/src/domain/text/search';
 
-import type { OrgDatabase } from '../shared/database';
+import { MAX_IN_FILTER_SIZE, type OrgDatabase } from '../shared/database';
 import { getEntities } from '../shared/snapshots';
-
-const MAX_IN_FILTER_SIZE = 30;
 
 interface NameSource<Person> {
   collection: CollectionReference<Person>;

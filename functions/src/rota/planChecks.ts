@@ -1,6 +1,6 @@
 import type { Client } from '@/src/domain/clients/client';
+import { isDatePaused } from '@/src/domain/clients/clientPause';
 import { formatPauseDates } from '@/src/domain/rota/formatSeries';
-import { isDatePaused } from '@/src/domain/rota/visitEdits';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import type { VisitSchedule } from '@/src/domain/visits/visit';
 

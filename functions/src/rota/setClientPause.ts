@@ -1,11 +1,7 @@
 import { CLIENTS } from '@/src/domain/clients/client';
+import { isDatePaused } from '@/src/domain/clients/clientPause';
 import { SET_CLIENT_PAUSE } from '@/src/domain/rota/rotaCallables';
-import {
-  createVisitEdit,
-  isDatePaused,
-  PAUSED_FIELDS,
-  RESUMED_FIELDS,
-} from '@/src/domain/rota/visitEdits';
+import { createVisitEdit, PAUSED_FIELDS, RESUMED_FIELDS } from '@/src/domain/rota/visitEdits';
 import { getNextRevision } from '@/src/domain/schema/revision';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 

@@ -15,6 +15,9 @@ import {
 import type { CollectionDefinition, SubcollectionDefinition } from '@/src/domain/schema/collection';
 import { MEMBERSHIPS_PATH, membershipSchema, type Membership } from '@/src/domain/staff/membership';
 
+/** The number of values that Firestore allows in one `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 /** Typed references to the documents of one organisation. */
 export interface OrgDatabase {
   firestore: Firestore;

@@ -63,8 +63,8 @@ export async function writeVisitChanges(
     if (isUnchangedCompletedVisit) continue;
     const visitRef = visitCollection.doc(visit.id);
     // A creation fails rather than overwrite a visit that has the same id.
-    if (createdIds.has(visit.id)) transaction.create(visitRef, withPairedCarer(visit, visitsById));
-    else transaction.set(visitRef, withPairedCarer(visit, visitsById));
+    if (createdIds.has(visit.id)) transaction.create(visitRef, addPairedCarerId(visit, visitsById));
+    else transaction.set(visitRef, addPairedCarerId(visit, visitsById));
   }
   for (const { before, after } of changes) {
     if (before && !after) transaction.delete(visitCollection.doc(before.id));
@@ -75,7 +75,7 @@ export async function writeVisitChanges(
   writeRotaNotifications(transaction, context, changes);
 }
 
-function withPairedCarer(visit: Visit, visitsById: ReadonlyMap<string, Visit>): Visit {
+function addPairedCarerId(visit: Visit, visitsById: ReadonlyMap<string, Visit>): Visit {
   const partner = visit.pairedVisitId ? visitsById.get(visit.pairedVisitId) : undefined;
   const pairedCarerId = partner && partner.status !== 'cancelled' ? partner.carerId : null;
   return { ...visit, pairedCarerId };

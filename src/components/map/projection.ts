@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
 import {
+  getMetersPerLngDegree,
   METERS_PER_DEGREE,
   offsetCoordinates,
-  toRadians,
   type Coordinates,
 } from '@/src/domain/geo/coordinates';
 import type { MapRegion } from '@/src/domain/geo/mapRegion';
@@ -65,7 +65,7 @@ export function zoomRegion(region: MapRegion, scale: number): MapRegion {
 }
 
 /** Returns the largest of 1, 2 or 5 times a power of ten that does not exceed `maxMeters`. */
-export function getScaleBarMeters(maxMeters: number): number {
+function getScaleBarMeters(maxMeters: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(maxMeters));
   const multiplier = [5, 2].find((candidate) => candidate * magnitude <= maxMeters) ?? 1;
   return multiplier * magnitude;
@@ -76,8 +76,4 @@ export function getScaleBar(viewport: Viewport): { meters: number; length: numbe
   const metersPerPoint = getMetersPerPoint(viewport);
   const meters = getScaleBarMeters(MAX_SCALE_BAR_LENGTH * metersPerPoint);
   return { meters, length: meters / metersPerPoint };
-}
-
-function getMetersPerLngDegree({ lat }: Coordinates): number {
-  return METERS_PER_DEGREE * Math.cos(toRadians(lat));
 }

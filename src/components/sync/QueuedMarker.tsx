@@ -1,9 +1,8 @@
 import { Icon } from '@/src/design-system/Icon';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
+import { PENDING_STATUS_LABELS } from '@/src/domain/sync/describeAction';
 import { useIsOnline } from '@/src/hooks/useSyncState';
-
-export const QUEUED_MESSAGE = 'Queued – will send when online';
 
 /** Marks a record that is saved on this phone and that the server has not confirmed. */
 export function QueuedMarker() {
@@ -13,7 +12,7 @@ export function QueuedMarker() {
     <Row gap="xs">
       <Icon name="clock" size="tiny" tone={tone} />
       <Text variant="meta" tone={tone}>
-        {isOnline ? 'Sending…' : QUEUED_MESSAGE}
+        {isOnline ? PENDING_STATUS_LABELS.sending : PENDING_STATUS_LABELS.queued}
       </Text>
     </Row>
   );

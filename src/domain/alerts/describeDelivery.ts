@@ -1,8 +1,8 @@
+import { PENDING_STATUS_LABELS } from '../sync/describeAction';
 import type { AlertDelivery, DeliveryStatus } from './alertDelivery';
 
 export const DELIVERY_STATUS_LABELS: Record<DeliveryStatus, string> = {
-  sending: 'Sending…',
-  queued: 'Queued – will send when online',
+  ...PENDING_STATUS_LABELS,
   failed: 'Not sent',
   no_recipient: 'No other manager to notify',
   sent: 'Sent to every manager',

@@ -1,7 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { formatDuration } from '../time/format';
-import { formatTimeOrDay } from '../time/formatTimeOrDay';
+import { formatDuration, formatTimeOrDay } from '../time/format';
 
 /** "Now" or "4 min" within the hour, and after that the time or the day. */
 export function formatAlertAge(createdAt: Date, now: Date, timeZone: string): string {

@@ -15,7 +15,7 @@ export const auditCategorySchema = z.enum([
 export type AuditCategory = z.infer<typeof auditCategorySchema>;
 
 /** Refers to people by id only, so the audit log holds no personal data after an erasure. */
-export const auditEventSchema = z.object({
+const auditEventSchema = z.object({
   id: idSchema,
   actorId: idSchema,
   category: auditCategorySchema,

@@ -1,7 +1,7 @@
 import { formatPeriod, formatPeriodWithYear, getWeekPeriod } from '../pay/period';
 import type { LocalDate } from '../schema/fields';
 import { formatCount } from '../text/format';
-import { formatDuration } from '../time/format';
+import { formatDuration, formatShortDay } from '../time/format';
 import { formatLocalDate } from '../time/zonedTime';
 import { getFirstVisibleDate, type DiaryDay, type VisitTotals } from './diaryWeek';
 
@@ -28,7 +28,7 @@ export function formatDaySummary(day: DiaryDay): string {
       if (day.visitCount > 0) return formatVisitTotals(day);
       return day.visits.length > 0 ? 'No other visits' : 'No visits';
     case 'after': {
-      const visibleFrom = formatLocalDate(getFirstVisibleDate(day.date), 'EEE d MMM');
+      const visibleFrom = formatShortDay(getFirstVisibleDate(day.date));
       return `${day.visitCount > 0 ? 'Later visits' : 'Visits'} appear ${visibleFrom}`;
     }
   }

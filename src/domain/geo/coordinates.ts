@@ -13,6 +13,10 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+export function getMetersPerLngDegree({ lat }: Coordinates): number {
+  return METERS_PER_DEGREE * Math.cos(toRadians(lat));
+}
+
 /** Returns the haversine distance between `from` and `to`. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   const haversine =
@@ -31,6 +35,6 @@ export function offsetCoordinates(
 ): Coordinates {
   return {
     lat: origin.lat + northMeters / METERS_PER_DEGREE,
-    lng: origin.lng + eastMeters / (METERS_PER_DEGREE * Math.cos(toRadians(origin.lat))),
+    lng: origin.lng + eastMeters / getMetersPerLngDegree(origin),
   };
 }

@@ -6,7 +6,7 @@ import { coordinatesSchema } from './coordinates';
 
 export const MAX_ADDRESS_LENGTH = 300;
 
-export const geocodeResultSchema = coordinatesSchema.extend({
+const geocodeResultSchema = coordinatesSchema.extend({
   /** A `town` result only centres the map: the manager must then place the pin. */
   precision: z.enum(['postcode', 'town']),
   /** What was matched, to show to the user: "LS8 2PQ" or "Newport, Isle of Wight". */

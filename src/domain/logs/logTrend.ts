@@ -74,7 +74,7 @@ function buildFluidTrend(readings: readonly Reading[], options: TrendOptions): L
   if (points.every(({ value }) => value === 0)) return null;
 
   const summary = `${formatLogValue('fluid', points.at(-1)?.value ?? 0)} today`;
-  return { type: 'fluid', period: formatPeriod(points.length), summary, points };
+  return { type: 'fluid', period: formatTrendPeriod(points.length), summary, points };
 }
 
 function buildPainTrend(readings: readonly Reading[], options: TrendOptions): LogTrend | null {
@@ -85,7 +85,12 @@ function buildPainTrend(readings: readonly Reading[], options: TrendOptions): Lo
     .map(({ label, values }) => ({ label, value: Math.max(...values) }));
   if (points.length < MIN_LINE_POINT_COUNT) return null;
 
-  return { type: 'pain', period: formatPeriod(days.length), summary: 'Highest each day', points };
+  return {
+    type: 'pain',
+    period: formatTrendPeriod(days.length),
+    summary: 'Highest each day',
+    points,
+  };
 }
 
 /** Charts single readings, because a daily maximum would hide a low one. */
@@ -126,7 +131,7 @@ function groupByDay(readings: readonly Reading[], { days, isTruncated }: TrendOp
     }));
 }
 
-function formatPeriod(dayCount: number): string {
+function formatTrendPeriod(dayCount: number): string {
   return dayCount === 1 ? 'Today' : `Last ${dayCount} days`;
 }
 

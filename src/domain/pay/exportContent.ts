@@ -24,7 +24,7 @@ export interface ExportContent {
   files: ExportFile[];
 }
 
-export function describeExport(
+export function buildExportContent(
   payExport: PayExport,
   { names, chunksJson, reasonsByAdjustmentId }: StoredContent,
 ): ExportContent {

@@ -8,7 +8,7 @@ import { getPlannedMinutes, getRoundedMinutes, type Visit } from '../visits/visi
 import { timesheetEntrySchema } from './timesheetEntry';
 
 /** The pay figures of one completed visit. `id` is the visit's id. */
-export const timesheetLineSchema = timesheetEntrySchema.extend({
+const timesheetLineSchema = timesheetEntrySchema.extend({
   visitId: idSchema,
   arrivedAt: instantSchema,
   departedAt: instantSchema,

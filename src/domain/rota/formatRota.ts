@@ -7,7 +7,7 @@ import type { Candidate } from './rankCarers';
 import { findAbsence, type CarerDay } from './rotaDay';
 
 /** "09:00–13:00" or "all day". */
-export function formatHours({ start, end }: TimeRange, timeZone: string): string {
+export function formatAvailabilityRange({ start, end }: TimeRange, timeZone: string): string {
   const times = formatTimeRange(start, end, timeZone);
   return times === '00:00–00:00' ? 'all day' : times;
 }
@@ -18,7 +18,8 @@ export function formatClash(
   clientsById: Readonly<Record<string, Client>>,
   timeZone: string,
 ): string {
-  if (clash.kind === 'unavailable') return `Unavailable ${formatHours(clash.range, timeZone)}`;
+  if (clash.kind === 'unavailable')
+    return `Unavailable ${formatAvailabilityRange(clash.range, timeZone)}`;
 
   const { clientId, scheduledStart, scheduledEnd } = clash.otherVisit;
   const clientName = clientsById[clientId]?.name ?? 'another client';

@@ -1,7 +1,6 @@
 import type { Client } from '../clients/client';
-import type { LocalDate } from '../schema/fields';
 import { formatCount } from '../text/format';
-import { formatLocalDate } from '../time/zonedTime';
+import { formatShortDay } from '../time/format';
 import type { SeriesEditOutput } from './rotaCallables';
 import type { Recurrence } from './visitSeries';
 
@@ -23,11 +22,6 @@ export function formatRecurrence({ weekdays, intervalWeeks }: Recurrence): strin
       .map(({ label }) => label)
       .join(', ');
   return intervalWeeks === 1 ? days : `${days}, every other week`;
-}
-
-/** "Sun 10 Jan". */
-export function formatShortDay(date: LocalDate): string {
-  return formatLocalDate(date, 'EEE d MMM');
 }
 
 /** "from Sun 10 Jan to Fri 15 Jan" or "from Sun 10 Jan until further notice". */

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Client } from '../clients/client';
+import { isDatePaused } from '../clients/clientPause';
 import type { LocalDate } from '../schema/fields';
 import { getNextRevision } from '../schema/revision';
 import { addLocalDays, toLocalDate } from '../time/zonedTime';
@@ -13,7 +14,6 @@ import {
   createVisitEdit,
   getCancelledFields,
   getMovedFields,
-  isDatePaused,
   isUpcoming,
   PAUSED_FIELDS,
   RESUMED_FIELDS,

@@ -1,7 +1,5 @@
 import { isEqual } from 'date-fns/isEqual';
 
-import type { Client } from '../clients/client';
-import type { LocalDate } from '../schema/fields';
 import { getNextRevision } from '../schema/revision';
 import type { VisitChange } from '../visits/rotaChange';
 import type { Visit, VisitSchedule } from '../visits/visit';
@@ -50,14 +48,4 @@ export function isEditable(visit: Visit, now: Date): boolean {
 /** Returns whether `visit` is still to happen, or would be if its client were resumed. */
 export function isUpcoming(visit: Visit, now: Date): boolean {
   return visit.isPaused ? visit.scheduledEnd > now : isEditable(visit, now);
-}
-
-export function isDatePaused(pause: Client['pause'], date: LocalDate): boolean {
-  if (!pause) return false;
-  return date >= pause.startDate && (pause.endDate === null || date <= pause.endDate);
-}
-
-/** Returns the client's current or future pause. */
-export function getUnexpiredPause({ pause }: Client, today: LocalDate): Client['pause'] {
-  return pause?.endDate && pause.endDate < today ? null : pause;
 }

@@ -2,6 +2,12 @@ import { ALERT_CATEGORY_LABELS } from '../alerts/alert';
 import { formatLogValue, LOG_TYPE_LABELS } from '../logs/observationLog';
 import type { ActionOfKind, ActionRequest } from './pendingAction';
 
+/** The status of an action that the server has not confirmed. */
+export const PENDING_STATUS_LABELS = {
+  sending: 'Sending…',
+  queued: 'Queued – will send when online',
+};
+
 export interface ActionDescription {
   title: string;
   /** The text that the carer typed, if any. */

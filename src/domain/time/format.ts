@@ -26,18 +26,30 @@ export function formatDateWithYear(date: LocalDate): string {
   return formatLocalDate(date, 'd MMM yyyy');
 }
 
+/** "Sun 10 Jan". */
+export function formatShortDay(date: LocalDate): string {
+  return formatLocalDate(date, 'EEE d MMM');
+}
+
 /** "Today", "Tomorrow", "Yesterday" or "Sun 10 Jan". */
 export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';
   if (date === addLocalDays(today, 1)) return 'Tomorrow';
   if (date === addLocalDays(today, -1)) return 'Yesterday';
-  return formatLocalDate(date, 'EEE d MMM');
+  return formatShortDay(date);
 }
 
 /** "Yesterday 17:40" or "Sun 10 Jan 10:20". */
 export function formatRelativeDateTime(instant: Date, now: Date, timeZone: string): string {
   const day = formatRelativeDay(toLocalDate(instant, timeZone), toLocalDate(now, timeZone));
   return `${day} ${toLocalTime(instant, timeZone)}`;
+}
+
+/** "09:41" on the day of `now`, and otherwise "Yesterday" or "Sun 10 Jan". */
+export function formatTimeOrDay(instant: Date, now: Date, timeZone: string): string {
+  const date = toLocalDate(instant, timeZone);
+  const today = toLocalDate(now, timeZone);
+  return date === today ? toLocalTime(instant, timeZone) : formatRelativeDay(date, today);
 }
 
 /** "Just now" or "14 min ago". */

@@ -7,7 +7,7 @@ import type { PositionFix } from '@/src/domain/geo/positionFix';
 import type { BackgroundLocation } from '../location';
 import { toPositionFix } from './toPositionFix';
 
-export const BACKGROUND_LOCATION_TASK = 'homeround-background-location';
+const BACKGROUND_LOCATION_TASK = 'homeround-background-location';
 
 /** Android only. iOS produces a fix about once a second. */
 const UPDATE_INTERVAL_MS = 30_000;

@@ -8,8 +8,8 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import type { Client } from '@/src/domain/clients/client';
+import { getUnexpiredPause } from '@/src/domain/clients/clientPause';
 import { clientPauseSchema, SET_CLIENT_PAUSE } from '@/src/domain/rota/rotaCallables';
-import { getUnexpiredPause } from '@/src/domain/rota/visitEdits';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useToday } from '@/src/hooks/useNow';
 

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 
 import { Chip } from '@/src/components/shared/Chip';
 import { VisitListItem } from '@/src/components/visits/VisitListItem';
-import { formatRecurrence, formatShortDay } from '@/src/domain/rota/formatSeries';
+import { formatRecurrence } from '@/src/domain/rota/formatSeries';
 import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
 import type { VisitSeries } from '@/src/domain/rota/visitSeries';
 import { useSession } from '@/src/context/SessionContext';
+import { formatShortDay } from '@/src/domain/time/format';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { useToday } from '@/src/hooks/useNow';

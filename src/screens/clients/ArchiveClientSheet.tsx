@@ -1,12 +1,11 @@
-import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
-import { ListItem } from '@/src/components/shared/ListItem';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import type { Client } from '@/src/domain/clients/client';
 import { SET_CLIENT_ARCHIVED } from '@/src/domain/clients/clientCallables';
 import { formatCount } from '@/src/domain/text/format';
 import { useCallable } from '@/src/hooks/useCallable';
 
+import { ConsequenceItem } from '../admin/ConsequenceItem';
 import { RemovalSheet } from '../admin/RemovalSheet';
 
 export function ArchiveClientSheet({ client, onClose }: { client: Client; onClose: () => void }) {
@@ -37,23 +36,23 @@ export function ArchiveClientSheet({ client, onClose }: { client: Client; onClos
             />
           )}
           {upcomingCount > 0 ? (
-            <ListItem
-              isCompact
-              leading={<IconCircle icon="calendar-xmark" tone="danger" />}
+            <ConsequenceItem
+              icon="calendar-xmark"
+              tone="danger"
               title={`${formatCount(upcomingCount, 'future visit')} will be cancelled`}
               subtitle="Recurring visits end and carers are told. Restoring the client won’t bring the visits back."
             />
           ) : (
-            <ListItem
-              isCompact
-              leading={<IconCircle icon="calendar-check" tone="success" />}
+            <ConsequenceItem
+              icon="calendar-check"
+              tone="success"
               title="No future visits to cancel"
               subtitle="Any paused or recurring visits end too."
             />
           )}
-          <ListItem
-            isCompact
-            leading={<IconCircle icon="box-archive" tone="neutral" />}
+          <ConsequenceItem
+            icon="box-archive"
+            tone="neutral"
             title="Their records are kept"
             subtitle="Past visits, logs and the care plan stay in the Archived list."
           />

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
+import { MissingPinNotice } from '@/src/components/clients/MissingPinNotice';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import type { Client } from '@/src/domain/clients/client';
-import { isDatePaused } from '@/src/domain/rota/visitEdits';
+import { isDatePaused } from '@/src/domain/clients/clientPause';
 import { useToday } from '@/src/hooks/useNow';
 
 export function ClientNotices({ client }: { client: Client }) {
@@ -18,14 +19,7 @@ export function ClientNotices({ client }: { client: Client }) {
 
   return (
     <>
-      {client.pinPrecision === 'town' && (
-        <InlineMessage
-          tone="warning"
-          icon="location-dot"
-          message="Carers can’t start visits until the pin is on the front door."
-          action={{ label: 'Place pin', onPress: () => router.push(`/clients/${client.id}/edit`) }}
-        />
-      )}
+      {client.pinPrecision === 'town' && <MissingPinNotice clientId={client.id} />}
       {isDatePaused(client.pause, today) && (
         <InlineMessage
           icon="pause"

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { memo } from 'react';
 
 import { Text } from '@/src/design-system/Text';
-import { formatTimeOrDay } from '@/src/domain/time/formatTimeOrDay';
+import { formatTimeOrDay } from '@/src/domain/time/format';
 import type { Visit } from '@/src/domain/visits/visit';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useNow } from '@/src/hooks/useNow';

@@ -21,7 +21,7 @@ import {
   MAX_RECENT_LOG_COUNT,
 } from '@/src/services/firestore/queries/careRecords';
 
-import { CorrectionSheet } from './CorrectionSheet';
+import { LogCorrectionSheet } from './LogCorrectionSheet';
 import { DEFAULT_LOG_TYPE, LogTypeControl } from './LogTypeControl';
 import { NoLogs } from './NoLogs';
 import { TrendCard } from './TrendCard';
@@ -66,7 +66,9 @@ export function ClientLogsScreen() {
         isLoadingMore={pages.isLoadingMore}
         onEndReached={pages.loadMore}
       />
-      {logToCorrect && <CorrectionSheet log={logToCorrect} onClose={() => setLogToCorrect(null)} />}
+      {logToCorrect && (
+        <LogCorrectionSheet log={logToCorrect} onClose={() => setLogToCorrect(null)} />
+      )}
     </Screen>
   );
 }

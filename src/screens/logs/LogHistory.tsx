@@ -10,7 +10,7 @@ import type { LogType, ObservationLog } from '@/src/domain/logs/observationLog';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useRecords } from '@/src/hooks/useRecords';
 
-import { CorrectionSheet } from './CorrectionSheet';
+import { LogCorrectionSheet } from './LogCorrectionSheet';
 import { NoLogs } from './NoLogs';
 import { TrendCard } from './TrendCard';
 
@@ -65,7 +65,9 @@ export const LogHistory = memo(function LogHistory({
           Your manager can see older logs.
         </Text>
       )}
-      {logToCorrect && <CorrectionSheet log={logToCorrect} onClose={() => setLogToCorrect(null)} />}
+      {logToCorrect && (
+        <LogCorrectionSheet log={logToCorrect} onClose={() => setLogToCorrect(null)} />
+      )}
     </>
   );
 });

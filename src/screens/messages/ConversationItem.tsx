@@ -13,7 +13,7 @@ import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import type { ConversationSummary } from '@/src/domain/messages/conversationList';
 import { describeConversation } from '@/src/domain/messages/describeConversation';
 import { getFirstName } from '@/src/domain/text/format';
-import { formatTimeOrDay } from '@/src/domain/time/formatTimeOrDay';
+import { formatTimeOrDay } from '@/src/domain/time/format';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useRecord, useTable } from '@/src/hooks/useRecords';
 import { useIsActionPending } from '@/src/hooks/useSyncState';

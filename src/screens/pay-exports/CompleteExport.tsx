@@ -19,7 +19,7 @@ import { formatCount } from '@/src/domain/text/format';
 import { useFetchedData } from '@/src/hooks/useFetchedData';
 import { useFormatByline } from '@/src/hooks/useFormatByline';
 import { useShareFile } from '@/src/hooks/useShareFile';
-import { fetchExportContent } from '@/src/services/pay/loadExport';
+import { fetchExportContent } from '@/src/services/pay/fetchExportContent';
 
 import { ProgressCard } from './ProgressCard';
 

@@ -9,7 +9,7 @@ import type { PayExport } from '@/src/domain/pay/payExport';
 import { formatCount } from '@/src/domain/text/format';
 import { useIsOnline } from '@/src/hooks/useSyncState';
 import { getRefusalDetails } from '@/src/services/firestore/errors';
-import { finishExport } from '@/src/services/pay/loadExport';
+import { finishExport } from '@/src/services/pay/finishExport';
 
 import { ProgressCard } from './ProgressCard';
 

@@ -19,12 +19,12 @@ import {
   type StaffFilter,
 } from '@/src/services/firestore/queries/admin';
 
-const CLIENT_FILTERS: Option<ClientFilter>[] = [
+const CLIENT_FILTER_OPTIONS: Option<ClientFilter>[] = [
   { value: 'active', label: 'Active' },
   { value: 'archived', label: 'Archived' },
 ];
 
-const STAFF_FILTERS: Option<StaffFilter>[] = [
+const STAFF_FILTER_OPTIONS: Option<StaffFilter>[] = [
   { value: 'active', label: 'Active' },
   { value: 'deactivated', label: 'Deactivated' },
 ];
@@ -49,7 +49,7 @@ export function ExportClientListScreen() {
         filterControl={
           <SegmentedControl
             aria-label="Show"
-            options={CLIENT_FILTERS}
+            options={CLIENT_FILTER_OPTIONS}
             value={filter}
             onChange={setFilter}
           />
@@ -73,7 +73,7 @@ export function ExportStaffListScreen() {
         filterControl={
           <SegmentedControl
             aria-label="Show"
-            options={STAFF_FILTERS}
+            options={STAFF_FILTER_OPTIONS}
             value={filter}
             onChange={setFilter}
           />

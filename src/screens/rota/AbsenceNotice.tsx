@@ -3,7 +3,7 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { getAvailabilityRange, type Availability } from '@/src/domain/availability/availability';
 import { REMOVE_ABSENCE } from '@/src/domain/rota/absence';
-import { formatHours } from '@/src/domain/rota/formatRota';
+import { formatAvailabilityRange } from '@/src/domain/rota/formatRota';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
@@ -34,7 +34,7 @@ export function AbsenceNotice({ absence }: { absence: Availability }) {
     <InlineMessage
       tone="warning"
       icon="user-clock"
-      message={`Marked absent ${formatHours(getAvailabilityRange(absence, timeZone), timeZone)}`}
+      message={`Marked absent ${formatAvailabilityRange(getAvailabilityRange(absence, timeZone), timeZone)}`}
       action={{ label: 'Undo', onPress: removeAbsence }}
     />
   );

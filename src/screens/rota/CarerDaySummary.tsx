@@ -3,7 +3,7 @@ import { Chip } from '@/src/components/shared/Chip';
 import { Statistic, StatisticRow } from '@/src/components/shared/Statistic';
 import { Column, Row } from '@/src/design-system/layout';
 import { getAvailabilityRange } from '@/src/domain/availability/availability';
-import { formatHours } from '@/src/domain/rota/formatRota';
+import { formatAvailabilityRange } from '@/src/domain/rota/formatRota';
 import { sumTravelMinutes, type CarerDay, type RotaDay } from '@/src/domain/rota/rotaDay';
 import { getTimelineScale } from '@/src/domain/rota/timeline';
 import { formatDuration } from '@/src/domain/time/format';
@@ -33,7 +33,7 @@ export function CarerDaySummary({ carerDay, rotaDay }: { carerDay: CarerDay; rot
       {ownEntries.length > 0 && (
         <Row gap="xs" wrap>
           {ownEntries.map((entry) => {
-            const hours = formatHours(getAvailabilityRange(entry, timeZone), timeZone);
+            const hours = formatAvailabilityRange(getAvailabilityRange(entry, timeZone), timeZone);
             return entry.kind === 'available' ? (
               <Chip key={entry.id} tone="success" label={`Available ${hours}`} />
             ) : (

@@ -1,6 +1,4 @@
-import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
-import { ListItem } from '@/src/components/shared/ListItem';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { useSession } from '@/src/context/SessionContext';
 import type { Staff } from '@/src/domain/staff/staff';
@@ -8,6 +6,7 @@ import { SET_STAFF_ACTIVE } from '@/src/domain/staff/staffCallables';
 import { formatCount } from '@/src/domain/text/format';
 import { useCallable } from '@/src/hooks/useCallable';
 
+import { ConsequenceItem } from '../admin/ConsequenceItem';
 import { RemovalSheet } from '../admin/RemovalSheet';
 
 export function DeactivateStaffSheet({ staff, onClose }: { staff: Staff; onClose: () => void }) {
@@ -39,28 +38,28 @@ export function DeactivateStaffSheet({ staff, onClose }: { staff: Staff; onClose
             />
           )}
           {upcomingCount > 0 ? (
-            <ListItem
-              isCompact
-              leading={<IconCircle icon="calendar-xmark" tone="danger" />}
+            <ConsequenceItem
+              icon="calendar-xmark"
+              tone="danger"
               title={`${formatCount(upcomingCount, 'future visit')} will need a carer`}
               subtitle="Visits stay on the rota as unassigned, recurring ones included."
             />
           ) : (
-            <ListItem
-              isCompact
-              leading={<IconCircle icon="calendar-check" tone="success" />}
+            <ConsequenceItem
+              icon="calendar-check"
+              tone="success"
               title="No future visits to cover"
             />
           )}
-          <ListItem
-            isCompact
-            leading={<IconCircle icon="right-from-bracket" tone="warning" />}
+          <ConsequenceItem
+            icon="right-from-bracket"
+            tone="warning"
             title="Signed out straight away"
             subtitle="Client records are wiped from the phone as soon as it has a connection."
           />
-          <ListItem
-            isCompact
-            leading={<IconCircle icon="box-archive" tone="neutral" />}
+          <ConsequenceItem
+            icon="box-archive"
+            tone="neutral"
             title="Past visits and pay are kept"
             subtitle="The account can be restored at any time."
           />

@@ -1,14 +1,14 @@
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { Button } from '@/src/components/shared/Button';
-import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
-import { ListItem } from '@/src/components/shared/ListItem';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { useSession } from '@/src/context/SessionContext';
 import type { Staff } from '@/src/domain/staff/staff';
 import { REVOKE_STAFF_SESSIONS } from '@/src/domain/staff/staffCallables';
 import { useCallable } from '@/src/hooks/useCallable';
+
+import { ConsequenceItem } from '../admin/ConsequenceItem';
 
 export function LostPhoneSheet({ staff, onClose }: { staff: Staff; onClose: () => void }) {
   const isOwnAccount = useSession().staffId === staff.id;
@@ -42,21 +42,21 @@ export function LostPhoneSheet({ staff, onClose }: { staff: Staff; onClose: () =
       {isOwnAccount && (
         <InlineMessage tone="warning" message="This phone will be signed out too." />
       )}
-      <ListItem
-        isCompact
-        leading={<IconCircle icon="right-from-bracket" tone="danger" />}
+      <ConsequenceItem
+        icon="right-from-bracket"
+        tone="danger"
         title="Access stops straight away"
         subtitle="Client records are wiped from the lost phone when it next connects."
       />
-      <ListItem
-        isCompact
-        leading={<IconCircle icon="key" tone="warning" />}
+      <ConsequenceItem
+        icon="key"
+        tone="warning"
         title="Change the Google password too"
         subtitle="Otherwise someone who can unlock the phone could sign in again."
       />
-      <ListItem
-        isCompact
-        leading={<IconCircle icon="calendar-check" tone="success" />}
+      <ConsequenceItem
+        icon="calendar-check"
+        tone="success"
         title="Visits don’t change"
         subtitle="Signing in on a new phone brings them back."
       />

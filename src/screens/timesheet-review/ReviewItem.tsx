@@ -13,7 +13,7 @@ import { spacing } from '@/src/design-system/tokens';
 import { formatRecordedTime, formatReviewTimes, getReviewLabels } from '@/src/domain/pay/formatPay';
 import { getRecordedMinutes, type TimesheetReview } from '@/src/domain/pay/timesheetReview';
 import { REJECTION_MESSAGES } from '@/src/domain/sync/rejection';
-import { formatLocalDate } from '@/src/domain/time/zonedTime';
+import { formatShortDay } from '@/src/domain/time/format';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useTimeZone } from '@/src/hooks/useProfile';
@@ -36,7 +36,7 @@ export function ReviewItem({ review, onAccept, onCorrect }: ReviewItemProps) {
   const client = useClientById(review.clientId);
   const labels = BUTTON_LABELS[review.kind];
   const times = formatReviewTimes(review, timeZone);
-  const dayAndTimes = compact([formatLocalDate(review.date, 'EEE d MMM'), times]).join(' · ');
+  const dayAndTimes = compact([formatShortDay(review.date), times]).join(' · ');
 
   return (
     <Column gap="md" style={styles.item}>

@@ -20,7 +20,7 @@ import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useRouteDate } from '@/src/hooks/useRouteDate';
 import { buildOpenReviewsQuery } from '@/src/services/firestore/queries/pay';
 
-import { CorrectionSheet } from './CorrectionSheet';
+import { ReviewCorrectionSheet } from './ReviewCorrectionSheet';
 import { ReviewItem } from './ReviewItem';
 
 export function ReviewScreen() {
@@ -91,7 +91,7 @@ export function ReviewScreen() {
         <QueryPlaceholder queries={[openReviews, inProgressReviews]} />
       )}
       {selectedReview && (
-        <CorrectionSheet review={selectedReview} onClose={() => setSelectedReview(null)} />
+        <ReviewCorrectionSheet review={selectedReview} onClose={() => setSelectedReview(null)} />
       )}
     </Screen>
   );

@@ -6,16 +6,17 @@ import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
 import { EditScopeInput } from '@/src/components/rota/EditScopeInput';
 import { Screen } from '@/src/components/shared/Screen';
-import { formatSeriesEditResult, formatShortDay } from '@/src/domain/rota/formatSeries';
+import { formatSeriesEditResult } from '@/src/domain/rota/formatSeries';
 import { UPDATE_VISIT, type EditScope, type VisitPlan } from '@/src/domain/rota/rotaCallables';
 import { getFormRevisions, toVisitPlan, type VisitWithSeries } from '@/src/domain/rota/visitPlan';
+import { formatShortDay } from '@/src/domain/time/format';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useToday } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
 import { CarerField } from './CarerField';
-import { ClientNotices } from './ClientNotices';
+import { ClientPlanningWarnings } from './ClientPlanningWarnings';
 import { RecurrenceFields } from './RecurrenceFields';
 import { TaskFields } from './TaskFields';
 import { TimeFields } from './TimeFields';
@@ -57,7 +58,7 @@ export function EditVisitForm({ visit, series }: VisitWithSeries) {
       subtitle={client?.name}
       footer={<SubmitButton label="Save changes" failure={failure} onPress={submitForm} />}
     >
-      <ClientNotices clientId={visit.clientId} />
+      <ClientPlanningWarnings clientId={visit.clientId} />
       {series && (
         <EditScopeInput
           value={scope}

@@ -13,7 +13,7 @@ import { useToday } from '@/src/hooks/useNow';
 import { useRouteDate } from '@/src/hooks/useRouteDate';
 
 import { CarerField } from './CarerField';
-import { ClientNotices } from './ClientNotices';
+import { ClientPlanningWarnings } from './ClientPlanningWarnings';
 import { RecurrenceFields } from './RecurrenceFields';
 import { TaskFields } from './TaskFields';
 import { TimeFields } from './TimeFields';
@@ -54,7 +54,7 @@ export function NewVisitScreen() {
         onChange={client.field.onChange}
         error={client.fieldState.error?.message}
       />
-      <ClientNotices clientId={client.field.value} />
+      <ClientPlanningWarnings clientId={client.field.value} />
       <ControlledDateInput
         control={form.control}
         name="date"

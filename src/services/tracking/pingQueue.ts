@@ -17,8 +17,8 @@ import {
 const PING_KEY_PREFIX = 'tracking/pings/';
 const UPDATE_KEY = 'tracking/positionUpdate';
 /** Twelve hours of pings. Beyond this the oldest are discarded. */
-export const MAX_QUEUED_PINGS = 360;
-export const PING_BATCH_SIZE = 20;
+const MAX_QUEUED_PINGS = 360;
+const PING_BATCH_SIZE = 20;
 
 /** Unsent positions. The update that managers see is sent first, then the pings, oldest first. */
 export interface PingQueue {

@@ -12,7 +12,7 @@ import { EXPORT_COLLECTIONS, type ExportKey } from '@/src/domain/pay/payExport';
 import { TIMESHEET_LINES, type TimesheetLine } from '@/src/domain/pay/timesheetLine';
 import type { CollectionDefinition } from '@/src/domain/schema/collection';
 import { createDatabase } from '@/src/services/firestore/database';
-import { fetchExportContent } from '@/src/services/pay/loadExport';
+import { fetchExportContent } from '@/src/services/pay/fetchExportContent';
 
 import { signInForTest } from './adminScenario';
 

@@ -14,7 +14,7 @@ import { buildRejectedReceiptsQuery, getPayloadClientId } from '../rejectedRecei
 import { CLIENT_ERASURES, type ClientErasure } from './clientErasure';
 import { clearReceiptPayloads, eraseAlerts, eraseVisits } from './eraseRecords';
 
-export const VISITS_PER_STEP = 240;
+const VISITS_PER_STEP = 240;
 
 /** Runs the next step of `erasure`. Any step can be interrupted and repeated. */
 export async function continueErasure(

@@ -7,12 +7,10 @@ import { LATEST_POSITIONS, LOCATION_PINGS } from '@/src/domain/tracking/location
 import type { Visit } from '@/src/domain/visits/visit';
 
 import type { OrgContext } from '../../shared/context';
-import type { OrgDatabase } from '../../shared/database';
+import { MAX_IN_FILTER_SIZE, type OrgDatabase } from '../../shared/database';
 import { writeVisitChanges } from '../../visits/writeVisitChanges';
 import { deleteMatching } from '../deleteMatching';
 import { buildRejectedReceiptsQuery } from '../rejectedReceipts';
-
-const MAX_IN_FILTER_SIZE = 30;
 
 const ANONYMOUS_SOS_FIELDS = {
   clientId: null,

@@ -34,7 +34,7 @@ export const startDataExport = createManagerCallable(
     );
 
     await context.database.firestore.runTransaction((transaction) => {
-      writeAuditEvent(transaction, context, { category: 'privacy', ...describeExport(subject) });
+      writeAuditEvent(transaction, context, { category: 'privacy', ...getAuditFields(subject) });
       return Promise.resolve();
     });
     return summaries.filter((summary) => summary.documentCount > 0);
@@ -81,7 +81,7 @@ async function listSources(
   ];
 }
 
-function describeExport({ kind, id }: DataSubject) {
+function getAuditFields({ kind, id }: DataSubject) {
   return kind === 'client'
     ? { summary: 'Exported a client’s data', clientId: id }
     : { summary: 'Exported a staff member’s data', staffId: id };

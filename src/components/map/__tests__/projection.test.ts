@@ -5,7 +5,7 @@ import { fitRegion } from '@/src/domain/geo/mapRegion';
 
 import {
   getMetersPerPoint,
-  getScaleBarMeters,
+  getScaleBar,
   panRegion,
   toCoordinates,
   toPoint,
@@ -62,13 +62,15 @@ describe('zoomRegion', () => {
   });
 });
 
-describe('getScaleBarMeters', () => {
+describe('getScaleBar', () => {
   it.each([
-    [199, 100],
-    [200, 200],
-    [740, 500],
-    [1200, 1000],
-  ])('rounds %d down to %d', (maxMeters, expected) => {
-    expect(getScaleBarMeters(maxMeters)).toBe(expected);
+    [1.66, 100],
+    [1.67, 200],
+    [6, 500],
+    [10, 1000],
+  ])('at %d metres per point, shows %d metres', (metersPerPoint, expected) => {
+    const region = zoomRegion(viewport.region, getMetersPerPoint(viewport) / metersPerPoint);
+
+    expect(getScaleBar({ ...viewport, region }).meters).toBe(expected);
   });
 });

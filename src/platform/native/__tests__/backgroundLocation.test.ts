@@ -3,10 +3,11 @@ import { AppState } from 'react-native';
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import {
-  BACKGROUND_LOCATION_TASK,
   createNativeBackgroundLocation,
   defineBackgroundLocationTask,
 } from '../backgroundLocation';
+
+const BACKGROUND_LOCATION_TASK = 'homeround-background-location';
 
 const defineTask = vi.hoisted(() =>
   vi.fn<(name: string, executor: (body: object) => Promise<void>) => void>(),

@@ -1,4 +1,4 @@
-import { getCountFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { CLIENTS, type Client } from '@/src/domain/clients/client';
 import type { CollectionDefinition } from '@/src/domain/schema/collection';
@@ -6,6 +6,7 @@ import { STAFF, type Staff } from '@/src/domain/staff/staff';
 import { toSearchTerm } from '@/src/domain/text/search';
 import { VISITS } from '@/src/domain/visits/visit';
 
+import { countDocuments } from '../countDocuments';
 import type { Database } from '../database';
 
 const CLIENT_FILTERS = {
@@ -80,8 +81,4 @@ function searchByName<Entity>(source: Query<Entity>, searchText: string): Query<
   const searchTerm = toSearchTerm(searchText);
   const constraints = searchTerm ? [where('searchTerms', 'array-contains', searchTerm)] : [];
   return query(source, ...constraints, orderBy('sortName'));
-}
-
-async function countDocuments<Entity>(source: Query<Entity>): Promise<number> {
-  return (await getCountFromServer(source)).data().count;
 }

@@ -1,14 +1,15 @@
 import { subHours } from 'date-fns/subHours';
-import { getCountFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { LATEST_POSITIONS, type LatestPosition } from '@/src/domain/tracking/locationPing';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
+import { countDocuments } from '../countDocuments';
 import type { Database } from '../database';
 
 /** Five times the staff of a large agency. */
 const MAX_RESULT_COUNT = 1000;
-const MAX_VISIT_HOURS = 24;
+const OVERNIGHT_LOOKBACK_HOURS = 24;
 
 export function buildVisitsInProgressQuery(database: Database): Query<Visit> {
   return query(
@@ -23,7 +24,7 @@ export function buildDueVisitsQuery(database: Database, dayStart: Date, dueBy: D
   return query(
     database.getCollection(VISITS),
     where('status', 'in', ['scheduled', 'late']),
-    where('scheduledStart', '>=', subHours(dayStart, MAX_VISIT_HOURS)),
+    where('scheduledStart', '>=', subHours(dayStart, OVERNIGHT_LOOKBACK_HOURS)),
     where('scheduledStart', '<=', dueBy),
     orderBy('scheduledStart'),
     limit(MAX_RESULT_COUNT),
@@ -50,7 +51,7 @@ export function buildCompletedVisitsQuery(database: Database, dayStart: Date): Q
 }
 
 export async function countCompletedVisits(database: Database, dayStart: Date): Promise<number> {
-  return (await getCountFromServer(buildCompletedVisitsQuery(database, dayStart))).data().count;
+  return countDocuments(buildCompletedVisitsQuery(database, dayStart));
 }
 
 export function buildShiftPositionsQuery(

@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
+import { sum as sumNumbers } from 'es-toolkit/math/sum';
 import {
   count,
   getAggregateFromServer,
-  getCountFromServer,
   getDocsFromServer,
   limit,
   orderBy,
@@ -18,6 +17,7 @@ import { sumTotals, type TimesheetEntry, type Totals } from '@/src/domain/pay/ti
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import type { LocalDate } from '@/src/domain/schema/fields';
 
+import { countDocuments } from '../countDocuments';
 import type { Database } from '../database';
 import { buildEntriesQuery, buildOpenReviewsQuery } from './pay';
 
@@ -77,16 +77,16 @@ export async function fetchInvoicingTotals(
   database: Database,
   period: Period,
 ): Promise<InvoicingTotals> {
-  const [totals, uninvoicedLines] = await Promise.all([
+  const [totals, uninvoicedCount] = await Promise.all([
     fetchTotals(database, period, { isChargeable: true }),
-    getCountFromServer(
+    countDocuments(
       buildEntriesQuery(database, TIMESHEET_LINES, period, {
         isChargeable: true,
         invoicedAt: null,
       }),
     ),
   ]);
-  return { totals, invoicedVisitCount: totals.visitCount - uninvoicedLines.data().count };
+  return { totals, invoicedVisitCount: totals.visitCount - uninvoicedCount };
 }
 
 export async function fetchPendingSummary(
@@ -103,20 +103,20 @@ export async function fetchPendingSummary(
     ),
   );
   const [counts, firstPages] = await Promise.all([
-    Promise.all(sources.map((source) => getCountFromServer(source))),
+    Promise.all(sources.map((source) => countDocuments(source))),
     Promise.all(
       sources.map((source) => getDocsFromServer(query(source, orderBy('date'), limit(1)))),
     ),
   ]);
   const dates = firstPages.flatMap((page) => page.docs.map((entry) => entry.data().date));
   return {
-    entryCount: sumBy(counts, (snapshot) => snapshot.data().count),
+    entryCount: sumNumbers(counts),
     earliestDate: dates.sort()[0] ?? null,
   };
 }
 
 export async function countOpenReviews(database: Database, endDate: LocalDate): Promise<number> {
-  return (await getCountFromServer(buildOpenReviewsQuery(database, endDate))).data().count;
+  return countDocuments(buildOpenReviewsQuery(database, endDate));
 }
 
 async function aggregateEntries<Entry>(source: Query<Entry>): Promise<Totals> {

@@ -1,10 +1,11 @@
 import { compact } from 'es-toolkit/array/compact';
-import { getCountFromServer, orderBy, query, where, type Query } from 'firebase/firestore';
+import { orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { AUDIT_EVENTS, type AuditCategory, type AuditEvent } from '@/src/domain/audit/auditEvent';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import type { TimeRange } from '@/src/domain/time/zonedTime';
 
+import { countDocuments } from '../countDocuments';
 import type { Database } from '../database';
 
 /** An absent field does not filter. */
@@ -40,5 +41,5 @@ export async function countUninvoicedVisits(database: Database, clientId: string
     where('isChargeable', '==', true),
     where('invoicedAt', '==', null),
   );
-  return (await getCountFromServer(lines)).data().count;
+  return countDocuments(lines);
 }

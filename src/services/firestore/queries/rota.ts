@@ -1,14 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { compact } from 'es-toolkit/array/compact';
-import {
-  getCountFromServer,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Query,
-} from 'firebase/firestore';
+import { getDocsFromServer, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
 import { AVAILABILITY, type Availability } from '@/src/domain/availability/availability';
 import type { Client } from '@/src/domain/clients/client';
@@ -24,6 +16,7 @@ import {
 } from '@/src/domain/time/zonedTime';
 import { VISITS, visitStatusSchema, type Visit } from '@/src/domain/visits/visit';
 
+import { countDocuments } from '../countDocuments';
 import type { Database } from '../database';
 import { buildClientListQuery, buildStaffListQuery } from './admin';
 
@@ -135,7 +128,7 @@ export async function fetchWeekVisitCounts(
   const counts = await Promise.all(
     getWeekDates(date).map(async (weekDate) => {
       const { start, end } = getDayRange(weekDate, timeZone);
-      const snapshot = await getCountFromServer(
+      const visitCount = await countDocuments(
         query(
           database.getCollection(VISITS),
           where('status', 'in', UNCANCELLED_STATUSES),
@@ -143,7 +136,7 @@ export async function fetchWeekVisitCounts(
           where('scheduledStart', '<', end),
         ),
       );
-      return [weekDate, snapshot.data().count] as const;
+      return [weekDate, visitCount] as const;
     }),
   );
   return Object.fromEntries(counts);

@@ -4,8 +4,11 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createFakeDevice } from '@/dev/fakes/fakeDevice';
 
 import { openEncryptedStore } from '../../storage/encryptedStore';
-import { MAX_QUEUED_PINGS, openPingQueue, PING_BATCH_SIZE, type PingQueue } from '../pingQueue';
+import { openPingQueue, type PingQueue } from '../pingQueue';
 import type { PositionUpdate, PositionWriter, UnsentPing } from '../positionWriter';
+
+const MAX_QUEUED_PINGS = 360;
+const PING_BATCH_SIZE = 20;
 
 const UPDATE: PositionUpdate = { kind: 'hide', shiftEndsAt: new Date('2027-01-12T17:00Z') };
 

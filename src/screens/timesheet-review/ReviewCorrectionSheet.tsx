@@ -13,7 +13,7 @@ import { VISITS } from '@/src/domain/visits/visit';
 import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 
 /** Closes a visit that is in progress, and adjusts any other. */
-export function CorrectionSheet({
+export function ReviewCorrectionSheet({
   review,
   onClose,
 }: {

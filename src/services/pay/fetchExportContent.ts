@@ -11,37 +11,20 @@ import {
   where,
   type DocumentReference,
 } from 'firebase/firestore';
-import type { Functions } from 'firebase/functions';
 
-import { describeExport, type ExportContent } from '@/src/domain/pay/exportContent';
-import { CONTINUE_PAY_EXPORT } from '@/src/domain/pay/payCallables';
+import { buildExportContent, type ExportContent } from '@/src/domain/pay/exportContent';
 import {
   EXPORT_CHUNK_SIZE,
   EXPORT_COLLECTIONS,
   EXPORT_NAMES_ID,
-  type ExportKey,
-  type ExportProgress,
   type PayExport,
 } from '@/src/domain/pay/payExport';
 import { TIMESHEET_ADJUSTMENTS } from '@/src/domain/pay/timesheetAdjustment';
 
-import { callFunction } from '../firestore/callFunction';
 import type { Database } from '../firestore/database';
 import { fetchDocument } from '../firestore/fetchDocument';
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
-
-/** Has the server write the remaining chunks. It is safe to repeat, and to run on several phones. */
-export async function finishExport(
-  functions: Functions,
-  { kind, id }: ExportKey,
-): Promise<ExportProgress> {
-  let progress: ExportProgress;
-  do {
-    progress = await callFunction(functions, CONTINUE_PAY_EXPORT, { kind, id });
-  } while (!progress.isComplete);
-  return progress;
-}
 
 /** Downloads a complete export. `onProgress` receives a fraction from 0 to 1. */
 export async function fetchExportContent(
@@ -58,7 +41,7 @@ export async function fetchExportContent(
     fetchChunksJson(database, payExport, onProgress),
     payExport.kind === 'payroll' ? fetchAdjustmentReasons(database, payExport.id) : {},
   ]);
-  return describeExport(payExport, { names, chunksJson, reasonsByAdjustmentId });
+  return buildExportContent(payExport, { names, chunksJson, reasonsByAdjustmentId });
 }
 
 async function fetchChunksJson(

@@ -11,7 +11,7 @@ import { logCommentSchema } from '@/src/domain/logs/logInput';
 import type { ObservationLog } from '@/src/domain/logs/observationLog';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
 
-export function CorrectionSheet({ log, onClose }: { log: ObservationLog; onClose: () => void }) {
+export function LogCorrectionSheet({ log, onClose }: { log: ObservationLog; onClose: () => void }) {
   const dispatchAction = useDispatchAction();
   const showSnackbar = useSnackbar();
   const [reason, setReason] = useState('');
