@@ -131,16 +131,16 @@ function buildWeightLogs(demo: DemoAgency): ObservationLog[] {
     clientId: demo.clients.margaret.id,
     authorId: demo.staff.amy.id,
   } as const;
-  const mistake = buildLog({
+  const incorrectLog = buildLog({
     ...fields,
     value: 85.4,
     recordedAt: getPastInstant(demo, 1, '10:16'),
   });
   return [
-    mistake,
+    incorrectLog,
     buildLog({
       ...fields,
-      correctsLogId: mistake.id,
+      correctsLogId: incorrectLog.id,
       text: 'Digits swapped',
       recordedAt: getPastInstant(demo, 1, '10:17'),
     }),

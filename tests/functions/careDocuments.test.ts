@@ -6,7 +6,7 @@ import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { readClientRecords } from '@/dev/fixtures/careRecords';
 import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
 import { ASSESSMENTS, SAVE_ASSESSMENT, type Assessment } from '@/src/domain/clients/assessment';
-import { CARE_PLANS, MAX_CARE_PLAN_LENGTH, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
+import { CARE_PLANS, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
 
 import { readAuditSummaries } from './support/adminScenario';
 
@@ -101,7 +101,7 @@ describe('saveCarePlan', () => {
   });
 
   it('refuses a body over the length limit', async () => {
-    await expect(saveCarePlan('a'.repeat(MAX_CARE_PLAN_LENGTH + 1), 0)).rejects.toMatchObject({
+    await expect(saveCarePlan('a'.repeat(20_001), 0)).rejects.toMatchObject({
       details: { userMessage: 'Use 20,000 characters or fewer' },
     });
   });

@@ -14,15 +14,15 @@ import { createRotaScenario } from './support/rotaScenario';
 const STALE = { code: 'functions/aborted' };
 
 const { agency, manager, getDate, addVisit, readAccess } = await createRotaScenario();
-const foreign = await createVisitScenario();
+const foreignScenario = await createVisitScenario();
 const foreignAbsence = buildAvailability({
-  id: getAbsenceId(foreign.carer.id, getDate(1)),
-  staffId: foreign.carer.id,
+  id: getAbsenceId(foreignScenario.carer.id, getDate(1)),
+  staffId: foreignScenario.carer.id,
   date: getDate(1),
   kind: 'unavailable',
-  markedBy: foreign.agency.manager.id,
+  markedBy: foreignScenario.agency.manager.id,
 });
-await writeEntities(foreign.agency.database.getCollection(AVAILABILITY), [foreignAbsence]);
+await writeEntities(foreignScenario.agency.database.getCollection(AVAILABILITY), [foreignAbsence]);
 
 function assignVisits(visits: Visit[], carerId: string) {
   const assignments = visits.map(({ id, revision }) => ({ visitId: id, revision, carerId }));
@@ -133,12 +133,13 @@ describe('assignVisits', () => {
 });
 
 it.each<[string, (ownVisit: Visit) => Promise<unknown>]>([
-  ['assignVisits of its visit', () => assignVisits([foreign.visit], agency.manager.id)],
-  ['assignVisits to its carer', (visit) => assignVisits([visit], foreign.carer.id)],
-  ['markAbsence', () => markAbsence(foreign.carer.id, 1)],
+  ['assignVisits of its visit', () => assignVisits([foreignScenario.visit], agency.manager.id)],
+  ['assignVisits to its carer', (visit) => assignVisits([visit], foreignScenario.carer.id)],
+  ['markAbsence', () => markAbsence(foreignScenario.carer.id, 1)],
   [
     'removeAbsence',
-    () => manager.callFunction(REMOVE_ABSENCE, { staffId: foreign.carer.id, date: getDate(1) }),
+    () =>
+      manager.callFunction(REMOVE_ABSENCE, { staffId: foreignScenario.carer.id, date: getDate(1) }),
   ],
 ])(
   "another organisation's id makes %s fail and change nothing",
@@ -148,8 +149,12 @@ it.each<[string, (ownVisit: Visit) => Promise<unknown>]>([
     await expect(sendRequest(visit)).rejects.toMatchObject({ code: 'functions/not-found' });
 
     expect(await agency.readVisit(visit.id)).toEqual(visit);
-    expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
-    expect(await readAvailability(foreign.carer.id)).toEqual([]);
-    expect(await readAvailability(foreign.carer.id, foreign.agency)).toEqual([foreignAbsence]);
+    expect(await foreignScenario.agency.readVisit(foreignScenario.visit.id)).toEqual(
+      foreignScenario.visit,
+    );
+    expect(await readAvailability(foreignScenario.carer.id)).toEqual([]);
+    expect(await readAvailability(foreignScenario.carer.id, foreignScenario.agency)).toEqual([
+      foreignAbsence,
+    ]);
   },
 );

@@ -216,14 +216,18 @@ describe('setClientPause', () => {
   });
 
   it("refuses another organisation's client", async () => {
-    const foreign = await createVisitScenario();
-    const clientRef = foreign.agency.database.getCollection(CLIENTS).doc(foreign.client.id);
+    const foreignScenario = await createVisitScenario();
+    const clientRef = foreignScenario.agency.database
+      .getCollection(CLIENTS)
+      .doc(foreignScenario.client.id);
 
-    const request = setPause(foreign.client.id, { startDate: getDate(0), endDate: null });
+    const request = setPause(foreignScenario.client.id, { startDate: getDate(0), endDate: null });
 
     await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
-    expect((await clientRef.get()).data()).toEqual(foreign.client);
-    expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
+    expect((await clientRef.get()).data()).toEqual(foreignScenario.client);
+    expect(await foreignScenario.agency.readVisit(foreignScenario.visit.id)).toEqual(
+      foreignScenario.visit,
+    );
   });
 });
 

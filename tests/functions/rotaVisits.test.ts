@@ -26,7 +26,7 @@ const {
   updateVisit,
   cancelVisit,
 } = await createRotaScenario();
-const foreign = await createVisitScenario();
+const foreignScenario = await createVisitScenario();
 
 async function createVisit(
   overrides: Partial<VisitPlan> & { clientId: string },
@@ -316,31 +316,36 @@ describe("another organisation's ids", () => {
   const recurrence: VisitPlan['recurrence'] = { weekdays: [1], intervalWeeks: 1, endDate: null };
 
   it.each<[string, (ownVisit: Visit) => Promise<unknown>]>([
-    ['createVisit for its client', () => createVisit({ clientId: foreign.client.id })],
+    ['createVisit for its client', () => createVisit({ clientId: foreignScenario.client.id })],
     [
       'createVisit for its carer',
-      ({ clientId }) => createVisit({ clientId, carerId: foreign.carer.id }),
+      ({ clientId }) => createVisit({ clientId, carerId: foreignScenario.carer.id }),
     ],
     [
       'a recurring createVisit for its client',
-      () => createVisit({ clientId: foreign.client.id, recurrence }),
+      () => createVisit({ clientId: foreignScenario.client.id, recurrence }),
     ],
     [
       'a recurring createVisit for its carer',
-      ({ clientId }) => createVisit({ clientId, carerId: foreign.carer.id, recurrence }),
+      ({ clientId }) => createVisit({ clientId, carerId: foreignScenario.carer.id, recurrence }),
     ],
-    ['updateVisit of its visit', () => updateVisit(foreign.visit, { carerId: null })],
-    ['updateVisit to its carer', (visit) => updateVisit(visit, { carerId: foreign.carer.id })],
-    ['cancelVisit of its visit', () => cancelVisit(foreign.visit)],
-    ['addSecondCarer to its visit', () => addSecondCarer(foreign.visit, null)],
-    ['addSecondCarer with its carer', (visit) => addSecondCarer(visit, foreign.carer.id)],
+    ['updateVisit of its visit', () => updateVisit(foreignScenario.visit, { carerId: null })],
+    [
+      'updateVisit to its carer',
+      (visit) => updateVisit(visit, { carerId: foreignScenario.carer.id }),
+    ],
+    ['cancelVisit of its visit', () => cancelVisit(foreignScenario.visit)],
+    ['addSecondCarer to its visit', () => addSecondCarer(foreignScenario.visit, null)],
+    ['addSecondCarer with its carer', (visit) => addSecondCarer(visit, foreignScenario.carer.id)],
   ])('make %s fail and change nothing', async (_description, sendRequest) => {
     const { visit, clientId } = await addVisit();
 
     await expect(sendRequest(visit)).rejects.toMatchObject(NOT_FOUND);
 
     expect(await readClientVisits(clientId)).toEqual([visit]);
-    expect(await readClientVisits(foreign.client.id)).toEqual([]);
-    expect(await foreign.agency.readVisit(foreign.visit.id)).toEqual(foreign.visit);
+    expect(await readClientVisits(foreignScenario.client.id)).toEqual([]);
+    expect(await foreignScenario.agency.readVisit(foreignScenario.visit.id)).toEqual(
+      foreignScenario.visit,
+    );
   });
 });

@@ -9,7 +9,7 @@ import { toLocalDate } from '../time/zonedTime';
 import type { Visit } from '../visits/visit';
 import { CLIENTS } from './client';
 
-export const MAX_CARE_PLAN_LENGTH = 20_000;
+const MAX_CARE_PLAN_LENGTH = 20_000;
 const RECENT_UPDATE_DAYS = 30;
 
 /** One immutable version of a client's care plan. */

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
-import { localDateSchema, type LocalDate } from '../schema/fields';
+import { END_DATE_MESSAGE, localDateSchema, type LocalDate } from '../schema/fields';
 import { addLocalDays, formatLocalDate, getWeekStart } from '../time/zonedTime';
 
 const MAX_PERIOD_DAY_COUNT = 366;
@@ -23,7 +23,7 @@ export const periodSchema = z
   .object({ startDate: localDateSchema, endDate: localDateSchema })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
-    error: 'The last day can’t be before the first',
+    error: END_DATE_MESSAGE,
   })
   .refine((period) => getDayCount(period) <= MAX_PERIOD_DAY_COUNT, {
     path: ['endDate'],
@@ -42,7 +42,7 @@ export function getWeekPeriod(date: LocalDate): Period {
   return createPeriod(getWeekStart(date), DAYS_PER_WEEK);
 }
 
-export function getMonthPeriod(date: LocalDate): Period {
+function getMonthPeriod(date: LocalDate): Period {
   return createPeriod(formatLocalDate(date, 'yyyy-MM-01'), getDaysInMonth(parseISO(date)));
 }
 

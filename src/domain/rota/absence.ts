@@ -2,10 +2,14 @@ import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
 import { defineCallable, emptyOutputSchema } from '../schema/callable';
-import { localDateSchema, localTimeSchema, type LocalDate } from '../schema/fields';
+import {
+  END_DATE_MESSAGE,
+  localDateSchema,
+  localTimeSchema,
+  type LocalDate,
+} from '../schema/fields';
 import { staffIdSchema } from '../staff/staff';
 import { addLocalDays } from '../time/zonedTime';
-import { END_DATE_MESSAGE } from './visitSeries';
 
 const MAX_ABSENCE_DAYS = 28;
 

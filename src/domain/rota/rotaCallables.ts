@@ -2,11 +2,16 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as z from 'zod';
 
 import { defineCallable, emptyOutputSchema } from '../schema/callable';
-import { createOptionalTextSchema, idSchema, localDateSchema } from '../schema/fields';
+import {
+  createOptionalTextSchema,
+  END_DATE_MESSAGE,
+  idSchema,
+  localDateSchema,
+} from '../schema/fields';
 import { revisionSchema } from '../schema/revision';
 import { staffIdSchema } from '../staff/staff';
 import { newIdSchema, visitDetailsSchema } from './visitDetails';
-import { END_DATE_MESSAGE, recurrenceSchema } from './visitSeries';
+import { recurrenceSchema } from './visitSeries';
 
 export const MAX_ASSIGNMENT_COUNT = 50;
 

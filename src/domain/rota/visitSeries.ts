@@ -4,14 +4,18 @@ import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
 import { defineCollection } from '../schema/collection';
-import { defaultToNull, idSchema, localDateSchema, type LocalDate } from '../schema/fields';
+import {
+  defaultToNull,
+  END_DATE_MESSAGE,
+  idSchema,
+  localDateSchema,
+  type LocalDate,
+} from '../schema/fields';
 import { revisionedSchema } from '../schema/revision';
 import { addLocalDays, getIsoWeekday, getWeekStart } from '../time/zonedTime';
 import { newIdSchema, visitDetailsSchema } from './visitDetails';
 
 const GENERATION_HORIZON_DAYS = 28;
-
-export const END_DATE_MESSAGE = 'The last day can’t be before the first';
 
 export const recurrenceSchema = z.object({
   /** 1 for Monday to 7 for Sunday, in ascending order. */

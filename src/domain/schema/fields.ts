@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export const END_DATE_MESSAGE = 'The last day can’t be before the first';
+
 interface TimestampLike {
   toDate(): Date;
 }

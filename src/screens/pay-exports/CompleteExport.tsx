@@ -8,6 +8,7 @@ import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
+import { ProgressCard } from '@/src/components/shared/ProgressCard';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import { Statistic, StatisticRow } from '@/src/components/shared/Statistic';
 import { useSession } from '@/src/context/SessionContext';
@@ -20,8 +21,6 @@ import { useFetchedData } from '@/src/hooks/useFetchedData';
 import { useFormatByline } from '@/src/hooks/useFormatByline';
 import { useShareFile } from '@/src/hooks/useShareFile';
 import { fetchExportContent } from '@/src/services/pay/fetchExportContent';
-
-import { ProgressCard } from './ProgressCard';
 
 const EXPORT_TEXTS = {
   payroll: {

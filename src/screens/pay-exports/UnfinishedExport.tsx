@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useRefreshTotals } from '@/src/components/pay/payQueries';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { ProgressCard } from '@/src/components/shared/ProgressCard';
 import { useServices } from '@/src/context/ServicesContext';
 import { Text } from '@/src/design-system/Text';
 import type { PayExport } from '@/src/domain/pay/payExport';
@@ -10,8 +11,6 @@ import { formatCount } from '@/src/domain/text/format';
 import { useIsOnline } from '@/src/hooks/useSyncState';
 import { getRefusalDetails } from '@/src/services/firestore/errors';
 import { finishExport } from '@/src/services/pay/finishExport';
-
-import { ProgressCard } from './ProgressCard';
 
 /** Continues `payExport` when it mounts, and again each time the connection returns. */
 export function UnfinishedExport({ payExport }: { payExport: PayExport }) {

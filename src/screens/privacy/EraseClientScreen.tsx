@@ -6,6 +6,7 @@ import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { Button } from '@/src/components/shared/Button';
 import { EmptyState } from '@/src/components/shared/EmptyState';
+import { ProgressCard } from '@/src/components/shared/ProgressCard';
 import { Screen } from '@/src/components/shared/Screen';
 import { playSuccessHaptic } from '@/src/design-system/haptics';
 import { Text } from '@/src/design-system/Text';
@@ -15,7 +16,6 @@ import { formatCount } from '@/src/domain/text/format';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 
-import { ProgressCard } from '../pay-exports/ProgressCard';
 import { ERASURE_TITLE, ErasureForm } from './ErasureForm';
 
 export function EraseClientScreen() {

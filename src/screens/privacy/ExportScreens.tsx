@@ -4,6 +4,7 @@ import { RecordLoader } from '@/src/components/data/RecordLoader';
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { Card } from '@/src/components/shared/Card';
 import { IconCircle } from '@/src/components/shared/IconCircle';
+import { ProgressCard } from '@/src/components/shared/ProgressCard';
 import { Screen } from '@/src/components/shared/Screen';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import type { IconName } from '@/src/design-system/Icon';
@@ -20,7 +21,6 @@ import {
   isDownloadComplete,
 } from '@/src/services/privacy/dataDownload';
 
-import { ProgressCard } from '../pay-exports/ProgressCard';
 import { ExportResult } from './ExportResult';
 import { SubjectCard } from './SubjectCard';
 import { useDataDownload } from './useDataDownload';

@@ -95,10 +95,10 @@ function describeStoredClient({ archived, address }: Client): string {
 }
 
 function formatSummary({ address, dateOfBirth, phone, warnings }: ClientDetails): string {
-  const facts = compact([
+  const summaryParts = compact([
     dateOfBirth && `Born ${formatDateWithYear(dateOfBirth)}`,
     phone,
     ...warnings.map(formatWarning),
   ]);
-  return compact([address, facts.join(' · ')]).join('\n');
+  return compact([address, summaryParts.join(' · ')]).join('\n');
 }

@@ -80,10 +80,10 @@ export async function previewStaff(
 
     skipReasonsByEmail.set(email, `Same e-mail address as row ${rowNumber}`);
     emailsByName.set(toNameKey(displayName), email);
-    const facts = compact([ROLE_LABELS[role], TRAVEL_MODE_LABELS[travelMode], phone]);
+    const summaryParts = compact([ROLE_LABELS[role], TRAVEL_MODE_LABELS[travelMode], phone]);
     return {
       status: 'new',
-      summary: `${email}\n${facts.join(' · ')}`,
+      summary: `${email}\n${summaryParts.join(' · ')}`,
       warnings: role === 'manager' ? ['As a manager, they will see every client’s records'] : [],
       record: { kind: 'staff', details },
     };

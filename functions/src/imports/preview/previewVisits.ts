@@ -94,11 +94,11 @@ function getRowWarnings({ client, clientAddress, startTime, endTime }: VisitRow)
 
 function formatSummary(row: VisitRow): string {
   const { carer, secondCarer, tasks, startDate, endDate } = row;
-  const facts = compact([
+  const summaryParts = compact([
     compact([carer?.displayName ?? 'Unassigned', secondCarer?.displayName]).join(' and '),
     tasks.length > 0 && formatCount(tasks.length, 'task'),
     startDate && `from ${formatDateWithYear(startDate)}`,
     endDate && `until ${formatDateWithYear(endDate)}`,
   ]);
-  return `${formatRecurrence(row)} · ${row.startTime}–${row.endTime}\n${facts.join(' · ')}`;
+  return `${formatRecurrence(row)} · ${row.startTime}–${row.endTime}\n${summaryParts.join(' · ')}`;
 }

@@ -44,9 +44,11 @@ export function findHeader(sheets: readonly Sheet[], columns: Record<string, Col
       columnIndexesByKey: matchHeadings(cells, columns),
     })),
   );
-  const complete = candidates.filter((header) => getMissingHeadings(header, columns).length === 0);
+  const completeHeaders = candidates.filter(
+    (header) => getMissingHeadings(header, columns).length === 0,
+  );
   const header = maxBy(
-    complete.length > 0 ? complete : candidates,
+    completeHeaders.length > 0 ? completeHeaders : candidates,
     (candidate) => candidate.columnIndexesByKey.size,
   );
   if (!header) {

@@ -20,7 +20,7 @@ import { getTable, updateTable } from './updateTable';
 /** Applies separately to a staff member's own conversations and to those that managers share. */
 const MAX_CONVERSATIONS = 200;
 /** The number of most recent conversations whose messages are cached for offline use. */
-export const CACHED_THREAD_COUNT = 10;
+const CACHED_THREAD_COUNT = 10;
 
 /** Caches the conversations that the current role may read, and the messages of the most recent. */
 export function subscribeToConversations(context: SubscriptionContext): Unsubscribe {

@@ -1,7 +1,7 @@
-import { Card } from '@/src/components/shared/Card';
-import { IconCircle } from '@/src/components/shared/IconCircle';
-import { ListItem } from '@/src/components/shared/ListItem';
-import { ProgressBar } from '@/src/components/shared/ProgressBar';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { ListItem } from './ListItem';
+import { ProgressBar } from './ProgressBar';
 
 export function ProgressCard({
   title,
