@@ -54,7 +54,7 @@ test('an alert during a visit', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(carer.email);
-  await page.getByRole('button', { name: /^Current visit: Margaret/ }).click();
+  await page.getByRole('button', { name: 'Continue visit' }).click();
   await page.getByRole('button', { name: 'Raise alert' }).click();
   await page.getByRole('button', { name: 'Send alert' }).click();
   await expect(page.getByText('Say what happened')).toBeVisible();
@@ -94,7 +94,7 @@ test('an SOS with no signal', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(carer.email);
-  await expect(page.getByRole('button', { name: /^Current visit: Margaret/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue visit' })).toBeVisible();
 
   // A running countdown would end before every variant is captured.
   await page.evaluate(async () => {

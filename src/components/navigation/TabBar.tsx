@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { spacing } from '@/src/design-system/tokens';
 
+import { IsPinnedContext } from '../shared/IsPinnedContext';
 import { TabBarItem, type TabAppearance } from './TabBarItem';
 
 const ACCESSORY_MARGIN = spacing.sm;
@@ -37,7 +38,7 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs, accessory 
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View style={styles.topEdge} />
-      {accessory}
+      <IsPinnedContext value>{accessory}</IsPinnedContext>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs.map(({ name, ...appearance }) => {
           const route = state.routes.find((candidate) => candidate.name === name);

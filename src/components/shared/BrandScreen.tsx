@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Text } from '@/src/design-system/Text';
-import { radius, spacing } from '@/src/design-system/tokens';
+import { FIXED_CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/src/design-system/tokens';
 
 import { BottomPanel } from './BottomPanel';
 import { BrandMark } from './BrandMark';
@@ -34,7 +34,12 @@ export function BrandScreen({ tagline, children }: BrandScreenProps) {
             Homeround
           </Text>
           {tagline ? (
-            <Text color="muted" align="center" style={styles.tagline}>
+            <Text
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
+              style={styles.tagline}
+            >
               {tagline}
             </Text>
           ) : null}

@@ -9,6 +9,8 @@ import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import type { Option, OptionValue } from './option';
 import { Touchable } from './Touchable';
 
+const MAX_LARGE_TEXT_TABS_PER_ROW = 3;
+
 interface CountTabsProps<Value extends OptionValue> {
   options: readonly (Option<Value> & { count: number; tone: Tone })[];
   value: Value;
@@ -22,7 +24,7 @@ export function CountTabs<Value extends OptionValue>({
   onChange,
 }: CountTabsProps<Value>) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isHalfWidth = useIsLargeText() && options.length > MAX_LARGE_TEXT_TABS_PER_ROW;
 
   function selectValue(selectedValue: Value) {
     playSelectionHaptic();
@@ -42,7 +44,7 @@ export function CountTabs<Value extends OptionValue>({
             aria-label={`${option.label}, ${option.count}`}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.tab, isLargeText && styles.halfWidth, isSelected && styles.selected]}
+            style={[styles.tab, isHalfWidth && styles.halfWidth, isSelected && styles.selected]}
           >
             <Text variant="title" color={color} tone={isSelected ? undefined : option.tone}>
               {option.count.toLocaleString('en-GB')}

@@ -1,16 +1,24 @@
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
-import { fontFamilies, radius, sizes } from '@/src/design-system/tokens';
+import {
+  FIXED_CONTROL_MAX_FONT_SCALE,
+  fontFamilies,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+} from '@/src/design-system/tokens';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { useTheme } from '@/src/design-system/useTheme';
 
 import type { LabeledAction } from './Button';
 import { ErrorAnnouncement } from './ErrorAnnouncement';
 import { getToneIcon } from './getToneIcon';
+import { IsPinnedContext } from './IsPinnedContext';
 import { Touchable } from './Touchable';
 
 interface InlineMessageProps {
@@ -27,7 +35,9 @@ export function InlineMessage({
   action,
 }: InlineMessageProps) {
   const { tones } = useTheme();
-  const Container = useIsLargeText() ? Column : Row;
+  const isPinned = use(IsPinnedContext);
+  const maxFontScale = isPinned ? FIXED_CONTROL_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const Container = useIsLargeText() && !isPinned ? Column : Row;
   return (
     <Container style={[styles.container, { backgroundColor: tones[tone].tint }]}>
       <Row style={styles.message}>
@@ -36,6 +46,7 @@ export function InlineMessage({
           role={tone === 'danger' ? 'alert' : undefined}
           aria-live="polite"
           variant="message"
+          maxFontSizeMultiplier={maxFontScale}
           tone={tone}
         >
           {message}
@@ -44,7 +55,13 @@ export function InlineMessage({
       </Row>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="message" tone={tone} align="right" style={styles.actionLabel}>
+          <Text
+            variant="message"
+            maxFontSizeMultiplier={maxFontScale}
+            tone={tone}
+            align="right"
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
 import { sizes, spacing } from '@/src/design-system/tokens';
-import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import type { PressHandler } from './usePressGuard';
-
-const MIN_INLINE_WINDOW_WIDTH = 350;
 
 interface ListItemProps extends Pick<
   ViewProps,
@@ -44,8 +42,7 @@ export function ListItem({
   isCompact = false,
   ...accessibilityProps
 }: ListItemProps) {
-  const isLargeText = useIsLargeText();
-  const isStacked = useWindowDimensions().width < MIN_INLINE_WINDOW_WIDTH || isLargeText;
+  const isStacked = useIsNarrowLayout();
   const style = [styles.content, !isCompact && styles.padded];
   const content = (
     <>

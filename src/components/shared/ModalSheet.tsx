@@ -160,7 +160,7 @@ function PresentedSheet({
               style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
             >
               {children}
-              {footer}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
             </View>
           </BottomSheetScrollView>
         </OverlayLayer>
@@ -198,4 +198,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.border,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { gap: spacing.sm, marginTop: spacing.xs },
 }));

@@ -13,6 +13,7 @@ import { sizes, spacing } from '@/src/design-system/tokens';
 
 import { ActionFooter } from './ActionFooter';
 import { BackButton } from './BackButton';
+import { IsPinnedContext } from './IsPinnedContext';
 import { ScrollPaddingContext } from './ScrollPaddingContext';
 import { useSnackbarOffset } from './Snackbar';
 import { TitleBar } from './TitleBar';
@@ -84,7 +85,7 @@ export function Screen({
           leading={!isTabRoot && <BackButton onPress={onBack} />}
           actions={headerActions}
         />
-        {notice}
+        <IsPinnedContext value>{notice}</IsPinnedContext>
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView

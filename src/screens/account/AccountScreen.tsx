@@ -1,11 +1,12 @@
-import { Avatar } from '@/src/components/shared/Avatar';
-import { Card } from '@/src/components/shared/Card';
+import { StyleSheet, View } from 'react-native';
+
 import { DetailRow } from '@/src/components/shared/DetailRow';
-import { Divider } from '@/src/components/shared/Divider';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
+import { ListCard } from '@/src/components/shared/ListCard';
+import { PersonHeader } from '@/src/components/shared/PersonHeader';
 import { Screen } from '@/src/components/shared/Screen';
-import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
+import { spacing } from '@/src/design-system/tokens';
 import { GEOCODING_CREDITS } from '@/src/domain/geo/geocoding';
 import { TRAVEL_MODE_LABELS } from '@/src/domain/geo/travel';
 import { ROLE_LABELS } from '@/src/domain/staff/staff';
@@ -20,19 +21,14 @@ export function AccountScreen() {
 
   return (
     <Screen isTabRoot={!isManager} title="Account" subtitle={organisation.name}>
-      <Card gap="md">
-        <Row gap="md">
-          <Avatar name={staff.displayName} size="huge" />
-          <Column flex={1}>
-            <Text variant="title">{staff.displayName}</Text>
-            <Text variant="meta">{staff.email}</Text>
-          </Column>
-        </Row>
-        <Divider />
+      <ListCard>
+        <View style={styles.header}>
+          <PersonHeader name={staff.displayName} subtitle={staff.email} />
+        </View>
         <DetailRow label="Role" value={ROLE_LABELS[staff.role]} />
         <DetailRow label="Phone" value={staff.phone ?? 'Not set'} />
-        <DetailRow label="Travel" value={TRAVEL_MODE_LABELS[staff.travelMode]} />
-      </Card>
+        <DetailRow label="Travels by" value={TRAVEL_MODE_LABELS[staff.travelMode]} />
+      </ListCard>
       {isManager && (
         <InlineMessage
           tone="warning"
@@ -48,3 +44,5 @@ export function AccountScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingVertical: spacing.lg } });

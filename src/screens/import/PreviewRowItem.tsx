@@ -15,10 +15,10 @@ export function PreviewRowItem({ row }: { row: PreviewRow }) {
   const styles = useStyles();
   return (
     <Column accessible gap="xs" style={styles.row}>
-      <Row gap="sm">
-        <Text variant="bodyStrong" flex={1}>
-          {row.title}
-        </Text>
+      <Row gap="sm" align="baseline">
+        <Column flex={1}>
+          <Text variant="bodyStrong">{row.title}</Text>
+        </Column>
         <Text variant="label">Row {row.rowNumber}</Text>
       </Row>
       <Column gap="sm">

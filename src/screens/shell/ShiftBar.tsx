@@ -8,11 +8,11 @@ import { useSession } from '@/src/context/SessionContext';
 import { playSuccessHaptic } from '@/src/design-system/haptics';
 import { isUnacknowledgedSos } from '@/src/domain/tracking/duty';
 import { isOnVisitDay } from '@/src/domain/visits/visit';
-import { useIsOnDuty, useLocationUpdateStatus } from '@/src/hooks/useDuty';
+import { useIsOnDuty } from '@/src/hooks/useDuty';
 import { useNow } from '@/src/hooks/useNow';
 import { useRecords } from '@/src/hooks/useRecords';
 
-import { SHARING_LABELS } from './sharingLabels';
+import { SharingStatusBar } from './SharingStatusBar';
 
 export function ShiftBar() {
   return useIsOnDuty() ? <OnShiftBar /> : <OffShiftBar />;
@@ -49,9 +49,7 @@ function OnShiftBar() {
   const { shift } = useSession();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const updateStatus = useLocationUpdateStatus();
   const hasUnacknowledgedSos = useRecords('alerts', isUnacknowledgedSos).length > 0;
-  const isLimited = updateStatus === 'not_permitted' || updateStatus === 'foreground_only';
 
   async function endShift(): Promise<void> {
     if (hasUnacknowledgedSos) {
@@ -70,11 +68,6 @@ function OnShiftBar() {
   }
 
   return (
-    <InlineMessage
-      tone={isLimited ? 'warning' : 'success'}
-      icon="location-dot"
-      message={`On shift · ${SHARING_LABELS[updateStatus]}`}
-      action={{ label: 'End shift', onPress: endShift }}
-    />
+    <SharingStatusBar dutyLabel="On shift" action={{ label: 'End shift', onPress: endShift }} />
   );
 }

@@ -1,11 +1,9 @@
-import { Avatar } from '@/src/components/shared/Avatar';
 import { Card } from '@/src/components/shared/Card';
 import { IconButton } from '@/src/components/shared/IconButton';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListItem } from '@/src/components/shared/ListItem';
+import { PersonHeader } from '@/src/components/shared/PersonHeader';
 import { TRAVEL_MODE_ICONS } from '@/src/components/visits/travelModeIcons';
-import { Column, Row } from '@/src/design-system/layout';
-import { Text } from '@/src/design-system/Text';
 import { TRAVEL_MODE_LABELS } from '@/src/domain/geo/travel';
 import { ROLE_LABELS, type Staff } from '@/src/domain/staff/staff';
 import { formatDateWithYear } from '@/src/domain/time/format';
@@ -21,25 +19,22 @@ export function StaffCard({ staff }: { staff: Staff }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={displayName} size="huge" />
-        <Column flex={1}>
-          <Text variant="title">{displayName}</Text>
-          <Text variant="meta">{`${ROLE_LABELS[staff.role]} · ${joinedAt ? 'Joined' : 'Invited'} ${date}`}</Text>
-        </Column>
-      </Row>
+      <PersonHeader
+        name={displayName}
+        subtitle={`${ROLE_LABELS[staff.role]} · ${joinedAt ? 'Joined' : 'Invited'} ${date}`}
+      />
       <ListItem
         isCompact
         leading={<IconCircle icon="envelope" tone="neutral" />}
-        title={staff.email}
-        subtitle="Google account for signing in"
+        title="Google sign-in"
+        subtitle={staff.email}
       />
       {phone !== null && (
         <ListItem
           isCompact
           leading={<IconCircle icon="mobile-screen" tone="neutral" />}
-          title={phone}
-          subtitle="Phone"
+          title="Phone"
+          subtitle={phone}
           action={
             <IconButton
               icon="phone"
@@ -52,8 +47,8 @@ export function StaffCard({ staff }: { staff: Staff }) {
       <ListItem
         isCompact
         leading={<IconCircle icon={TRAVEL_MODE_ICONS[travelMode]} tone="neutral" />}
-        title={TRAVEL_MODE_LABELS[travelMode]}
-        subtitle="Travel between visits"
+        title="Travels by"
+        subtitle={TRAVEL_MODE_LABELS[travelMode]}
       />
     </Card>
   );

@@ -75,6 +75,7 @@ function StaffListItem({ staff }: { staff: Staff }) {
       title={staff.displayName}
       subtitle={staff.phone ? `${roleLabel} · ${staff.phone}` : roleLabel}
       trailing={getAccountStatus(staff) === 'invited' && <Chip tone="warning" label="Invited" />}
+      hasChevron
       onPress={() => router.push(`/staff/${staff.id}`)}
     />
   );

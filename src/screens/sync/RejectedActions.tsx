@@ -2,6 +2,7 @@ import { ListCard } from '@/src/components/shared/ListCard';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import { ActionListItem } from '@/src/components/sync/ActionListItem';
 import { useSession } from '@/src/context/SessionContext';
+import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { useSyncState } from '@/src/hooks/useSyncState';
 
@@ -13,14 +14,16 @@ export function RejectedActions() {
   const actionIds = rejectedActions.map(({ action }) => action.id);
   return (
     <>
-      <SectionHeader
-        title="Not accepted"
-        action={{ label: 'Dismiss', onPress: () => sync.dismissRejectedActions(actionIds) }}
-      />
-      <Text variant="meta">
-        The office has a copy of every care record here. You can send a message again from its
-        conversation.
-      </Text>
+      <Column>
+        <SectionHeader
+          title="Not accepted"
+          action={{ label: 'Dismiss', onPress: () => sync.dismissRejectedActions(actionIds) }}
+        />
+        <Text variant="meta">
+          The office has a copy of every care record here. You can send a message again from its
+          conversation.
+        </Text>
+      </Column>
       <ListCard>
         {rejectedActions.map(({ action, reason }) => (
           <ActionListItem key={action.id} action={action} reason={reason} />

@@ -1,7 +1,6 @@
-import { Card } from '@/src/components/shared/Card';
 import { DetailRow } from '@/src/components/shared/DetailRow';
-import { Divider } from '@/src/components/shared/Divider';
 import { IconCircle } from '@/src/components/shared/IconCircle';
+import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { formatCount } from '@/src/domain/text/format';
 import { formatRelativeDateTime } from '@/src/domain/time/format';
@@ -16,28 +15,25 @@ export function SyncStatusCard({ unsentCount }: { unsentCount: number }) {
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
 
   return (
-    <Card gap="md">
+    <ListCard>
       {unsentCount === 0 ? (
         <ListItem
-          isCompact
           leading={<IconCircle size="large" icon="check" tone="success" />}
           title="Everything is sent"
           subtitle="The office has all that you recorded."
         />
       ) : (
         <ListItem
-          isCompact
           leading={<IconCircle size="large" icon="cloud-arrow-up" tone="warning" />}
           title={`${formatCount(unsentCount, 'update')} saved on this phone`}
           subtitle="They are sent in order, with their original times, as soon as there is a connection."
         />
       )}
-      <Divider />
       <DetailRow label="Connection" value={isOnline ? 'Online' : 'Offline'} />
       <DetailRow
         label="Last synced"
         value={lastSyncedAt ? formatRelativeDateTime(lastSyncedAt, now, timeZone) : 'Not yet'}
       />
-    </Card>
+    </ListCard>
   );
 }

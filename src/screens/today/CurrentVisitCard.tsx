@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
 
 import { Button } from '@/src/components/shared/Button';
+import { ButtonRow } from '@/src/components/shared/ButtonRow';
 import { HeroCard } from '@/src/components/shared/HeroCard';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
 import { Icon } from '@/src/design-system/Icon';
@@ -51,7 +52,7 @@ export function CurrentVisitCard({ visit, plannedTravel, now }: CurrentVisitCard
           <TravelToClient client={client} plannedTravel={plannedTravel} />
         )}
       </Row>
-      <Row gap="sm" wrap>
+      <ButtonRow>
         <Button
           isCompact
           isExpanded
@@ -65,7 +66,7 @@ export function CurrentVisitCard({ visit, plannedTravel, now }: CurrentVisitCard
           label="Map"
           onPress={() => router.push(`/visits/${visit.id}/map`)}
         />
-      </Row>
+      </ButtonRow>
     </HeroCard>
   );
 }

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ChoiceChips } from '@/src/components/form/ChoiceChips';
 import { LabeledTextInput } from '@/src/components/form/LabeledTextInput';
 import { Button } from '@/src/components/shared/Button';
+import { ButtonRow } from '@/src/components/shared/ButtonRow';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { playErrorHaptic } from '@/src/design-system/haptics';
-import { Row } from '@/src/design-system/layout';
 import type { TaskMark } from '@/src/domain/sync/visitRequests';
 import { reasonNotDoneSchema, type Task, type TaskResult } from '@/src/domain/visits/visit';
 
@@ -37,7 +37,7 @@ export function TaskSheet({ task, result, onMark, onClose }: TaskSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <Row gap="sm" wrap>
+          <ButtonRow>
             <Button
               variant="secondary"
               icon="check"
@@ -45,7 +45,7 @@ export function TaskSheet({ task, result, onMark, onClose }: TaskSheetProps) {
               onPress={() => onMark({ done: true, reasonNotDone: null })}
             />
             <Button isExpanded label="Mark as not done" onPress={markNotDone} />
-          </Row>
+          </ButtonRow>
           {typeof result?.done === 'boolean' && (
             <Button
               variant="text"
