@@ -35,7 +35,8 @@ test('the diary, the availability form and rota changes', async ({ openPhone }) 
   await phone.signIn(amy.email);
 
   await page.getByRole('tab', { name: 'Diary' }).click();
-  await expect(page.getByText(/^Chapel Allerton/).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Edith Barnes/ }).first()).toBeVisible();
+  await expect(page.getByText('Visit', { exact: true }).filter({ visible: true })).toHaveCount(0);
   await phone.capture('today');
 
   await phone.goToRoute(`/diary?date=${getDate(5)}`);

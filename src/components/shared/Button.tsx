@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
@@ -5,8 +6,15 @@ import { useForegroundColor, type ForegroundProps } from '@/src/design-system/fo
 import { Icon, type IconName } from '@/src/design-system/Icon';
 import { Text } from '@/src/design-system/Text';
 import { brandColors } from '@/src/design-system/themes';
-import { radius, sizes, spacing } from '@/src/design-system/tokens';
+import {
+  FIXED_CONTROL_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@/src/design-system/tokens';
 
+import { IsPinnedContext } from './IsPinnedContext';
 import { Touchable } from './Touchable';
 import { usePressGuard, type PressHandler } from './usePressGuard';
 
@@ -52,6 +60,7 @@ export function Button({
   const { handlePress, isLocked, isPending } = usePressGuard(onPress);
   const foreground: ForegroundProps = isDisabled ? { color: 'muted' } : FOREGROUNDS[variant];
   const spinnerColor = useForegroundColor(foreground);
+  const maxFontScale = use(IsPinnedContext) ? FIXED_CONTROL_MAX_FONT_SCALE : MAX_FONT_SCALE;
   const isBusy = isLoading || isPending;
   const isLink = variant === 'text' || variant === 'dangerText';
 
@@ -71,7 +80,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={spinnerColor} />}
       {!isBusy && icon !== undefined && <Icon name={icon} {...foreground} />}
-      <Text variant="bodyStrong" align="center" {...foreground}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+        {...foreground}
+      >
         {label}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import type { IconName } from '@/src/design-system/Icon';
 import { radius } from '@/src/design-system/tokens';
 
 import { Button, type LabeledAction } from './Button';
+import { IsPinnedContext } from './IsPinnedContext';
 
 interface FloatingButtonProps extends LabeledAction {
   icon?: IconName;
@@ -15,7 +16,9 @@ export function FloatingButton({ icon = 'plus', ...action }: FloatingButtonProps
   const styles = useStyles();
   return (
     <View style={styles.shadow}>
-      <Button icon={icon} {...action} />
+      <IsPinnedContext value>
+        <Button icon={icon} {...action} />
+      </IsPinnedContext>
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function DeleteButtons({ entry, onDeleted }: DeleteButtonsProps) {
       {hasRepeats && (
         <InlineMessage
           icon="repeat"
-          message="This entry repeats weekly. Saving changes this day only."
+          message="This entry repeats weekly. Your changes apply to this day only."
         />
       )}
       <Column>

@@ -21,7 +21,6 @@ interface DiaryVisitItemProps {
 export function DiaryVisitItem({ visit, hasConflict, now }: DiaryVisitItemProps) {
   const timeZone = useTimeZone();
   const client = useRecord('clients', visit.clientId);
-  const address = client && splitAddress(client.address);
   const status = getVisitStatus(visit, now);
   const formatWeekday = (instant: Date) => formatInTimeZone(instant, timeZone, 'EEE');
 
@@ -31,7 +30,7 @@ export function DiaryVisitItem({ visit, hasConflict, now }: DiaryVisitItemProps)
       title={client?.name ?? 'Visit'}
       subtitle={
         <Column>
-          {address && <Text variant="meta">{address.locality || address.street}</Text>}
+          {client && <Text variant="meta">{splitAddress(client.address).street}</Text>}
           {visit.scheduledEnd > visit.dayEnd && (
             <Text variant="metaStrong" tone="purple">
               Overnight, {formatWeekday(visit.scheduledStart)} to{' '}
