@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/src/design-system/layout';
-import { Text } from '@/src/design-system/Text';
+import { spacing } from '@/src/design-system/tokens';
 import type { Client } from '@/src/domain/clients/client';
+import { formatAddress } from '@/src/domain/clients/formatClient';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 
 import { WarningChips } from '../clients/WarningChips';
@@ -15,25 +17,26 @@ export function ClientLinkItem({ client }: { client: Client }) {
   const externalApps = useExternalApps();
   const { phone } = client;
   return (
-    <ListItem
-      leading={<Avatar name={client.name} />}
-      title={client.name}
-      subtitle={
-        <Column gap="xs">
-          <Text variant="meta">{client.address}</Text>
-          <WarningChips warnings={client.warnings} />
-        </Column>
-      }
-      action={
-        phone !== null && (
-          <IconButton
-            icon="phone"
-            label={`Call ${client.name}`}
-            onPress={() => externalApps.callPhone(phone)}
-          />
-        )
-      }
-      onPress={() => router.push(`/clients/${client.id}`)}
-    />
+    <Column gap="sm" style={styles.item}>
+      <ListItem
+        isCompact
+        leading={<Avatar name={client.name} />}
+        title={client.name}
+        subtitle={formatAddress(client.address)}
+        action={
+          phone !== null && (
+            <IconButton
+              icon="phone"
+              label={`Call ${client.name}`}
+              onPress={() => externalApps.callPhone(phone)}
+            />
+          )
+        }
+        onPress={() => router.push(`/clients/${client.id}`)}
+      />
+      <WarningChips warnings={client.warnings} />
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ item: { paddingVertical: spacing.md } });

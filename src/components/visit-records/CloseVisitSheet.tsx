@@ -15,10 +15,10 @@ import { SubmitButton } from '../data/SubmitButton';
 import { ControlledDateInput } from '../form/ControlledDateInput';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { ControlledTimeInput } from '../form/ControlledTimeInput';
-import { FieldRow } from '../form/FieldRow';
 import { InlineMessage } from '../shared/InlineMessage';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
+import { DateTimeRow } from './DateTimeRow';
 
 export function CloseVisitSheet({ visit, onClose }: { visit: Visit; onClose: () => void }) {
   const now = useNow();
@@ -65,10 +65,10 @@ export function CloseVisitSheet({ visit, onClose }: { visit: Visit; onClose: () 
         tone="warning"
         message="Check first that the carer is safe. The leaving time is final, and is used for their pay."
       />
-      <FieldRow>
-        <ControlledDateInput control={control} name="departureDate" label="Left on" />
-        <ControlledTimeInput control={control} name="departureTime" label="Left at" />
-      </FieldRow>
+      <DateTimeRow
+        dateInput={<ControlledDateInput control={control} name="departureDate" label="Left on" />}
+        timeInput={<ControlledTimeInput control={control} name="departureTime" label="Left at" />}
+      />
       <ControlledTextInput
         control={control}
         name="reason"

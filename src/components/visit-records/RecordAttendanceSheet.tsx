@@ -12,10 +12,10 @@ import { SubmitButton } from '../data/SubmitButton';
 import { ControlledDateInput } from '../form/ControlledDateInput';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { ControlledTimeInput } from '../form/ControlledTimeInput';
-import { FieldRow } from '../form/FieldRow';
 import { CarerSelectInput } from '../rota/CarerSelectInput';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
+import { DateTimeRow } from './DateTimeRow';
 
 interface RecordAttendanceSheetProps {
   visit: Visit;
@@ -78,14 +78,14 @@ export function RecordAttendanceSheet({
         onChange={carer.field.onChange}
         error={carer.fieldState.error?.message}
       />
-      <FieldRow>
-        <ControlledDateInput control={control} name="arrivalDate" label="Arrived on" />
-        <ControlledTimeInput control={control} name="arrivalTime" label="Arrived at" />
-      </FieldRow>
-      <FieldRow>
-        <ControlledDateInput control={control} name="departureDate" label="Left on" />
-        <ControlledTimeInput control={control} name="departureTime" label="Left at" />
-      </FieldRow>
+      <DateTimeRow
+        dateInput={<ControlledDateInput control={control} name="arrivalDate" label="Arrived on" />}
+        timeInput={<ControlledTimeInput control={control} name="arrivalTime" label="Arrived at" />}
+      />
+      <DateTimeRow
+        dateInput={<ControlledDateInput control={control} name="departureDate" label="Left on" />}
+        timeInput={<ControlledTimeInput control={control} name="departureTime" label="Left at" />}
+      />
       <ControlledTextInput
         control={control}
         name="reason"

@@ -11,6 +11,11 @@ export function splitAddress(address: string): { street: string; locality: strin
   return { street, locality: otherLines.join(', ') };
 }
 
+/** Puts a no-break space in the postcode of `address`, so that it stays on one line. */
+export function formatAddress(address: string): string {
+  return address.replace(/ (\d[A-Z]{2})$/i, '\u00A0$1');
+}
+
 export function formatWarning({ kind, detail }: ClientWarning): string {
   switch (kind) {
     case 'allergy':

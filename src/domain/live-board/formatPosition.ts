@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { compact } from 'es-toolkit/array/compact';
 
 import type { Client } from '../clients/client';
-import { splitAddress } from '../clients/formatClient';
+import { formatAddress, splitAddress } from '../clients/formatClient';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
 import { formatMeters, formatMiles } from '../geo/formatDistance';
 import type { Position } from '../geo/positionFix';
@@ -15,7 +15,7 @@ export function formatLocation(position: Coordinates, client: Client | undefined
   if (!client) return formatCoordinates(position);
 
   const meters = getDistanceMeters(position, client);
-  if (meters <= client.geofenceMeters) return client.address;
+  if (meters <= client.geofenceMeters) return formatAddress(client.address);
   const distance = meters < MAX_DISTANCE_IN_METERS ? formatMeters(meters) : formatMiles(meters);
   return `${distance} from ${splitAddress(client.address).street}`;
 }

@@ -108,8 +108,9 @@ function PositionListItem({
           )}
           <Text variant="meta">{formatPhoneStatus(position, batteryPercent, now, timeZone)}</Text>
           <Text selectable variant="meta">
-            {formatCoordinates(position)} · within {formatMeters(position.accuracyM)}
+            {formatCoordinates(position)}
           </Text>
+          <Text variant="meta">Accurate to {formatMeters(position.accuracyM)}</Text>
         </Column>
       }
     />

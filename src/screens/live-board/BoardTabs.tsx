@@ -13,11 +13,10 @@ interface BoardTabsProps {
 }
 
 export function BoardTabs({ unfinishedVisits, completedCount, value, onChange }: BoardTabsProps) {
-  const options = TABS.map((tab) => ({
-    value: tab,
-    label: VISIT_STATUS_LABELS[tab],
-    tone: VISIT_STATUS_TONES[tab],
-    count: tab === 'completed' ? completedCount : unfinishedVisits[tab].length,
-  }));
+  const options = TABS.map((tab) => {
+    const count = tab === 'completed' ? completedCount : unfinishedVisits[tab].length;
+    const tone = count === 0 ? 'neutral' : VISIT_STATUS_TONES[tab];
+    return { value: tab, label: VISIT_STATUS_LABELS[tab], tone, count };
+  });
   return <CountTabs options={options} value={value} onChange={onChange} />;
 }

@@ -1,3 +1,5 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import { CallStaffButton } from '@/src/components/live/CallStaffButton';
 import { MessageStaffButton } from '@/src/components/live/MessageStaffButton';
 import { PositionMap } from '@/src/components/live/PositionMap';
@@ -9,7 +11,8 @@ import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { VisitLinkItem } from '@/src/components/visit-records/VisitLinkItem';
 import { Row } from '@/src/design-system/layout';
 import type { Alert } from '@/src/domain/alerts/alert';
-import { formatCarerStatus, type ActiveCarer } from '@/src/domain/live-board/activeCarers';
+import type { ActiveCarer } from '@/src/domain/live-board/activeCarers';
+import { formatDuration } from '@/src/domain/time/format';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 
@@ -23,7 +26,7 @@ interface CarerSheetProps {
 }
 
 export function CarerSheet({ carer, sosAlerts, now, onClose }: CarerSheetProps) {
-  const { staffId, position, visit, status } = carer;
+  const { staffId, position, visit, status, lastSeenAt } = carer;
   const getStaffName = useGetStaffName();
   const client = useClientById(visit?.clientId);
 
@@ -43,7 +46,7 @@ export function CarerSheet({ carer, sosAlerts, now, onClose }: CarerSheetProps) 
       {status === 'stale' && (
         <InlineMessage
           tone="warning"
-          message={`${formatCarerStatus(carer, now)} without a position. Their phone may have no signal, so call to check.`}
+          message={`No position for ${formatDuration(differenceInMinutes(now, lastSeenAt))}. Their phone may have no signal, so call to check.`}
         />
       )}
       {position && (

@@ -40,7 +40,7 @@ export function SelectedCarersSheet({
       options={carers.map((carer) => ({
         value: carer.staffId,
         label: getStaffName(carer.staffId),
-        description: formatCarerStatus(carer, now),
+        description: `${carer.visit ? 'In a visit' : 'Between visits'} · ${formatCarerStatus(carer, now)}`,
         leading: (
           <Avatar name={getStaffName(carer.staffId)} tone={CARER_STATUS_TONES[carer.status]} />
         ),

@@ -11,7 +11,7 @@ const NOW = new Date('2027-01-12T10:00Z');
 
 describe('formatLocation', () => {
   it.each([
-    [80, '14 Alder Grove, Leeds LS8 2PQ'],
+    [80, '14 Alder Grove, Leeds LS8\u00A02PQ'],
     [420, '420 m from 14 Alder Grove'],
     [3200, '2.0 mi from 14 Alder Grove'],
   ])('describes a position %i m from the client as "%s"', (meters, expected) => {
