@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { compact } from 'es-toolkit/array/compact';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -17,6 +16,8 @@ import type { Visit } from '@/src/domain/visits/visit';
 import { useIsOnDuty } from '@/src/hooks/useDuty';
 import { watchDeviceReadings } from '@/src/services/alerts/watchDeviceReadings';
 
+import { createSchemaResolver } from '../form/createSchemaResolver';
+
 interface AlertFormOptions {
   /** Separates the drafts of the alert forms of one visit. */
   formName: string;
@@ -33,7 +34,7 @@ export function useAlertForm({ formName, visit, initialValues, onClose }: AlertF
   const draftName = compact(['alerts', visit?.id, formName]).join('/');
 
   const { control, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(alertFormSchema),
+    resolver: createSchemaResolver(alertFormSchema),
     defaultValues: {
       category: initialValues.category ?? null,
       cannotStartReason: initialValues.cannotStartReason ?? null,

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { View } from 'react-native';
 
 import { useServices } from '@/src/context/ServicesContext';
@@ -30,7 +30,7 @@ export function DateInput({
   const { isPickerVisible, openPicker, closePicker } = usePickerVisibility();
 
   function getDefaultDate(): LocalDate {
-    const today = format(clock.getNow(), 'yyyy-MM-dd');
+    const today = lightFormat(clock.getNow(), 'yyyy-MM-dd');
     if (minimumDate && today < minimumDate) return minimumDate;
     if (maximumDate && today > maximumDate) return maximumDate;
     return today;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import { ControlledDateInput } from '../form/ControlledDateInput';
 import { ControlledSegmentedControl } from '../form/ControlledSegmentedControl';
 import { ControlledSwitch } from '../form/ControlledSwitch';
 import { ControlledTextInput } from '../form/ControlledTextInput';
+import { createSchemaResolver } from '../form/createSchemaResolver';
 import { FieldRow } from '../form/FieldRow';
 import { CarerSelectInput } from '../rota/CarerSelectInput';
 import { ModalSheet } from '../shared/ModalSheet';
@@ -50,7 +50,7 @@ export function AdjustmentSheet({
   const { sendRequest, failure } = useCallable(ADD_TIMESHEET_ADJUSTMENT);
   const [id] = useState(() => crypto.generateUuid());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(ADD_TIMESHEET_ADJUSTMENT.inputSchema),
+    resolver: createSchemaResolver(ADD_TIMESHEET_ADJUSTMENT.inputSchema),
     defaultValues: {
       id,
       staffId,

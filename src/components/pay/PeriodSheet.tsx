@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -16,6 +15,7 @@ import { formatLocalDate } from '@/src/domain/time/zonedTime';
 import { useToday } from '@/src/hooks/useNow';
 
 import { ControlledDateInput } from '../form/ControlledDateInput';
+import { createSchemaResolver } from '../form/createSchemaResolver';
 import { Button } from '../shared/Button';
 import { ListCard } from '../shared/ListCard';
 import { ListItem } from '../shared/ListItem';
@@ -41,7 +41,7 @@ export function PeriodSheet({ period, onSelect, onClose }: PeriodSheetProps) {
   const today = useToday();
   const [unit, setUnit] = useState(getPeriodUnit(period));
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(periodSchema),
+    resolver: createSchemaResolver(periodSchema),
     defaultValues: period,
   });
   const submitDates = handleSubmit((dates) => onSelect(dates));

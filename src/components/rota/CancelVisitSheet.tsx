@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import { useTimeZone } from '@/src/hooks/useProfile';
 import { SubmitButton } from '../data/SubmitButton';
 import { ChoiceChips } from '../form/ChoiceChips';
 import { ControlledTextInput } from '../form/ControlledTextInput';
+import { createSchemaResolver } from '../form/createSchemaResolver';
 import { Button } from '../shared/Button';
 import { InlineMessage } from '../shared/InlineMessage';
 import { ModalSheet } from '../shared/ModalSheet';
@@ -29,7 +29,7 @@ export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
   const { sendRequest, failure } = useCallable(CANCEL_VISIT);
   const [initialRevision] = useState(visit.revision);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(cancellationSchema),
+    resolver: createSchemaResolver(cancellationSchema),
     defaultValues: { scope: 'visit', reason: '' },
   });
   const [scope, reason] = useWatch({ control, name: ['scope', 'reason'] });

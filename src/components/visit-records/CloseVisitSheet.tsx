@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { min } from 'date-fns/min';
 import { useForm } from 'react-hook-form';
 
@@ -15,6 +14,7 @@ import { SubmitButton } from '../data/SubmitButton';
 import { ControlledDateInput } from '../form/ControlledDateInput';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { ControlledTimeInput } from '../form/ControlledTimeInput';
+import { createSchemaResolver } from '../form/createSchemaResolver';
 import { InlineMessage } from '../shared/InlineMessage';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
@@ -28,7 +28,7 @@ export function CloseVisitSheet({ visit, onClose }: { visit: Visit; onClose: () 
   const arrivedAt = visit.arrivedAt ?? visit.scheduledStart;
   const initialDeparture = min([getExpectedDeparture(visit, arrivedAt), now]);
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(CLOSE_VISIT.inputSchema),
+    resolver: createSchemaResolver(CLOSE_VISIT.inputSchema),
     defaultValues: {
       visitId: visit.id,
       departureDate: toLocalDate(initialDeparture, timeZone),

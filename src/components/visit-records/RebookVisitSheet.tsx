@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
@@ -10,6 +9,7 @@ import { useCallable } from '@/src/hooks/useCallable';
 import { useNow } from '@/src/hooks/useNow';
 
 import { SubmitButton } from '../data/SubmitButton';
+import { createSchemaResolver } from '../form/createSchemaResolver';
 import { CarerSelectInput } from '../rota/CarerSelectInput';
 import { Card } from '../shared/Card';
 import { ModalSheet } from '../shared/ModalSheet';
@@ -23,7 +23,7 @@ export function RebookVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
   const { sendRequest, failure } = useCallable(REBOOK_VISIT);
   const [newVisitId] = useState(() => crypto.generateUuid());
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(REBOOK_VISIT.inputSchema),
+    resolver: createSchemaResolver(REBOOK_VISIT.inputSchema),
     defaultValues: { visitId: visit.id, newVisitId, carerId: visit.carerId ?? '' },
   });
   const carer = useController({ control, name: 'carerId' });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
 import { toLocalDate, toLocalTime } from '@/src/domain/time/zonedTime';
@@ -12,6 +11,7 @@ import { SubmitButton } from '../data/SubmitButton';
 import { ControlledDateInput } from '../form/ControlledDateInput';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { ControlledTimeInput } from '../form/ControlledTimeInput';
+import { createSchemaResolver } from '../form/createSchemaResolver';
 import { CarerSelectInput } from '../rota/CarerSelectInput';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
@@ -33,7 +33,7 @@ export function RecordAttendanceSheet({
   const { sendRequest, failure } = useCallable(RECORD_ATTENDANCE);
   const initialDeparture = getExpectedDeparture(visit, initialArrival);
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(RECORD_ATTENDANCE.inputSchema),
+    resolver: createSchemaResolver(RECORD_ATTENDANCE.inputSchema),
     defaultValues: {
       visitId: visit.id,
       carerId: visit.carerId ?? '',

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { min } from 'date-fns/min';
@@ -21,9 +20,9 @@ export function formatInTimeZone(instant: Date, timeZone: string, pattern: strin
   return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(pattern, { locale: 'en-US' });
 }
 
-/** Formats `date` with a date-fns `pattern`. The device's time zone has no effect. */
+/** Formats `date` with a Luxon `pattern`. The device's time zone has no effect. */
 export function formatLocalDate(date: LocalDate, pattern: string): string {
-  return format(parseISO(date), pattern);
+  return formatInTimeZone(new Date(date), 'UTC', pattern);
 }
 
 export function toLocalDate(instant: Date, timeZone: string): LocalDate {

@@ -3,8 +3,8 @@
  * pickers use. Their `timeZoneName` prop is avoided: with `minimumDate` it can crash iOS.
  */
 import { endOfDay } from 'date-fns/endOfDay';
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
 
@@ -20,12 +20,11 @@ const PATTERNS: Record<PickerMode, string> = { date: 'yyyy-MM-dd', time: 'HH:mm'
 
 function parsePickerValue(value: string, mode: PickerMode): Date {
   // A time is placed on a day without a clock change, so that every wall-clock time exists.
-  const referenceDate = new Date(2024, 0, 15);
-  return parse(value, PATTERNS[mode], referenceDate);
+  return parseISO(mode === 'date' ? value : `2024-01-15T${value}`);
 }
 
 export function formatPickerValue(date: Date, mode: PickerMode): string {
-  return format(date, PATTERNS[mode]);
+  return lightFormat(date, PATTERNS[mode]);
 }
 
 /**

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { uniq } from 'es-toolkit/array/uniq';
 import { useForm } from 'react-hook-form';
 
@@ -6,6 +5,7 @@ import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { useSaveRecord } from '@/src/components/data/useSaveRecord';
 import { ControlledSelectInput } from '@/src/components/form/ControlledSelectInput';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { Screen } from '@/src/components/shared/Screen';
 import {
@@ -26,7 +26,7 @@ export function SettingsScreen() {
   const { organisation } = useProfile();
   const hasVisits = useHasRecords(VISITS);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(settingsFormSchema),
+    resolver: createSchemaResolver(settingsFormSchema),
     mode: 'onTouched',
     defaultValues: {
       name: organisation.name,

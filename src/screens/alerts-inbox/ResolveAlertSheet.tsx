@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { ALERT_CATEGORY_LABELS, type Alert } from '@/src/domain/alerts/alert';
@@ -15,7 +15,7 @@ export function ResolveAlertSheet({ alert, onClose }: { alert: Alert; onClose: (
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(RESOLVE_ALERT);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(RESOLVE_ALERT.inputSchema),
+    resolver: createSchemaResolver(RESOLVE_ALERT.inputSchema),
     defaultValues: { alertId: alert.id, note: '' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -7,6 +6,7 @@ import { useSaveRecord } from '@/src/components/data/useSaveRecord';
 import { FORMATTING_HINT } from '@/src/components/documents/DocumentCard';
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { Screen } from '@/src/components/shared/Screen';
 import { useServices } from '@/src/context/ServicesContext';
@@ -54,7 +54,7 @@ export function AssessmentForm({ assessment }: { assessment: Assessment | null }
       },
   );
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(assessmentDetailsSchema),
+    resolver: createSchemaResolver(assessmentDetailsSchema),
     defaultValues,
   });
   const { saveRecord, failure } = useSaveRecord({

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { useDiscardWarning } from '@/src/components/form/useDiscardWarning';
 import { Button } from '@/src/components/shared/Button';
 import { Screen } from '@/src/components/shared/Screen';
@@ -41,7 +41,9 @@ export function AvailabilityForm({ defaultValues, editedEntry }: AvailabilityFor
   const [id] = useState(() => editedEntry?.id ?? crypto.generateUuid());
   const { control, formState, getValues, handleSubmit, trigger } = useForm({
     defaultValues,
-    resolver: zodResolver(createAvailabilityFormSchema({ id, staffId, today, savedEntries })),
+    resolver: createSchemaResolver(
+      createAvailabilityFormSchema({ id, staffId, today, savedEntries }),
+    ),
   });
   const allowLeaving = useDiscardWarning(formState.isDirty);
 

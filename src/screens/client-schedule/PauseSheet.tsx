@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
@@ -19,7 +19,7 @@ export function PauseSheet({ client, onClose }: { client: Client; onClose: () =>
   const { sendRequest, failure } = useCallable(SET_CLIENT_PAUSE);
   const [initialRevision] = useState(client.revision);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(clientPauseSchema),
+    resolver: createSchemaResolver(clientPauseSchema),
     defaultValues: getUnexpiredPause(client, today) ?? { startDate: today, endDate: null },
   });
   const startDate = useWatch({ control, name: 'startDate' });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { FieldRow } from '@/src/components/form/FieldRow';
 import { useDiscardWarning } from '@/src/components/form/useDiscardWarning';
 import { MissingRateNotice } from '@/src/components/pay/MissingRateNotice';
@@ -49,7 +49,7 @@ function InvoiceExportForm({ settings }: { settings: InvoiceSettings }) {
   const { sendRequest, failure } = useCallable(START_INVOICE_EXPORT);
   const [id] = useState(() => crypto.generateUuid());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(START_INVOICE_EXPORT.inputSchema),
+    resolver: createSchemaResolver(START_INVOICE_EXPORT.inputSchema),
     defaultValues: { id, period, invoiceDate: today, settings },
   });
   const allowLeaving = useDiscardWarning(formState.isDirty);

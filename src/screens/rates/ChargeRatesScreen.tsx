@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
 import { ControlledSegmentedControl } from '@/src/components/form/ControlledSegmentedControl';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { ClientSelectInput } from '@/src/components/rota/ClientSelectInput';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { toMoneyInputText } from '@/src/domain/pay/money';
@@ -54,7 +54,7 @@ function ChargeRateForm({ rate, initialDate, onClose }: RateFormProps<ChargeRate
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(SAVE_CHARGE_RATE);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(SAVE_CHARGE_RATE.inputSchema),
+    resolver: createSchemaResolver(SAVE_CHARGE_RATE.inputSchema),
     defaultValues: {
       personId: rate?.personId ?? null,
       effectiveFrom: initialDate,

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { FieldRow } from '@/src/components/form/FieldRow';
 import { CarerSelectInput } from '@/src/components/rota/CarerSelectInput';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
@@ -40,7 +40,7 @@ function PayRateForm({ rate, initialDate, onClose }: RateFormProps<PayRate>) {
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(SAVE_PAY_RATE);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(SAVE_PAY_RATE.inputSchema),
+    resolver: createSchemaResolver(SAVE_PAY_RATE.inputSchema),
     defaultValues: {
       personId: rate?.personId ?? null,
       effectiveFrom: initialDate,

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
 import { ControlledTimeInput } from '@/src/components/form/ControlledTimeInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { FieldRow } from '@/src/components/form/FieldRow';
 import { LabeledSwitch } from '@/src/components/form/LabeledSwitch';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
@@ -31,7 +31,7 @@ export function AbsenceSheet({ staff, date, onMarked, onClose }: AbsenceSheetPro
   const { sendRequest, failure } = useCallable(MARK_ABSENCE);
   const [isAllDay, setIsAllDay] = useState(true);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(absenceSchema),
+    resolver: createSchemaResolver(absenceSchema),
     defaultValues: { staffId: staff.id, startDate: date, endDate: date, ...ALL_DAY },
   });
   const firstName = getFirstName(staff.displayName);

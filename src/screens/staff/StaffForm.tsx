@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { useSaveRecord } from '@/src/components/data/useSaveRecord';
 import { ControlledSegmentedControl } from '@/src/components/form/ControlledSegmentedControl';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { useConfirm } from '@/src/components/shared/ConfirmDialog';
 import { Screen } from '@/src/components/shared/Screen';
@@ -39,7 +39,7 @@ export function StaffForm({ staff }: { staff: Staff | null }) {
   const [initialStaff] = useState(staff);
   const [staffId] = useState(() => staff?.id ?? crypto.generateUuid());
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(staffDetailsSchema),
+    resolver: createSchemaResolver(staffDetailsSchema),
     mode: 'onTouched',
     defaultValues: {
       id: staffId,

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { useDiscardWarning } from '@/src/components/form/useDiscardWarning';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
@@ -16,7 +16,10 @@ export function useVisitForm(
 ): { form: VisitForm; submitForm: () => Promise<void> } {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const form = useForm<VisitPlan>({ resolver: zodResolver(visitPlanSchema), defaultValues });
+  const form = useForm<VisitPlan>({
+    resolver: createSchemaResolver(visitPlanSchema),
+    defaultValues,
+  });
   const allowLeaving = useDiscardWarning(form.formState.isDirty);
 
   async function saveAndLeave(plan: VisitPlan): Promise<void> {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { useSaveRecord } from '@/src/components/data/useSaveRecord';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
+import { createSchemaResolver } from '@/src/components/form/createSchemaResolver';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { Screen } from '@/src/components/shared/Screen';
 import { useServices } from '@/src/context/ServicesContext';
@@ -31,7 +31,7 @@ export function ClientForm({ client }: { client: Client | null }) {
   const { crypto } = useServices();
   const [clientId] = useState(() => client?.id ?? crypto.generateUuid());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(clientDetailsSchema),
+    resolver: createSchemaResolver(clientDetailsSchema),
     mode: 'onTouched',
     defaultValues: toClientFormValues(clientId, client),
   });
