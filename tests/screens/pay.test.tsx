@@ -159,9 +159,9 @@ describe('Rates', () => {
     await launchAppAs(agency.manager, '/timesheets/rates');
 
     await pressButton('Add a rate');
-    await enterText('Care, an hour', '£12.5');
-    await enterText('Travel, an hour', '11,50');
-    await enterText('Car, a mile', '45p');
+    await enterText('Care per hour', '£12.5');
+    await enterText('Travel per hour', '11,50');
+    await enterText('Car per mile', '45p');
     await pressButton('Save rate');
 
     expect(await screen.findByText('£12.50')).toBeOnTheScreen();

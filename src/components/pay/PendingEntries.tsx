@@ -35,7 +35,7 @@ export function PendingEntries({
             isCompact
             leading={<IconCircle icon="file-lines" tone="info" />}
             title={`${formatCount(entryCount, 'line')} ready`}
-            subtitle={`Visits and adjustments not exported before, ${formatPeriodWithYear({ ...period, startDate: earliestDate })}`}
+            subtitle={`${formatPeriodWithYear({ ...period, startDate: earliestDate })}\nVisits and adjustments not yet exported`}
           />
         ) : (
           <ListItem

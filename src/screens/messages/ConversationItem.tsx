@@ -58,7 +58,9 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
         <Column flex={1}>
           <Row justify="between" align="baseline" wrap={isLargeText} style={styles.heading}>
             <Row gap="sm" style={styles.title}>
-              <Text variant="bodyStrong">{title}</Text>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </Text>
               {isMarkedPrivate && <Icon name="lock" size="tiny" color="muted" />}
             </Row>
             <Text variant="micro" color={isUnread ? 'primary' : 'muted'}>

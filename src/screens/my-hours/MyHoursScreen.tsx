@@ -2,11 +2,13 @@ import { useState } from 'react';
 
 import { CarerHoursList } from '@/src/components/pay/CarerHoursList';
 import { LineListItem } from '@/src/components/pay/LineListItem';
+import { Card } from '@/src/components/shared/Card';
 import { IconButton } from '@/src/components/shared/IconButton';
 import { Screen } from '@/src/components/shared/Screen';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
-import { formatPeriodWithYear, getWeekPeriod } from '@/src/domain/pay/period';
+import { formatWeekRange } from '@/src/domain/diary/formatDiary';
+import { getWeekPeriod } from '@/src/domain/pay/period';
 import type { TimesheetLine } from '@/src/domain/pay/timesheetLine';
 import { addLocalDays } from '@/src/domain/time/zonedTime';
 import { useToday } from '@/src/hooks/useNow';
@@ -20,26 +22,28 @@ export function MyHoursScreen() {
 
   return (
     <Screen isScrollable={false} title="My hours">
-      <Row>
-        <IconButton
-          isRepeatable
-          variant="plain"
-          icon="chevron-left"
-          label="Previous week"
-          onPress={() => setWeek(getWeekPeriod(addLocalDays(week.startDate, -1)))}
-        />
-        <Text variant="bodyStrong" align="center" flex={1} aria-live="polite">
-          {formatPeriodWithYear(week)}
-        </Text>
-        <IconButton
-          isRepeatable
-          variant="plain"
-          icon="chevron-right"
-          label="Next week"
-          isDisabled={week.endDate >= today}
-          onPress={() => setWeek(getWeekPeriod(addLocalDays(week.endDate, 1)))}
-        />
-      </Row>
+      <Card padding="none">
+        <Row>
+          <IconButton
+            isRepeatable
+            variant="plain"
+            icon="chevron-left"
+            label="Previous week"
+            onPress={() => setWeek(getWeekPeriod(addLocalDays(week.startDate, -1)))}
+          />
+          <Text variant="bodyStrong" align="center" flex={1} aria-live="polite">
+            {formatWeekRange(week.endDate, today)}
+          </Text>
+          <IconButton
+            isRepeatable
+            variant="plain"
+            icon="chevron-right"
+            label="Next week"
+            isDisabled={week.endDate >= today}
+            onPress={() => setWeek(getWeekPeriod(addLocalDays(week.endDate, 1)))}
+          />
+        </Row>
+      </Card>
       <CarerHoursList
         staffId={staff.id}
         period={week}

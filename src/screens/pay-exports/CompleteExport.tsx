@@ -6,7 +6,6 @@ import { Card } from '@/src/components/shared/Card';
 import { Divider } from '@/src/components/shared/Divider';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
-import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { ProgressCard } from '@/src/components/shared/ProgressCard';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
@@ -85,11 +84,9 @@ export function CompleteExport({ payExport }: { payExport: PayExport }) {
         />
       )}
       <SectionHeader title="Files" detail="CSV" />
-      <ListCard>
-        {files.map((file, index) => (
-          <FileItem key={file.name} file={file} isPrimary={index === 0} />
-        ))}
-      </ListCard>
+      {files.map((file, index) => (
+        <FileCard key={file.name} file={file} isPrimary={index === 0} />
+      ))}
       <Text variant="meta" align="center">
         {EXPORT_TEXTS[kind].advice}
       </Text>
@@ -97,25 +94,28 @@ export function CompleteExport({ payExport }: { payExport: PayExport }) {
   );
 }
 
-function FileItem({ file, isPrimary }: { file: ExportFile; isPrimary: boolean }) {
+function FileCard({ file, isPrimary }: { file: ExportFile; isPrimary: boolean }) {
   const shareFile = useShareFile();
 
   return (
-    <ListItem
-      title={file.title}
-      subtitle={file.description}
-      action={
-        <Button
-          isCompact
-          variant={isPrimary ? 'primary' : 'secondary'}
-          icon="arrow-up-from-bracket"
-          label="Share"
-          aria-label={`Share ${file.title}`}
-          onPress={() =>
-            shareFile({ name: file.name, mimeType: 'text/csv', text: file.buildText() })
-          }
-        />
-      }
-    />
+    <Card>
+      <ListItem
+        isCompact
+        title={file.title}
+        subtitle={file.description}
+        action={
+          <Button
+            isCompact
+            variant={isPrimary ? 'primary' : 'secondary'}
+            icon="arrow-up-from-bracket"
+            label="Share"
+            aria-label={`Share ${file.title}`}
+            onPress={() =>
+              shareFile({ name: file.name, mimeType: 'text/csv', text: file.buildText() })
+            }
+          />
+        }
+      />
+    </Card>
   );
 }

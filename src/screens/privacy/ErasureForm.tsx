@@ -65,7 +65,7 @@ export function ErasureForm({
       <ListCard>
         <ListItem
           leading={<IconCircle icon="eraser" tone="danger" />}
-          title="Erased"
+          title="What will be erased"
           subtitle="Their details, care plans, assessments, logs, visits and alerts, and carers’ locations during their visits."
         />
         <ListItem

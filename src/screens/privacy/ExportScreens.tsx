@@ -95,7 +95,7 @@ function SubjectExport({ subject, name, detail }: SubjectExportProps) {
       <SubjectCard name={name} detail={detail} />
       {download && (
         <ProgressCard
-          title="Collecting their records"
+          title={failure ? 'Export paused' : 'Collecting their records'}
           detail="Keep this screen open"
           progress={getDownloadProgress(download)}
         />

@@ -22,8 +22,8 @@ export function RetentionPeriods() {
         ))}
       </ListCard>
       <Text variant="meta">
-        Care records, messages, timesheets and staff details aren’t deleted automatically. Nor is
-        the location saved with a visit or an alert.
+        Care records, messages, timesheets, staff details and the locations saved with visits and
+        alerts aren’t deleted automatically.
       </Text>
     </>
   );

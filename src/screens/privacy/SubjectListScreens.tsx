@@ -99,7 +99,7 @@ export function EraseClientListScreen() {
   return (
     <Screen isScrollable={false} title="Erase a client" subtitle="Choose an archived client">
       <SearchableList
-        searchLabel="Search archived clients"
+        searchLabel="Search clients"
         filterControl={
           <InlineMessage message="You may have to keep care records for years after care ends. Check your agency’s policy first." />
         }

@@ -75,12 +75,12 @@ function PayRateForm({ rate, initialDate, onClose }: RateFormProps<PayRate>) {
         onClear={() => carerField.onChange(null)}
       />
       <FieldRow>
-        <MoneyInput control={control} name="carePencePerHour" label="Care, an hour" />
-        <MoneyInput control={control} name="travelPencePerHour" label="Travel, an hour" />
+        <MoneyInput control={control} name="carePencePerHour" label="Care per hour" />
+        <MoneyInput control={control} name="travelPencePerHour" label="Travel per hour" />
       </FieldRow>
       <FieldRow>
-        <MoneyInput control={control} name="carPencePerMile" label="Car, a mile" />
-        <MoneyInput control={control} name="bicyclePencePerMile" label="Bicycle, a mile" />
+        <MoneyInput control={control} name="carPencePerMile" label="Car per mile" />
+        <MoneyInput control={control} name="bicyclePencePerMile" label="Bicycle per mile" />
       </FieldRow>
       <ControlledDateInput
         control={control}

@@ -1,7 +1,8 @@
 import { Avatar } from '@/src/components/shared/Avatar';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListItem } from '@/src/components/shared/ListItem';
-import { Column } from '@/src/design-system/layout';
+import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
+import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
 import { formatMoney } from '@/src/domain/pay/money';
@@ -31,6 +32,16 @@ export function RateListItem({
   onPress,
 }: RateListItemProps) {
   const { prefix, tone } = STATUS_APPEARANCES[status];
+  const isNarrowLayout = useIsNarrowLayout();
+  const hourlyAmount = (
+    <>
+      <Text variant="section" color={status === 'replaced' ? 'muted' : 'text'}>
+        {formatMoney(pencePerHour)}
+      </Text>
+      <Text variant="meta">an hour</Text>
+    </>
+  );
+
   return (
     <ListItem
       leading={
@@ -51,12 +62,13 @@ export function RateListItem({
         </>
       }
       trailing={
-        <Column align="end">
-          <Text variant="section" color={status === 'replaced' ? 'muted' : 'text'}>
-            {formatMoney(pencePerHour)}
-          </Text>
-          <Text variant="meta">an hour</Text>
-        </Column>
+        isNarrowLayout ? (
+          <Row gap="xs" align="baseline" wrap>
+            {hourlyAmount}
+          </Row>
+        ) : (
+          <Column align="end">{hourlyAmount}</Column>
+        )
       }
       onPress={onPress}
     />

@@ -10,7 +10,7 @@ export const RATE_TEXTS = {
     emptyMessage:
       'Add one to get amounts in your payroll files. Until then they show time and miles.',
     footnote:
-      'A carer’s own rate comes before the one for all carers. Exports already made never change.',
+      'A carer’s own rate overrides the one for all carers. Exports already made never change.',
   },
   invoice: {
     title: 'Charges',
@@ -20,6 +20,6 @@ export const RATE_TEXTS = {
     emptyTitle: 'No charges yet',
     emptyMessage: 'Add an hourly charge for all clients to start invoicing.',
     footnote:
-      'A client’s own charge comes before the one for all clients. Invoices already exported never change.',
+      'A client’s own charge overrides the one for all clients. Invoices already exported never change.',
   },
 } satisfies Record<ExportKind, Record<string, string>>;

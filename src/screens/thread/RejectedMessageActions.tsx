@@ -3,7 +3,7 @@ import { useConfirm } from '@/src/components/shared/ConfirmDialog';
 import { ErrorAnnouncement } from '@/src/components/shared/ErrorAnnouncement';
 import { useSession } from '@/src/context/SessionContext';
 import { Icon } from '@/src/design-system/Icon';
-import { Row } from '@/src/design-system/layout';
+import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Message } from '@/src/domain/messages/message';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
@@ -30,7 +30,7 @@ export function RejectedMessageActions({ message }: { message: Message }) {
   }
 
   return (
-    <Row gap="sm" justify="end" wrap>
+    <Column align="end">
       <Row gap="xs">
         <Icon name="circle-exclamation" size="tiny" tone="danger" />
         <Text role="alert" aria-live="polite" variant="meta" tone="danger">
@@ -38,8 +38,10 @@ export function RejectedMessageActions({ message }: { message: Message }) {
         </Text>
         <ErrorAnnouncement message="Message not sent" />
       </Row>
-      <Button variant="dangerText" label="Discard" onPress={discardMessage} />
-      <Button variant="text" label="Send again" onPress={resendMessage} />
-    </Row>
+      <Row gap="lg" justify="end" wrap>
+        <Button variant="dangerText" label="Discard" onPress={discardMessage} />
+        <Button variant="text" label="Send again" onPress={resendMessage} />
+      </Row>
+    </Column>
   );
 }

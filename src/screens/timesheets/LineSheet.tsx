@@ -34,7 +34,7 @@ export function LineSheet({ line, onClose }: { line: TimesheetLine; onClose: () 
 
   const renderExportStatus = (exportedLabel: string, exportedAt: Date | null) => {
     if (line.isUnderReview) return <Chip tone="warning" icon="flag" label="Needs checking" />;
-    if (!exportedAt) return <Chip label="Not yet" />;
+    if (!exportedAt) return <Chip label="Not exported" />;
     return (
       <Chip
         tone="success"

@@ -28,7 +28,7 @@ export function PayrollExportSheet({ period, onClose }: { period: Period; onClos
   return (
     <ModalSheet
       title="Export for payroll"
-      subtitle="Each line is exported once, and the files are kept"
+      subtitle="Each line is exported only once"
       onClose={onClose}
     >
       <PendingEntries pending={pending} period={period} />
