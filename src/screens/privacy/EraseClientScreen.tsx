@@ -18,6 +18,8 @@ import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 
 import { ERASURE_TITLE, ErasureForm } from './ErasureForm';
 
+const INTERRUPTION_MESSAGE = 'Erasing has started. Check your connection and carry on to finish.';
+
 export function EraseClientScreen() {
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
   const isClientDeleted = useLiveDocument(CLIENTS, clientId).data === null;
@@ -42,7 +44,13 @@ export function EraseClientScreen() {
       <Screen
         title={ERASURE_TITLE}
         footer={
-          failure && <SubmitButton label="Carry on" failure={failure} onPress={eraseClient} />
+          failure && (
+            <SubmitButton
+              label="Carry on"
+              failure={{ ...failure, userMessage: INTERRUPTION_MESSAGE }}
+              onPress={eraseClient}
+            />
+          )
         }
       >
         <ErasureProgressCard progress={progress} />
@@ -90,7 +98,7 @@ function ErasureComplete() {
         icon="check"
         tone="success"
         title="Client erased"
-        message="Carers’ phones drop their copy when they next connect. Remember your paper records, accounts and any files you exported."
+        message="Carers’ phones delete their copy when they next connect. Check your paper records, accounts and exported files too."
       />
     </Screen>
   );
