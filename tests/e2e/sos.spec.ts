@@ -9,7 +9,8 @@ test('an SOS raised offline is delivered, acknowledged and shown as acknowledged
   const [carerPhone, managerPhone] = await Promise.all([openPhone(), openPhone()]);
   await Promise.all([carerPhone.signIn(carer.email), managerPhone.signIn(agency.manager.email)]);
   await managerPhone.page.getByRole('tab', { name: /^Alerts/ }).click();
-  await carerPhone.page.getByRole('button', { name: 'Continue visit' }).click();
+  await carerPhone.page.getByRole('tab', { name: 'Diary' }).click();
+  await carerPhone.page.getByRole('button', { name: /^Current visit: Margaret Ellis/ }).click();
 
   await test.step('the carer raises an SOS with no signal', async () => {
     await carerPhone.setControls({ connection: 'offline' });

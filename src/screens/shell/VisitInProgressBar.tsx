@@ -16,7 +16,7 @@ import { useRecord } from '@/src/hooks/useRecords';
 
 import { SHARING_LABELS } from './sharingLabels';
 
-/** Leads back to the visit from any tab. SOS stays in the title bar, as on every other screen. */
+/** Leads back to the visit from any tab but Today. SOS stays in the title bar. */
 export function VisitInProgressBar({ visit }: { visit: Visit }) {
   const clientName = useRecord('clients', visit.clientId)?.name ?? 'Visit';
   const elapsedTime = formatDuration(getElapsedMinutes(visit, useNow()));
