@@ -245,7 +245,7 @@ describe('Map', () => {
     const { phone, client } = await openAsCarer('');
     phone.device.location.setPermission('denied');
     await pressButton('Map');
-    await expectText('Your route needs location');
+    await expectText('Your location is off');
 
     await pressButton('Open in Maps');
 

@@ -198,7 +198,7 @@ describe('SOS', () => {
     const { phone } = await openVisit('scheduled');
 
     await pressButton('Raise alert');
-    await pressButton('I’m in danger: send SOS');
+    await pressButton('Send SOS');
     await screen.findByText('Waiting for a manager');
     await pressButton('Call 999');
 

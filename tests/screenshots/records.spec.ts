@@ -47,7 +47,7 @@ test('a carer reads the documents and the map', async ({ openPhone }) => {
   await phone.goToRoute(`/visits/${NEXT_VISIT_ID}/map`);
   await captureWithText(phone, 'map', 'Leave by');
   await phone.setControls({ position: 'denied' });
-  await captureWithText(phone, 'map-denied', 'Your route needs location');
+  await captureWithText(phone, 'map-denied', 'Your location is off');
   await phone.setControls({ position: 'atDoor' });
   await captureWithText(phone, 'map-arrived', 'You’ve arrived');
   await phone.setControls({ position: 'away', connection: 'offline' });

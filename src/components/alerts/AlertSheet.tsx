@@ -9,6 +9,7 @@ import { useIsOnDuty } from '@/src/hooks/useDuty';
 import { ChoiceTiles } from '../form/ChoiceTiles';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { Button } from '../shared/Button';
+import { InlineMessage } from '../shared/InlineMessage';
 import { ModalSheet } from '../shared/ModalSheet';
 import { ALERT_APPEARANCES } from './alertAppearance';
 import { EmergencyAdvice } from './EmergencyAdvice';
@@ -50,19 +51,15 @@ export function AlertSheet({
       title="Raise an alert"
       subtitle="Goes to every manager"
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Send alert" onPress={submitForm} />
-          {!hasSosInTitle && (
-            <Button
-              variant="dangerText"
-              label="I’m in danger: send SOS"
-              onPress={sos.startCountdown}
-            />
-          )}
-        </>
-      }
+      footer={<Button label="Send alert" onPress={submitForm} />}
     >
+      {!hasSosInTitle && (
+        <InlineMessage
+          tone="danger"
+          message="Are you in danger?"
+          action={{ label: 'Send SOS', onPress: sos.startCountdown }}
+        />
+      )}
       <ChoiceTiles
         isLabelHidden
         label="What is the alert about?"

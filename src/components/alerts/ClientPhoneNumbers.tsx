@@ -1,4 +1,5 @@
 import type { Client } from '@/src/domain/clients/client';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 
 import { ContactListItem } from '../clients/ContactListItem';
@@ -22,7 +23,7 @@ export function ClientPhoneNumbers({ client }: { client: Client }) {
           aria-label={`Call ${name}`}
           leading={<IconCircle icon="phone" tone="success" />}
           title={name}
-          subtitle={`Client · ${phone}`}
+          subtitle={`Client · ${preventLineBreaks(phone)}`}
           onPress={() => externalApps.callPhone(phone)}
         />
       )}

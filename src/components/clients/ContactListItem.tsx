@@ -1,4 +1,5 @@
 import { CONTACT_KIND_LABELS, type ClientContact } from '@/src/domain/clients/client';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 
 import { IconCircle } from '../shared/IconCircle';
@@ -13,7 +14,7 @@ export function ContactListItem({ contact }: { contact: ClientContact }) {
       aria-label={`Call ${contact.name}, ${kindLabel}`}
       leading={<IconCircle icon="phone" tone="success" />}
       title={contact.name}
-      subtitle={`${kindLabel} · ${contact.phone}`}
+      subtitle={`${kindLabel} · ${preventLineBreaks(contact.phone)}`}
       onPress={() => externalApps.callPhone(contact.phone)}
     />
   );

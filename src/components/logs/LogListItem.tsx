@@ -8,6 +8,7 @@ import { spacing } from '@/src/design-system/tokens';
 import { getConcernLevel } from '@/src/domain/logs/healthConcern';
 import type { LogEntry } from '@/src/domain/logs/logEntries';
 import { formatLogValue, LOG_TYPE_LABELS } from '@/src/domain/logs/observationLog';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { useFormatByline } from '@/src/hooks/useFormatByline';
 import { useIsActionPending } from '@/src/hooks/useSyncState';
 
@@ -28,7 +29,8 @@ export function LogListItem({ entry: { log, correction }, onCorrect }: LogListIt
   const isQueued = useIsActionPending((correction ?? log).id);
   const { type, value, text } = log;
   const label = LOG_TYPE_LABELS[type];
-  const title = value === null ? null : `${label} ${formatLogValue(type, value)}`;
+  const title =
+    value === null ? null : `${label} ${preventLineBreaks(formatLogValue(type, value))}`;
   const concernLevel = value === null || correction ? null : getConcernLevel(type, value);
   const textAppearance = correction && ({ color: 'muted', style: styles.struckOut } as const);
 

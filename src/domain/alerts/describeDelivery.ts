@@ -43,7 +43,7 @@ export function describeDelivery(
     case 'failed':
       return {
         title: 'This alert was not sent',
-        message: 'It could not be delivered. Call or text a manager now.',
+        message: 'Call or text a manager now.',
       };
     case 'no_recipient':
       return {
@@ -80,7 +80,7 @@ function describeSentAlert(isOnline: boolean, needsFallback: boolean) {
       }
     : {
         title: 'Sent to your managers',
-        message: 'You’ll see here as soon as one of them answers.',
+        message: 'Their answer will appear here.',
       };
 }
 

@@ -1,6 +1,6 @@
 import { formatPeriod, formatPeriodWithYear, getWeekPeriod } from '../pay/period';
 import type { LocalDate } from '../schema/fields';
-import { formatCount } from '../text/format';
+import { formatCount, preventLineBreaks } from '../text/format';
 import { formatDuration, formatShortDay } from '../time/format';
 import { formatLocalDate } from '../time/zonedTime';
 import { getFirstVisibleDate, type DiaryDay, type VisitTotals } from './diaryWeek';
@@ -15,7 +15,7 @@ export function formatWeekRange(date: LocalDate, today: LocalDate): string {
 /** "2 visits · 1 h 15 min", with no-break spaces so that it wraps only at the separator. */
 export function formatVisitTotals({ visitCount, plannedMinutes }: VisitTotals): string {
   return [formatCount(visitCount, 'visit'), formatDuration(plannedMinutes)]
-    .map((part) => part.replace(/ /g, '\u00A0'))
+    .map(preventLineBreaks)
     .join(' · ');
 }
 

@@ -6,3 +6,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function getFirstName(fullName: string): string {
   return fullName.trim().split(/\s+/)[0] ?? '';
 }
+
+/** Replaces each space in `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

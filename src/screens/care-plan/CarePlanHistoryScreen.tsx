@@ -30,6 +30,7 @@ export function CarePlanHistoryScreen() {
         getKey={({ id }) => id}
         renderItem={({ version, updatedAt, updatedBy }, index) => (
           <ListItem
+            hasChevron
             leading={<IconCircle icon="clipboard-list" tone={index === 0 ? 'info' : 'neutral'} />}
             title={`Version ${version}`}
             subtitle={`${formatDateWithYear(toLocalDate(updatedAt, timeZone))} · ${getStaffName(updatedBy)}`}

@@ -8,6 +8,7 @@ import { DocumentCard, FORMATTING_HINT } from '@/src/components/documents/Docume
 import { DocumentSkeleton } from '@/src/components/documents/DocumentSkeleton';
 import { LabeledTextInput } from '@/src/components/form/LabeledTextInput';
 import { navigateBack } from '@/src/components/shared/BackButton';
+import { Button } from '@/src/components/shared/Button';
 import { IconButton } from '@/src/components/shared/IconButton';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
@@ -61,6 +62,11 @@ export function EditCarePlanScreen() {
   const newerVersion =
     latest && latest.version > baseVersion && latest.body !== body.trim() ? latest : null;
   const closeSheet = () => setOpenSheet(null);
+
+  function getHint(): string {
+    if (newerVersion) return `Review version ${newerVersion.version} before you save.`;
+    return draft ? DRAFT_HINT : FORMATTING_HINT;
+  }
 
   function changeBody(text: string): void {
     const isUnchanged = latestQuery.data !== undefined && text === saved.body;
@@ -130,7 +136,7 @@ export function EditCarePlanScreen() {
           isLabelHidden
           label="Care plan text"
           placeholder={PLACEHOLDER}
-          hint={draft ? DRAFT_HINT : FORMATTING_HINT}
+          hint={getHint()}
           isDisabled={isPending}
           value={body}
           onChangeText={changeBody}
@@ -138,7 +144,12 @@ export function EditCarePlanScreen() {
         />
       </View>
       {openSheet === 'preview' && (
-        <ModalSheet title="Preview" subtitle="As carers will see it" onClose={closeSheet}>
+        <ModalSheet
+          title="Preview"
+          subtitle="As carers will see it"
+          onClose={closeSheet}
+          footer={<Button variant="secondary" label="Back to editing" onPress={closeSheet} />}
+        >
           <DocumentCard body={body} />
         </ModalSheet>
       )}

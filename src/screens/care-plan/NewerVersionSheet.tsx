@@ -27,7 +27,7 @@ export function NewerVersionSheet({
       footer={<Button label="Continue with my draft" onPress={onAccept} />}
     >
       <Text color="muted">
-        These changes are not in your draft. Add any that should stay before you save. Press and
+        These changes are not in your draft. Before you save, add those you want to keep. Press and
         hold to copy one.
       </Text>
       <VersionChanges carePlan={carePlan} earlierVersion={baseVersion} />

@@ -7,6 +7,7 @@ import { formatRecurrence } from '@/src/domain/rota/formatSeries';
 import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
 import type { VisitSeries } from '@/src/domain/rota/visitSeries';
 import { useSession } from '@/src/context/SessionContext';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { formatShortDay } from '@/src/domain/time/format';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useLiveQuery } from '@/src/hooks/useLiveQuery';
@@ -23,8 +24,8 @@ export function SeriesItem({ series }: { series: VisitSeries }) {
   const nextVisit = useLiveQuery(buildNextSeriesVisitQuery(database, series)).data?.[0];
   const details = compact([
     series.carerId && getStaffName(series.carerId),
-    series.startDate > today && `from ${formatShortDay(series.startDate)}`,
-    series.endDate && `until ${formatShortDay(series.endDate)}`,
+    series.startDate > today && `from ${preventLineBreaks(formatShortDay(series.startDate))}`,
+    series.endDate && `until ${preventLineBreaks(formatShortDay(series.endDate))}`,
   ]);
 
   return (

@@ -22,8 +22,8 @@ export function CoverSummary({ rotaDay, carerId, skippedCount, onRestart }: Cove
   const isAbsentNextDay = carerDay?.unavailableRanges.some(({ end }) => end > rotaDay.dayRange.end);
   const nextDate = addLocalDays(rotaDay.date, 1);
   const subject = carerDay
-    ? `None of ${getFirstName(carerDay.staff.displayName)}’s visits`
-    : 'No visit';
+    ? `All of ${getFirstName(carerDay.staff.displayName)}’s visits`
+    : 'All visits';
 
   return (
     <Screen
@@ -60,7 +60,7 @@ export function CoverSummary({ rotaDay, carerId, skippedCount, onRestart }: Cove
           icon="check"
           tone="success"
           title="All covered"
-          message={`${subject} on this day needs cover.`}
+          message={`${subject} on this day have a carer.`}
         />
       )}
     </Screen>

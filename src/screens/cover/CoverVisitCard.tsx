@@ -32,10 +32,10 @@ export function CoverVisitCard({ visit, client, onEdit }: CoverVisitCardProps) {
   return (
     <Touchable accessibilityHint="Edits the visit" onPress={onEdit}>
       <HeroCard gap="xs">
-        <Text variant="label">
-          {formatInTimeZone(scheduledStart, timeZone, 'EEEE d')} ·{' '}
-          {formatTimeRange(scheduledStart, scheduledEnd, timeZone)}
-        </Text>
+        <Row gap="xs" wrap>
+          <Text variant="label">{formatInTimeZone(scheduledStart, timeZone, 'EEEE d')} ·</Text>
+          <Text variant="label">{formatTimeRange(scheduledStart, scheduledEnd, timeZone)}</Text>
+        </Row>
         <Row gap="sm">
           <Text variant="title" flex={1}>
             {client?.name ?? 'Visit'}

@@ -28,7 +28,9 @@ export function RouteSummary(props: RouteSummaryProps) {
         <InlineMessage
           tone="warning"
           icon="location-dot"
-          message={`Your route needs ${permission === 'approximate' ? 'precise location' : 'location'}`}
+          message={
+            permission === 'approximate' ? 'Precise location is off' : 'Your location is off'
+          }
           action={{ label: 'Switch on', onPress: () => router.push('/location') }}
         />
       )}

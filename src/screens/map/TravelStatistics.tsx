@@ -36,7 +36,9 @@ export function TravelStatistics({
       </StatisticRow>
       <Row gap="sm">
         <Icon name={TRAVEL_MODE_ICONS[settings.travelMode]} size="small" color="muted" />
-        <Text variant="meta">{ESTIMATE_NOTES[settings.travelMode]}</Text>
+        <Text variant="meta" flex={1}>
+          {ESTIMATE_NOTES[settings.travelMode]}
+        </Text>
       </Row>
     </>
   );

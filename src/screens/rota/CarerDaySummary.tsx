@@ -18,14 +18,16 @@ export function CarerDaySummary({ carerDay, rotaDay }: { carerDay: CarerDay; rot
 
   return (
     <Card>
-      <StatisticRow>
-        <Statistic label="Visits" value={String(carerDay.dayVisits.length)} />
-        <Statistic label="Care" value={formatDuration(carerDay.plannedMinutes)} />
-        <Statistic
-          label="Est. travel"
-          value={formatDuration(sumTravelMinutes(carerDay, rotaDay.clientsById))}
-        />
-      </StatisticRow>
+      {carerDay.dayVisits.length > 0 && (
+        <StatisticRow>
+          <Statistic label="Visits" value={String(carerDay.dayVisits.length)} />
+          <Statistic label="Care" value={formatDuration(carerDay.plannedMinutes)} />
+          <Statistic
+            label="Est. travel"
+            value={formatDuration(sumTravelMinutes(carerDay, rotaDay.clientsById))}
+          />
+        </StatisticRow>
+      )}
       <Column gap="xs">
         <Timeline carerDay={carerDay} scale={scale} />
         <TimelineAxis scale={scale} />

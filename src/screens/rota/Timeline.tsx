@@ -12,7 +12,7 @@ import { getTimelinePercent, type TimelineScale } from '@/src/domain/rota/timeli
 import type { TimeRange } from '@/src/domain/time/zonedTime';
 
 const HEIGHT = 20;
-const CORNER_RADIUS = 3;
+const CORNER_RADIUS = 5;
 const HATCH_SIZE = 10;
 const HATCH_PATH = 'M-5 5L5 15M-2 -2L12 12M5 -5L15 5';
 

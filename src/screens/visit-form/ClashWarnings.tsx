@@ -5,7 +5,8 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { findClashes, type PlannedVisit } from '@/src/domain/rota/clashes';
 import { formatClash } from '@/src/domain/rota/formatRota';
 import { getFirstName } from '@/src/domain/text/format';
-import { formatLocalDate, toLocalDate } from '@/src/domain/time/zonedTime';
+import { formatShortDay } from '@/src/domain/time/format';
+import { toLocalDate } from '@/src/domain/time/zonedTime';
 import { useCarerDay } from '@/src/hooks/useCarerDay';
 import { useClientsById } from '@/src/hooks/useClientsById';
 import { useTimeZone } from '@/src/hooks/useProfile';
@@ -28,7 +29,7 @@ export function ClashWarnings({ visit, carerId, hasDayLabel = false }: ClashWarn
 
   const clientsById = { ...rotaDay.clientsById, ...ownClient };
   const firstName = getFirstName(carerDay.staff.displayName);
-  const subject = hasDayLabel ? `On ${formatLocalDate(date, 'EEE d')}, ${firstName}` : firstName;
+  const subject = hasDayLabel ? `On ${formatShortDay(date)}, ${firstName}` : firstName;
 
   return findClashes(visit, carerDay, clientsById).map((clash, index) => {
     const description = lowerFirst(formatClash(clash, clientsById, timeZone));
