@@ -13,6 +13,7 @@ test('a visit from Today to its end', async ({ openPhone }) => {
 
   await phone.setControls({ position: 'away' });
   await expect(page.getByText('Peter Nowak')).toBeVisible();
+  await expect(page.getByText('Visit', { exact: true })).toHaveCount(0);
   await phone.capture('today');
 
   await page.getByRole('button', { name: 'Open visit' }).click();

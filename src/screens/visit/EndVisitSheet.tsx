@@ -1,12 +1,12 @@
 import { LabeledTextInput } from '@/src/components/form/LabeledTextInput';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { Button } from '@/src/components/shared/Button';
-import { ButtonRow } from '@/src/components/shared/ButtonRow';
 import { Card } from '@/src/components/shared/Card';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { Statistic, StatisticRow } from '@/src/components/shared/Statistic';
+import { Row } from '@/src/design-system/layout';
 import { createEndRequest } from '@/src/domain/sync/visitRequests';
 import { formatCount } from '@/src/domain/text/format';
 import { formatDuration } from '@/src/domain/time/format';
@@ -47,7 +47,7 @@ export function EndVisitSheet({ visit, onClose }: { visit: Visit; onClose: () =>
       title="End this visit?"
       onClose={onClose}
       footer={
-        <ButtonRow>
+        <Row gap="sm" wrap>
           <Button variant="secondary" label="Go back" onPress={onClose} />
           <Button
             isExpanded
@@ -55,7 +55,7 @@ export function EndVisitSheet({ visit, onClose }: { visit: Visit; onClose: () =>
             isDisabled={!parsedNote.success}
             onPress={endVisit}
           />
-        </ButtonRow>
+        </Row>
       }
     >
       <Card variant="inset">

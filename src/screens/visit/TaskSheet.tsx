@@ -39,9 +39,10 @@ export function TaskSheet({ task, result, onMark, onClose }: TaskSheetProps) {
         <>
           <ButtonRow>
             <Button
+              isExpanded
               variant="secondary"
               icon="check"
-              label="Done"
+              label="Mark as done"
               onPress={() => onMark({ done: true, reasonNotDone: null })}
             />
             <Button isExpanded label="Mark as not done" onPress={markNotDone} />

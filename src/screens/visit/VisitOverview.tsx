@@ -3,6 +3,7 @@ import { use } from 'react';
 import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
 import { Screen } from '@/src/components/shared/Screen';
+import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
 import { SosContext } from '@/src/context/SosContext';
 import { Row } from '@/src/design-system/layout';
@@ -25,6 +26,7 @@ export function VisitOverview({ visit, client }: VisitWithClient) {
   const timeZone = useTimeZone();
   const now = useNow();
   const hasSosButton = use(SosContext) !== null;
+  const isStatusInHeader = !useIsNarrowLayout() && !hasSosButton;
   const statusChip = <VisitStatusChip status={getVisitStatus(visit, now)} />;
   const day = formatRelativeDay(
     toLocalDate(visit.scheduledStart, timeZone),
@@ -35,10 +37,10 @@ export function VisitOverview({ visit, client }: VisitWithClient) {
     <Screen
       title="Visit"
       subtitle={`${day}, ${formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone)}`}
-      headerActions={!hasSosButton && statusChip}
+      headerActions={isStatusInHeader && statusChip}
       footer={visit.status !== 'completed' && <StartVisitFooter visit={visit} client={client} />}
     >
-      {hasSosButton && <Row>{statusChip}</Row>}
+      {!isStatusInHeader && <Row>{statusChip}</Row>}
       <AttendanceCard visit={visit} />
       <ClientSummaryCard visit={visit} client={client} />
       <VisitLinks visit={visit} />
