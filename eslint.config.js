@@ -92,6 +92,7 @@ module.exports = defineConfig(
   },
   {
     files: ['src/services/**'],
+    ignores: [UNIT_TESTS],
     rules: restrictImports(UI_PACKAGES, 'Services also run without a user interface.'),
   },
   {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { spacing } from '@/src/design-system/tokens';
 
+import { IsPinnedContext } from './IsPinnedContext';
 import { useBottomInsets } from './useBottomInsets';
 
 /** The bar at the bottom of a screen. `Screen` wraps its `footer` in one. */
@@ -11,7 +12,9 @@ export function ActionFooter({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { safeAreaInset } = useBottomInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: spacing.md + safeAreaInset }]}>{children}</View>
+    <View style={[styles.footer, { paddingBottom: spacing.md + safeAreaInset }]}>
+      <IsPinnedContext value>{children}</IsPinnedContext>
+    </View>
   );
 }
 

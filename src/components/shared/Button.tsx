@@ -1,4 +1,3 @@
-import { use } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
@@ -6,15 +5,9 @@ import { useForegroundColor, type ForegroundProps } from '@/src/design-system/fo
 import { Icon, type IconName } from '@/src/design-system/Icon';
 import { Text } from '@/src/design-system/Text';
 import { brandColors } from '@/src/design-system/themes';
-import {
-  FIXED_CONTROL_MAX_FONT_SCALE,
-  MAX_FONT_SCALE,
-  radius,
-  sizes,
-  spacing,
-} from '@/src/design-system/tokens';
+import { radius, sizes, spacing } from '@/src/design-system/tokens';
 
-import { IsPinnedContext } from './IsPinnedContext';
+import { useMaxFontScale } from './IsPinnedContext';
 import { Touchable } from './Touchable';
 import { usePressGuard, type PressHandler } from './usePressGuard';
 
@@ -60,7 +53,7 @@ export function Button({
   const { handlePress, isLocked, isPending } = usePressGuard(onPress);
   const foreground: ForegroundProps = isDisabled ? { color: 'muted' } : FOREGROUNDS[variant];
   const spinnerColor = useForegroundColor(foreground);
-  const maxFontScale = use(IsPinnedContext) ? FIXED_CONTROL_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const maxFontScale = useMaxFontScale();
   const isBusy = isLoading || isPending;
   const isLink = variant === 'text' || variant === 'dangerText';
 
@@ -106,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radius.input },
-  expanded: { flexGrow: 1 },
+  expanded: { flexGrow: 1, paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   danger: { backgroundColor: brandColors.sos },

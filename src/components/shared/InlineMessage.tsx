@@ -1,24 +1,17 @@
-import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
-import {
-  FIXED_CONTROL_MAX_FONT_SCALE,
-  fontFamilies,
-  MAX_FONT_SCALE,
-  radius,
-  sizes,
-} from '@/src/design-system/tokens';
+import { fontFamilies, radius, sizes } from '@/src/design-system/tokens';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { useTheme } from '@/src/design-system/useTheme';
 
 import type { LabeledAction } from './Button';
 import { ErrorAnnouncement } from './ErrorAnnouncement';
 import { getToneIcon } from './getToneIcon';
-import { IsPinnedContext } from './IsPinnedContext';
+import { useMaxFontScale } from './IsPinnedContext';
 import { Touchable } from './Touchable';
 
 interface InlineMessageProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { playSelectionHaptic } from '@/src/design-system/haptics';
 import { Text } from '@/src/design-system/Text';
-import { radius, sizes, spacing } from '@/src/design-system/tokens';
+import { FIXED_CONTROL_MAX_FONT_SCALE, radius, sizes, spacing } from '@/src/design-system/tokens';
 
 import type { Option, OptionValue } from './option';
 import { Touchable } from './Touchable';
@@ -45,7 +45,12 @@ export function SegmentedControl<Value extends OptionValue>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="metaStrong" color={isSelected ? 'text' : 'muted'} align="center">
+              <Text
+                variant="metaStrong"
+                color={isSelected ? 'text' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

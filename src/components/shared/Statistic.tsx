@@ -39,6 +39,6 @@ export function StatisticRow({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, minWidth: 72, maxWidth: '100%' },
+  statistic: { flexGrow: 1, minWidth: 56, maxWidth: '100%' },
   legend: { width: 6, height: 6, borderRadius: radius.full },
 });

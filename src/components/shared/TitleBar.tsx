@@ -5,6 +5,7 @@ import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { FIXED_CONTROL_MAX_FONT_SCALE, sizes } from '@/src/design-system/tokens';
 
+import { IsPinnedContext } from './IsPinnedContext';
 import { SosButton } from './SosButton';
 
 const MIN_TITLE_FONT_SCALE = 0.7;
@@ -43,12 +44,16 @@ export function TitleBar({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}>
+          <Text
+            variant="meta"
+            numberOfLines={maxTitleLineCount}
+            maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
       </Column>
-      {actions}
+      <IsPinnedContext value>{actions}</IsPinnedContext>
       <SosButton />
     </Row>
   );

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import { createOptionalTextSchema, createRequiredTextSchema } from './fields';
 
 const MAX_INPUT_LENGTH = 30;
@@ -31,18 +29,13 @@ function formatNumber(number: string): string {
 }
 
 /** Accepts any spacing, `+44` and a missing leading zero. Outputs the number formatted for display. */
-export const phoneNumberSchema = createRequiredTextSchema(
-  MAX_INPUT_LENGTH,
-  'Enter a phone number',
-).transform((text, context) => {
-  const number = normaliseNumber(text);
-  const errorMessage = getErrorMessage(number);
-  if (errorMessage) {
-    context.addIssue(errorMessage);
-    return z.NEVER;
-  }
-  return formatNumber(number);
-});
+export const phoneNumberSchema = createRequiredTextSchema(MAX_INPUT_LENGTH, 'Enter a phone number')
+  .transform(normaliseNumber)
+  .superRefine((number, context) => {
+    const errorMessage = getErrorMessage(number);
+    if (errorMessage) context.addIssue(errorMessage);
+  })
+  .transform(formatNumber);
 
 export const optionalPhoneNumberSchema = createOptionalTextSchema(MAX_INPUT_LENGTH).pipe(
   phoneNumberSchema.nullable(),

@@ -12,6 +12,7 @@ export function createCellSchema<Value>(
     const value = parseText(text);
     if (value !== undefined) return value;
     context.addIssue(message);
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- A failed zod transform returns z.NEVER.
     return z.NEVER;
   });
 }

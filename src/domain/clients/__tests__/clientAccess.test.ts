@@ -38,8 +38,8 @@ describe('getAccessInterval', () => {
     expect(getAccessInterval([buildVisitOnDay(0, 'cancelled')], now)).toBeNull();
   });
 
-  it('is valid exactly when a visit is in the last 7 or the next 14 days', () => {
-    fc.assert(
+  it('is valid exactly when a visit is in the last 7 or the next 14 days', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.integer({ min: -30, max: 40 }), { maxLength: 5 }), (dayOffsets) => {
         const interval = getAccessInterval(
           dayOffsets.map((offset) => buildVisitOnDay(offset)),

@@ -16,8 +16,8 @@ describe('getDistanceMeters', () => {
     expect(meters / 1000).toBeCloseTo(343.6, 1);
   });
 
-  it('is within the 1 m tolerance of the flat-earth distance that the rules use', () => {
-    fc.assert(
+  it('is within the 1 m tolerance of the flat-earth distance that the rules use', async () => {
+    await fc.assert(
       fc.property(ukPoint, offsetMeters, offsetMeters, (origin, north, east) => {
         const meters = getDistanceMeters(origin, offsetCoordinates(origin, north, east));
 

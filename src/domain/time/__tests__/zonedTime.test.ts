@@ -43,14 +43,14 @@ describe('getDayRange', () => {
     expect(differenceInHours(end, start)).toBe(expectedHours);
   });
 
-  it('contains every instant of its local date', () => {
+  it('contains every instant of its local date', async () => {
     const instants = fc.date({
       min: new Date('2026-01-01'),
       max: new Date('2030-01-01'),
       noInvalidDate: true,
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(instants, fc.constantFrom(LONDON, 'Pacific/Auckland'), (instant, timeZone) => {
         const { start, end } = getDayRange(toLocalDate(instant, timeZone), timeZone);
 

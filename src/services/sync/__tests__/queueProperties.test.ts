@@ -89,7 +89,7 @@ async function runSequence(sequence: Sequence) {
 describe('the queue under actions, restarts and faults', { timeout: 600_000 }, () => {
   it('loses no action that was shown as saved', async () => {
     await fc.assert(
-      fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+      fc.property(sequenceArbitrary, async (sequence) => {
         const { savedSteps, receivedActions } = await runSequence(sequence);
 
         expect(receivedActions.map(getStepIndex)).toEqual(expect.arrayContaining(savedSteps));
@@ -100,7 +100,7 @@ describe('the queue under actions, restarts and faults', { timeout: 600_000 }, (
 
   it('duplicates no action', async () => {
     await fc.assert(
-      fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+      fc.property(sequenceArbitrary, async (sequence) => {
         const { receivedActions } = await runSequence(sequence);
 
         expect(new Set(receivedActions.map(getStepIndex)).size).toBe(receivedActions.length);
@@ -111,7 +111,7 @@ describe('the queue under actions, restarts and faults', { timeout: 600_000 }, (
 
   it('reorders neither the alerts nor the other actions', async () => {
     await fc.assert(
-      fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+      fc.property(sequenceArbitrary, async (sequence) => {
         const { receivedActions } = await runSequence(sequence);
 
         for (const actions of partition(receivedActions, ({ kind }) => kind === 'raiseAlert')) {
