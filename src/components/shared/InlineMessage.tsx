@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/src/design-system/Icon';
@@ -11,7 +12,7 @@ import { useTheme } from '@/src/design-system/useTheme';
 import type { LabeledAction } from './Button';
 import { ErrorAnnouncement } from './ErrorAnnouncement';
 import { getToneIcon } from './getToneIcon';
-import { useMaxFontScale } from './IsPinnedContext';
+import { IsPinnedContext, useMaxFontScale } from './IsPinnedContext';
 import { Touchable } from './Touchable';
 
 interface InlineMessageProps {
@@ -29,7 +30,7 @@ export function InlineMessage({
 }: InlineMessageProps) {
   const { tones } = useTheme();
   const isPinned = use(IsPinnedContext);
-  const maxFontScale = isPinned ? FIXED_CONTROL_MAX_FONT_SCALE : MAX_FONT_SCALE;
+  const maxFontScale = useMaxFontScale();
   const Container = useIsLargeText() && !isPinned ? Column : Row;
   return (
     <Container style={[styles.container, { backgroundColor: tones[tone].tint }]}>
