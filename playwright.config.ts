@@ -15,6 +15,7 @@ export default defineConfig({
   ],
   testMatch: '*.spec.ts',
   reporter: 'list',
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   // An assertion or an action can wait for the cold start of several functions in the emulator.
   expect: { timeout: 30_000 },

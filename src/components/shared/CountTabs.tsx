@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { playSelectionHaptic } from '@/src/design-system/haptics';
 import { Row } from '@/src/design-system/layout';
@@ -10,6 +12,9 @@ import type { Option, OptionValue } from './option';
 import { Touchable } from './Touchable';
 
 const MAX_LARGE_TEXT_TABS_PER_ROW = 3;
+
+/** In a narrower window, each tab takes the width that its label needs. */
+const MIN_EQUAL_WIDTH_WINDOW = 360;
 
 interface CountTabsProps<Value extends OptionValue> {
   options: readonly (Option<Value> & { count: number; tone: Tone })[];
@@ -24,6 +29,7 @@ export function CountTabs<Value extends OptionValue>({
   onChange,
 }: CountTabsProps<Value>) {
   const styles = useStyles();
+  const isEqualWidth = useWindowDimensions().width >= MIN_EQUAL_WIDTH_WINDOW;
   const isHalfWidth = useIsLargeText() && options.length > MAX_LARGE_TEXT_TABS_PER_ROW;
 
   function selectValue(selectedValue: Value) {
@@ -44,7 +50,12 @@ export function CountTabs<Value extends OptionValue>({
             aria-label={`${option.label}, ${option.count}`}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.tab, isHalfWidth && styles.halfWidth, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              isEqualWidth && styles.equalWidth,
+              isHalfWidth && styles.halfWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="title" color={color} tone={isSelected ? undefined : option.tone}>
               {option.count.toLocaleString('en-GB')}
@@ -72,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  equalWidth: { flexBasis: 0 },
   halfWidth: { flexBasis: '40%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
