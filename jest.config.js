@@ -40,6 +40,7 @@ module.exports = {
     // Screens have no platform branches, so Android repeats only every route and the visit and SOS flows.
     createProject(androidPreset, '{routes,startVisit,completeVisit,safety}'),
   ],
+  maxWorkers: 2,
   // The first test of a file also transforms every lazily loaded module when the cache is cold.
   testTimeout: 120_000,
 };

@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // The default on two cores is one worker. More than two make the emulator start extra processes.
+    maxWorkers: 2,
     // Each of these has hundreds of modules, which every test file would otherwise load one by one.
     deps: {
       optimizer: {
