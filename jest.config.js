@@ -42,5 +42,5 @@ module.exports = {
   ],
   maxWorkers: 2,
   // The first test of a file also transforms every lazily loaded module when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

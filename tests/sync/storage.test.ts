@@ -1,8 +1,11 @@
 import { addDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
+import { addClientRecords, buildLog } from '@/dev/fixtures/careRecords';
 import type { Phone } from '@/dev/fixtures/phone';
+import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { waitUntil } from '@/dev/fixtures/waitUntil';
+import { OBSERVATION_LOGS } from '@/src/domain/logs/observationLog';
 
 import {
   completeVisit,
@@ -10,6 +13,7 @@ import {
   createSyncScenario,
   END_NOTE,
   LOG_TEXT,
+  openCarerPhone,
   readLogTexts,
   reconnectAndDrain,
   recordNote,
@@ -87,15 +91,12 @@ describe('an unreadable cache row', () => {
   });
 
   it('is fetched again although newer records are cached', async () => {
-    const scenario = await createSyncScenario();
-    const { phone } = scenario;
-    const older = await recordNote(scenario, 'Older');
-    const newer = await recordNote(scenario, 'Newer');
-    await reconnectAndDrain(phone);
-    await waitUntil(() =>
-      Boolean(phone.getSyncState().records.observationLogs[newer.id]?.receivedAt),
-    );
-    await phone.restart();
+    const scenario = await createVisitScenario();
+    const clientId = scenario.client.id;
+    const older = buildLog({ clientId, text: 'Older', recordedAt: addDays(new Date(), -1) });
+    await addClientRecords(scenario.agency, OBSERVATION_LOGS, [older, buildLog({ clientId })]);
+    const phone = await openCarerPhone(scenario);
+    await waitUntil(async () => (await findKey(phone, older.id)) !== undefined);
     await corruptRow(phone, `observationLogs/${older.id}`);
 
     await phone.restart();
