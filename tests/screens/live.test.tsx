@@ -77,6 +77,7 @@ describe('Live board', () => {
   it('opens a new SOS from its banner', async () => {
     const { agency, carer } = await createVisitScenario();
     await launchAppAs(agency.manager);
+    await screen.findByRole('tab', { name: 'In progress, 0' });
 
     await addAlert(agency, { category: 'sos', raisedBy: carer.id, batteryPercent: 18 });
     await pressButton(/SOS from Amy Khan/);
