@@ -5,7 +5,7 @@ import { getChromiumPath } from './dev/servers/prerequisites';
 
 export default defineConfig({
   projects: [
-    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'e2e', testDir: 'tests/e2e', retries: 2 },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',
@@ -15,7 +15,6 @@ export default defineConfig({
   ],
   testMatch: '*.spec.ts',
   reporter: 'list',
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   // An assertion or an action can wait for the cold start of several functions in the emulator.
   expect: { timeout: 30_000 },

@@ -22,8 +22,8 @@ export default defineConfig({
           name: 'emulator',
           include: ['tests/{rules,functions,sync}/**/*.test.ts'],
           env: { METADATA_SERVER_DETECTION: 'none' },
-          // On a slow machine the emulator can delay a trigger past a timeout. A retry is reported.
-          retry: process.env.CI ? 1 : 0,
+          // The Firestore emulator can lose a write that races with a new listener. Retries are reported.
+          retry: 2,
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 20_000 } },

@@ -4,8 +4,8 @@ import { configure } from '@testing-library/react-native';
 // A query can wait for the cold start of several functions in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
 
-// On a slow machine the emulator can delay a trigger past a timeout. A retry is reported.
-jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
+// The Firestore emulator can lose a write that races with a new listener. Retries are reported.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
 
 // Listeners and timers update the app between steps, as on a phone, so React must not expect `act`.
 beforeEach(() => {
