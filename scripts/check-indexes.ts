@@ -2,6 +2,8 @@
  * Fails if a query that ran on the emulator needs an index that firestore.indexes.json lacks.
  * The emulator enforces no indexes, so `npm test` runs this last.
  */
+import { retry } from 'es-toolkit';
+
 import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '@/dev/emulators';
 
 import indexFile from '../firestore.indexes.json';
@@ -12,7 +14,8 @@ const PROJECT_PATH = `projects/${EMULATOR_PROJECT_ID}`;
 const USAGE_URL = `http://${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}/emulator/v1/${PROJECT_PATH}:indexUsage?database=${PROJECT_PATH}/databases/(default)`;
 
 async function checkIndexes(): Promise<void> {
-  const response = await fetch(USAGE_URL);
+  // The request can fail in the seconds after the browser tests close their connections.
+  const response = await retry(() => fetch(USAGE_URL), { retries: 20, delay: 3000 });
   const neededIndexes = indexUsageSchema.parse(await response.json());
   if (neededIndexes.length === 0)
     throw new Error('The emulator has run no queries. Run the tests first.');
