@@ -1,13 +1,14 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useForegroundColor, type ForegroundProps } from './foregroundColor';
-import { MAX_FONT_SCALE, typography, type TextVariant } from './tokens';
+import { addLineBreakHints } from './lineBreaks';
+import { typography, type TextVariant } from './tokens';
+import { useMaxFontScale } from './useMaxFontScale';
 
 const MUTED_VARIANTS: readonly TextVariant[] = ['meta', 'label'];
-const HEADLINE_VARIANTS: readonly TextVariant[] = ['brand', 'display', 'title'];
-const HEADLINE_MAX_FONT_SCALE = 1.5;
 
-interface TextProps extends NativeTextProps, ForegroundProps {
+export interface TextProps extends NativeTextProps, ForegroundProps {
   variant?: TextVariant;
   align?: 'left' | 'center' | 'right';
   flex?: number;
@@ -21,15 +22,16 @@ export function Text({
   flex,
   style,
   'aria-live': ariaLive,
+  children,
   ...textProps
 }: TextProps) {
   const textColor = useForegroundColor({ color, tone });
-  const isHeadline = HEADLINE_VARIANTS.includes(variant);
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <NativeText
       // React Native converts `aria-live` for a View, but not for a Text.
       accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
-      maxFontSizeMultiplier={isHeadline ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         typography[variant],
@@ -37,7 +39,11 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? addLineBreakHints(child) : child,
+      )}
+    </NativeText>
   );
 }
 

@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit/array/compact';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useServices } from '@/src/context/ServicesContext';
 import { useSession } from '@/src/context/SessionContext';
 import { playErrorHaptic, playSuccessHaptic } from '@/src/design-system/haptics';
 import {
@@ -11,12 +10,12 @@ import {
   type AlertDetails,
   type AlertFormValues,
 } from '@/src/domain/alerts/alertForm';
-import { createAlertRequest, type DeviceReadings } from '@/src/domain/alerts/alertRequest';
+import { createAlertRequest } from '@/src/domain/alerts/alertRequest';
 import type { Visit } from '@/src/domain/visits/visit';
 import { useIsOnDuty } from '@/src/hooks/useDuty';
-import { watchDeviceReadings } from '@/src/services/alerts/watchDeviceReadings';
 
 import { createSchemaResolver } from '../form/createSchemaResolver';
+import { useDeviceReadings } from './useDeviceReadings';
 
 interface AlertFormOptions {
   /** Separates the drafts of the alert forms of one visit. */
@@ -69,25 +68,6 @@ export function useAlertForm({ formName, visit, initialValues, onClose }: AlertF
     position: readings.position,
     submitForm: () => handleSubmit(raiseAlert, playErrorHaptic)(),
   };
-}
-
-function useDeviceReadings(): DeviceReadings {
-  const services = useServices();
-  const { sync, tracker } = useSession();
-  const [readings, setReadings] = useState<DeviceReadings>({
-    position: tracker.store.getState().lastPosition,
-    batteryPercent: null,
-  });
-
-  useEffect(
-    () =>
-      watchDeviceReadings(services, sync.store, (reading) => {
-        setReadings((previous) => ({ ...previous, ...reading }));
-      }),
-    [services, sync],
-  );
-
-  return readings;
 }
 
 function mergeDescriptions(prefilledText: string, draft: string): string {

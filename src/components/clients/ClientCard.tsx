@@ -2,11 +2,10 @@ import type { PropsWithChildren } from 'react';
 
 import type { Client } from '@/src/domain/clients/client';
 import { formatClientIntroduction, splitAddress } from '@/src/domain/clients/formatClient';
-import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useToday } from '@/src/hooks/useNow';
 
 import { Card } from '../shared/Card';
-import { IconButton } from '../shared/IconButton';
+import { CallButton } from '../shared/CallButton';
 import { IconCircle } from '../shared/IconCircle';
 import { ListItem } from '../shared/ListItem';
 import { PersonHeader } from '../shared/PersonHeader';
@@ -15,7 +14,6 @@ import { WarningChips } from './WarningChips';
 
 /** A client's name, warnings, address and access details. `children` are further rows. */
 export function ClientCard({ client, children }: PropsWithChildren<{ client: Client }>) {
-  const externalApps = useExternalApps();
   const introduction = formatClientIntroduction(client, useToday());
   const { street, locality } = splitAddress(client.address);
   const { phone } = client;
@@ -25,15 +23,7 @@ export function ClientCard({ client, children }: PropsWithChildren<{ client: Cli
       <PersonHeader
         name={client.name}
         subtitle={introduction}
-        action={
-          phone !== null && (
-            <IconButton
-              icon="phone"
-              label={`Call ${client.name}`}
-              onPress={() => externalApps.callPhone(phone)}
-            />
-          )
-        }
+        action={phone !== null && <CallButton name={client.name} phone={phone} />}
       />
       <WarningChips warnings={client.warnings} />
       <ListItem

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { IsInSheetContext } from '@/src/components/shared/IsInSheetContext';
+import { SheetContext } from '@/src/components/shared/SheetContext';
 import { useServices } from '@/src/context/ServicesContext';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Icon, type IconName } from '@/src/design-system/Icon';
@@ -61,8 +61,8 @@ export function LabeledTextInput({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { SheetTextInput } = useServices().components;
-  const isInSheet = use(IsInSheetContext);
-  const Input: ComponentType<InputProps> = isInSheet ? SheetTextInput : TextInput;
+  const sheet = use(SheetContext);
+  const Input: ComponentType<InputProps> = sheet ? SheetTextInput : TextInput;
   const optimisticBinding = useOptimisticText(inputProps);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -96,6 +96,7 @@ export function LabeledTextInput({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={(event) => {
             setIsFocused(true);
+            sheet?.scrollToFocusedInput();
             onFocus?.(event);
           }}
           onBlur={(event) => {
@@ -109,7 +110,7 @@ export function LabeledTextInput({
             isFullHeight && styles.fullHeight,
           ]}
           {...inputProps}
-          {...(isInSheet && optimisticBinding)}
+          {...(sheet && optimisticBinding)}
         />
         {suffix ? (
           <Text variant="meta" style={styles.suffix}>

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { IconButton } from '@/src/components/shared/IconButton';
 import { Touchable } from '@/src/components/shared/Touchable';
 import { Icon, type IconName } from '@/src/design-system/Icon';
-import { Text } from '@/src/design-system/Text';
+import { FittedText } from '@/src/design-system/FittedText';
 import { sizes, spacing } from '@/src/design-system/tokens';
 
 import { Field, type FieldProps } from './Field';
@@ -19,6 +19,7 @@ export interface PickerFieldProps extends FieldProps {
 interface PickerInputProps extends PickerFieldProps {
   /** Undefined while there is no value. */
   valueText: string | undefined;
+  placeholder: string;
   icon: IconName;
   onOpen: () => void;
 }
@@ -53,9 +54,9 @@ export function PickerInput({
           onPress={openPicker}
           style={styles.value}
         >
-          <Text flex={1} color={valueText === undefined ? 'muted' : 'text'}>
+          <FittedText flex={1} color={valueText === undefined ? 'muted' : 'text'}>
             {valueText ?? placeholder}
-          </Text>
+          </FittedText>
           {!isClearable && <Icon name={icon} size="small" color="muted" />}
         </Touchable>
         {isClearable && (

@@ -2,18 +2,17 @@ import { useState, type ReactNode } from 'react';
 
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListCard } from '@/src/components/shared/ListCard';
-import { ListItem } from '@/src/components/shared/ListItem';
+import { RadioListItem } from '@/src/components/shared/RadioListItem';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import type { Option, OptionValue } from '@/src/components/shared/option';
 import { ListSkeleton } from '@/src/components/shared/Skeleton';
-import { Icon } from '@/src/design-system/Icon';
 
 import { filterOptions } from './filterOptions';
 import { SearchInput } from './SearchInput';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 /** The rows are not virtualised, so options past this count are reached by searching. */
-const MAX_VISIBLE_OPTION_COUNT = 50;
+export const MAX_VISIBLE_OPTION_COUNT = 50;
 
 export interface SelectOption<Value extends OptionValue> extends Option<Value> {
   description?: string;
@@ -66,15 +65,12 @@ export function SelectSheet<Value extends OptionValue>({
     >
       <ListCard>
         {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option) => (
-          <ListItem
+          <RadioListItem
             key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             title={option.label}
             subtitle={option.description}
             leading={option.leading}
-            action={option.value === value && <Icon name="check" color="primary" />}
-            hasChevron={false}
             onPress={() => onSelect(option)}
           />
         ))}

@@ -5,6 +5,8 @@ export function filterOptions<Item extends { label: string; description?: string
   options: readonly Item[],
   searchText: string,
 ): Item[] {
+  if (searchText === '') return [...options];
+
   const searchWords = normaliseText(searchText).split(/\s+/);
   return options.filter(({ label, description = '' }) => {
     const optionText = normaliseText(`${label} ${description}`);

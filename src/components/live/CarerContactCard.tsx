@@ -1,8 +1,8 @@
-import { Row } from '@/src/design-system/layout';
 import { ROLE_LABELS } from '@/src/domain/staff/staff';
 import { useRecord } from '@/src/hooks/useRecords';
 
 import { Avatar } from '../shared/Avatar';
+import { ButtonRow } from '../shared/ButtonRow';
 import { Card } from '../shared/Card';
 import { ListItem } from '../shared/ListItem';
 import { CallStaffButton } from './CallStaffButton';
@@ -20,10 +20,10 @@ export function CarerContactCard({ staffId }: { staffId: string | null }) {
         title={staff.displayName}
         subtitle={ROLE_LABELS[staff.role]}
       />
-      <Row gap="sm" wrap>
+      <ButtonRow>
         <CallStaffButton isCompact isExpanded variant="secondary" staffId={staff.id} />
         {staff.active && <MessageStaffButton isCompact isExpanded staffId={staff.id} />}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

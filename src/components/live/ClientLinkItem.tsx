@@ -5,16 +5,14 @@ import { Column } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/tokens';
 import type { Client } from '@/src/domain/clients/client';
 import { formatAddress } from '@/src/domain/clients/formatClient';
-import { useExternalApps } from '@/src/hooks/useExternalApps';
 
 import { WarningChips } from '../clients/WarningChips';
 import { Avatar } from '../shared/Avatar';
-import { IconButton } from '../shared/IconButton';
+import { CallButton } from '../shared/CallButton';
 import { ListItem } from '../shared/ListItem';
 
 /** A row that opens the client's record, with a button to call them. */
 export function ClientLinkItem({ client }: { client: Client }) {
-  const externalApps = useExternalApps();
   const { phone } = client;
   return (
     <Column gap="sm" style={styles.item}>
@@ -23,15 +21,7 @@ export function ClientLinkItem({ client }: { client: Client }) {
         leading={<Avatar name={client.name} />}
         title={client.name}
         subtitle={formatAddress(client.address)}
-        action={
-          phone !== null && (
-            <IconButton
-              icon="phone"
-              label={`Call ${client.name}`}
-              onPress={() => externalApps.callPhone(phone)}
-            />
-          )
-        }
+        action={phone !== null && <CallButton name={client.name} phone={phone} />}
         onPress={() => router.push(`/clients/${client.id}`)}
       />
       <WarningChips warnings={client.warnings} />

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { spacing } from '@/src/design-system/tokens';
 
-import { IsPinnedContext } from '../shared/IsPinnedContext';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
+import { TAB_LIST_PROPS } from '../shared/tabListProps';
 import { TabBarItem, type TabAppearance } from './TabBarItem';
 
 const ACCESSORY_MARGIN = spacing.sm;
@@ -39,7 +40,7 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs, accessory 
     >
       <View style={styles.topEdge} />
       <IsPinnedContext value>{accessory}</IsPinnedContext>
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs.map(({ name, ...appearance }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           return (

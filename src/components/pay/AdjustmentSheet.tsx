@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useServices } from '@/src/context/ServicesContext';
 import { ADD_TIMESHEET_ADJUSTMENT } from '@/src/domain/pay/payCallables';
@@ -15,7 +15,7 @@ import { ControlledSwitch } from '../form/ControlledSwitch';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { createSchemaResolver } from '../form/createSchemaResolver';
 import { FieldRow } from '../form/FieldRow';
-import { CarerSelectInput } from '../rota/CarerSelectInput';
+import { ControlledCarerSelectInput } from '../rota/ControlledCarerSelectInput';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
 
@@ -83,19 +83,7 @@ export function AdjustmentSheet({
         <SubmitButton label="Save adjustment" failure={failure} onPress={() => saveAdjustment()} />
       }
     >
-      {!staffId && (
-        <Controller
-          control={control}
-          name="staffId"
-          render={({ field, fieldState }) => (
-            <CarerSelectInput
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      )}
+      {!staffId && <ControlledCarerSelectInput control={control} name="staffId" />}
       {!visit && (
         <ControlledDateInput control={control} name="date" label="Day worked" maximumDate={today} />
       )}

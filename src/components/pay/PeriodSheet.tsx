@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Icon } from '@/src/design-system/Icon';
 import {
   formatPeriodWithYear,
   getPeriodUnit,
@@ -18,7 +17,7 @@ import { ControlledDateInput } from '../form/ControlledDateInput';
 import { createSchemaResolver } from '../form/createSchemaResolver';
 import { Button } from '../shared/Button';
 import { ListCard } from '../shared/ListCard';
-import { ListItem } from '../shared/ListItem';
+import { RadioListItem } from '../shared/RadioListItem';
 import { ModalSheet } from '../shared/ModalSheet';
 import type { Option } from '../shared/option';
 import { SegmentedControl } from '../shared/SegmentedControl';
@@ -63,18 +62,15 @@ export function PeriodSheet({ period, onSelect, onClose }: PeriodSheetProps) {
       ) : (
         <ListCard>
           {listRecentPeriods(unit, today, RECENT_PERIOD_COUNT).map((option, index) => (
-            <ListItem
+            <RadioListItem
               key={option.startDate}
-              role="radio"
-              aria-checked={isSamePeriod(option, period)}
+              isSelected={isSamePeriod(option, period)}
               title={
                 unit === 'week'
                   ? formatPeriodWithYear(option)
                   : formatLocalDate(option.startDate, 'MMMM yyyy')
               }
               subtitle={[`This ${unit}`, `Last ${unit}`][index]}
-              action={isSamePeriod(option, period) && <Icon name="check" color="primary" />}
-              hasChevron={false}
               onPress={() => onSelect(option)}
             />
           ))}

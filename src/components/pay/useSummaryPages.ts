@@ -34,7 +34,7 @@ export function useSummaryPages<Item, Cursor>(
   const pages = data?.pages ?? [];
   const items = pages.flatMap((page) => page.items);
   const canLoadMore = isOnline && hasNextPage && !isFetching && !isError;
-  const isLastPageShort = (pages[pages.length - 1]?.items.length ?? 0) < MIN_PAGE_ITEM_COUNT;
+  const isLastPageShort = (pages.at(-1)?.items.length ?? 0) < MIN_PAGE_ITEM_COUNT;
   useEffect(() => {
     if (canLoadMore && isLastPageShort) void fetchNextPage();
   }, [canLoadMore, fetchNextPage, isLastPageShort, pages.length]);

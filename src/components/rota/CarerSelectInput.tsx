@@ -8,7 +8,7 @@ import type { PickerFieldProps } from '../form/PickerInput';
 import { SelectInput } from '../form/SelectInput';
 import { Avatar } from '../shared/Avatar';
 
-interface CarerSelectInputProps extends Partial<PickerFieldProps> {
+export interface CarerSelectInputProps extends Partial<PickerFieldProps> {
   value: string | null;
   onChange: (staffId: string) => void;
   excludedStaffId?: string | null;

@@ -12,11 +12,11 @@ import { limitQuery } from '@/src/services/firestore/queryOperations';
 
 import type { PickerFieldProps } from '../form/PickerInput';
 import { SelectInput } from '../form/SelectInput';
+import { MAX_VISIBLE_OPTION_COUNT } from '../form/SelectSheet';
 import { Avatar } from '../shared/Avatar';
 
 /** One more than the sheet lists, so that it tells the user to search for the rest. */
-const MAX_CLIENT_COUNT = 51;
-const SEARCH_DELAY_MS = 200;
+const MAX_CLIENT_COUNT = MAX_VISIBLE_OPTION_COUNT + 1;
 
 interface ClientSelectInputProps extends Partial<PickerFieldProps> {
   value: string | null;
@@ -36,7 +36,7 @@ export function ClientSelectInput({
   const query = buildClientListQuery(
     database,
     isArchivedListed ? 'all' : 'active',
-    useDebouncedValue(searchText, SEARCH_DELAY_MS),
+    useDebouncedValue(searchText),
   );
   const clients = useLiveQuery(limitQuery(query, MAX_CLIENT_COUNT));
   const selectedClient = useClientById(inputProps.value);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { spacing } from '@/src/design-system/tokens';
 
-import { IsPinnedContext } from './IsPinnedContext';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { useBottomInsets } from './useBottomInsets';
 
 /** The bar at the bottom of a screen. `Screen` wraps its `footer` in one. */

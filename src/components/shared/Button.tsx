@@ -7,7 +7,6 @@ import { Text } from '@/src/design-system/Text';
 import { brandColors } from '@/src/design-system/themes';
 import { radius, sizes, spacing } from '@/src/design-system/tokens';
 
-import { useMaxFontScale } from './IsPinnedContext';
 import { Touchable } from './Touchable';
 import { usePressGuard, type PressHandler } from './usePressGuard';
 
@@ -53,7 +52,6 @@ export function Button({
   const { handlePress, isLocked, isPending } = usePressGuard(onPress);
   const foreground: ForegroundProps = isDisabled ? { color: 'muted' } : FOREGROUNDS[variant];
   const spinnerColor = useForegroundColor(foreground);
-  const maxFontScale = useMaxFontScale();
   const isBusy = isLoading || isPending;
   const isLink = variant === 'text' || variant === 'dangerText';
 
@@ -73,12 +71,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={spinnerColor} />}
       {!isBusy && icon !== undefined && <Icon name={icon} {...foreground} />}
-      <Text
-        variant="bodyStrong"
-        align="center"
-        maxFontSizeMultiplier={maxFontScale}
-        {...foreground}
-      >
+      <Text variant="bodyStrong" align="center" {...foreground}>
         {label}
       </Text>
     </Touchable>

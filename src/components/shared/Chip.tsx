@@ -6,8 +6,6 @@ import type { Tone } from '@/src/design-system/themes';
 import { radius, spacing } from '@/src/design-system/tokens';
 import { useTheme } from '@/src/design-system/useTheme';
 
-import { useMaxFontScale } from './IsPinnedContext';
-
 interface ChipProps {
   label: string;
   tone?: Tone;
@@ -16,12 +14,11 @@ interface ChipProps {
 
 export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
   const { tones } = useTheme();
-  const maxFontScale = useMaxFontScale();
   return (
     <View style={styles.container}>
       <View style={[styles.chip, { backgroundColor: tones[tone].tint }]}>
         {icon !== undefined && <Icon name={icon} size="tiny" tone={tone} />}
-        <Text variant="caption" tone={tone} maxFontSizeMultiplier={maxFontScale}>
+        <Text variant="caption" tone={tone}>
           {label}
         </Text>
       </View>

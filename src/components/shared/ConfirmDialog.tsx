@@ -3,11 +3,11 @@ import { createContext, use, useCallback, useState, type PropsWithChildren } fro
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
-import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { radius, spacing } from '@/src/design-system/tokens';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { OverlayLayer, useOverlay } from './OverlayStack';
 import { TitleBar } from './TitleBar';
 
@@ -70,7 +70,7 @@ function ConfirmDialog({
 }: ConfirmRequest) {
   const styles = useStyles();
   const cancelDialog = () => onAnswer(false);
-  const overlayId = useOverlay(cancelDialog);
+  const overlayId = useOverlay(cancelDialog, title);
 
   return (
     <OverlayLayer
@@ -82,7 +82,7 @@ function ConfirmDialog({
         <TitleBar title={title} />
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {message ? <Text color="muted">{message}</Text> : null}
-          <Row gap="sm" wrap>
+          <ButtonRow>
             <Button isExpanded variant="secondary" label={cancelLabel} onPress={cancelDialog} />
             <Button
               isExpanded
@@ -90,7 +90,7 @@ function ConfirmDialog({
               label={confirmLabel}
               onPress={() => onAnswer(true)}
             />
-          </Row>
+          </ButtonRow>
         </ScrollView>
       </View>
     </OverlayLayer>

@@ -5,10 +5,11 @@ import { playSelectionHaptic } from '@/src/design-system/haptics';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
-import { radius, spacing } from '@/src/design-system/tokens';
+import { radius, sizes, spacing } from '@/src/design-system/tokens';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 
 import type { Option, OptionValue } from './option';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
 
 const MAX_LARGE_TEXT_TABS_PER_ROW = 3;
@@ -38,7 +39,7 @@ export function CountTabs<Value extends OptionValue>({
   }
 
   return (
-    <Row role="tablist" gap="sm" align="stretch" wrap>
+    <Row {...TAB_LIST_PROPS} gap="sm" align="stretch" wrap>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'text';
@@ -74,7 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     paddingHorizontal: spacing.xs,
-    minWidth: 48,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.md,

@@ -5,7 +5,7 @@ import type { IconName } from '@/src/design-system/Icon';
 import { radius } from '@/src/design-system/tokens';
 
 import { Button, type LabeledAction } from './Button';
-import { IsPinnedContext } from './IsPinnedContext';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 
 interface FloatingButtonProps extends LabeledAction {
   icon?: IconName;

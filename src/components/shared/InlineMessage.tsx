@@ -12,7 +12,7 @@ import { useTheme } from '@/src/design-system/useTheme';
 import type { LabeledAction } from './Button';
 import { ErrorAnnouncement } from './ErrorAnnouncement';
 import { getToneIcon } from './getToneIcon';
-import { IsPinnedContext, useMaxFontScale } from './IsPinnedContext';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { Touchable } from './Touchable';
 
 interface InlineMessageProps {
@@ -30,7 +30,6 @@ export function InlineMessage({
 }: InlineMessageProps) {
   const { tones } = useTheme();
   const isPinned = use(IsPinnedContext);
-  const maxFontScale = useMaxFontScale();
   const Container = useIsLargeText() && !isPinned ? Column : Row;
   return (
     <Container style={[styles.container, { backgroundColor: tones[tone].tint }]}>
@@ -40,7 +39,6 @@ export function InlineMessage({
           role={tone === 'danger' ? 'alert' : undefined}
           aria-live="polite"
           variant="message"
-          maxFontSizeMultiplier={maxFontScale}
           tone={tone}
         >
           {message}
@@ -49,13 +47,7 @@ export function InlineMessage({
       </Row>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text
-            variant="message"
-            maxFontSizeMultiplier={maxFontScale}
-            tone={tone}
-            align="right"
-            style={styles.actionLabel}
-          >
+          <Text variant="message" tone={tone} align="right" style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
-import { Text } from '@/src/design-system/Text';
+import { FittedText } from '@/src/design-system/FittedText';
 import type { Tone } from '@/src/design-system/themes';
 import { sizes, spacing } from '@/src/design-system/tokens';
 
@@ -48,11 +48,11 @@ export function ListItem({
     <>
       {leading}
       <Column flex={1}>
-        <Text variant="bodyStrong" tone={titleTone}>
+        <FittedText variant="bodyStrong" tone={titleTone}>
           {title}
-        </Text>
+        </FittedText>
         {typeof subtitle === 'string'
-          ? subtitle !== '' && <Text variant="meta">{subtitle}</Text>
+          ? subtitle !== '' && <FittedText variant="meta">{subtitle}</FittedText>
           : subtitle}
         {isStacked && trailing ? (
           <Row gap="sm" wrap style={styles.stackedTrailing}>

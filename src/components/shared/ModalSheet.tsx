@@ -1,44 +1,32 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { radius, spacing } from '@/src/design-system/tokens';
 
-import { IsInSheetContext } from './IsInSheetContext';
 import { OverlayLayer, useOverlay } from './OverlayStack';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useHideSnackbarOnMount } from './Snackbar';
-import { TitleBar } from './TitleBar';
-import { Touchable } from './Touchable';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useIsRouteFocused } from './useIsRouteFocused';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 250 };
 const OPEN_INDEX = 0;
 const CLOSED_INDEX = -1;
 
-interface ModalSheetProps {
-  title: string;
-  subtitle?: string;
-  /** Called when the user closes the sheet. It must unmount the sheet. */
-  onClose: () => void;
-  /** Pinned under the title, such as a search input. */
-  header?: ReactNode;
-  footer?: ReactNode;
+interface ModalSheetProps extends SheetContentProps {
   /** Asks for confirmation before the backdrop or Back closes the sheet, and disables the swipe. */
   hasUnsavedText?: boolean;
   /** Fixes the height, for content that changes length as the user types. */
   isFullHeight?: boolean;
-  children?: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted and its route has focus. */
@@ -48,14 +36,10 @@ export function ModalSheet(props: ModalSheetProps) {
 }
 
 function PresentedSheet({
-  title,
-  subtitle,
   onClose,
-  header,
-  footer,
   hasUnsavedText = false,
   isFullHeight = false,
-  children,
+  ...contentProps
 }: ModalSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -64,14 +48,13 @@ function PresentedSheet({
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMounted = useCallback(() => sheetRef.current !== null, []);
-  const { scrollViewRef, contentRef, scrollToFocusedInput } = useScrollToFocusedInput();
   useHideSnackbarOnMount();
 
   async function confirmAndClose() {
     if (!hasUnsavedText || (await confirmDiscard())) onClose();
   }
   const requestClose = () => void confirmAndClose();
-  const overlayId = useOverlay(requestClose);
+  const overlayId = useOverlay(requestClose, contentProps.title);
 
   // `renderBackdrop` is used as a component type, so a new identity would remount the backdrop.
   const requestCloseRef = useRef(requestClose);
@@ -132,39 +115,14 @@ function PresentedSheet({
       backdropComponent={renderBackdrop}
       onDismiss={handleDismiss}
     >
-      <IsInSheetContext value>
-        <OverlayLayer
-          overlayId={overlayId}
-          role="dialog"
-          onLayout={scrollToFocusedInput}
-          onAccessibilityEscape={requestClose}
-          style={styles.layer}
-        >
-          <BottomSheetScrollView
-            ref={scrollViewRef}
-            stickyHeaderIndices={[0]}
-            keyboardShouldPersistTaps="handled"
-          >
-            <View style={styles.header}>
-              <Touchable
-                aria-label="Close"
-                hitSlop={spacing.lg}
-                onPress={requestClose}
-                style={styles.handle}
-              />
-              <TitleBar title={title} subtitle={subtitle} />
-              {header}
-            </View>
-            <View
-              ref={contentRef}
-              style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-            >
-              {children}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
-            </View>
-          </BottomSheetScrollView>
-        </OverlayLayer>
-      </IsInSheetContext>
+      <OverlayLayer
+        overlayId={overlayId}
+        role="dialog"
+        onAccessibilityEscape={requestClose}
+        style={styles.layer}
+      >
+        <SheetContent {...contentProps} onClose={requestClose} />
+      </OverlayLayer>
     </BottomSheetModal>
   );
 }
@@ -184,19 +142,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  header: {
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.surface,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    borderRadius: radius.full,
-    backgroundColor: colors.border,
-  },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  footer: { gap: spacing.sm, marginTop: spacing.xs },
 }));

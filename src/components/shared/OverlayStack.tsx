@@ -11,8 +11,9 @@ import {
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, View, type ViewProps } from 'react-native';
 
+import { useIsLocked } from '@/src/context/LockContext';
 import { Column } from '@/src/design-system/layout';
 
 /** The ids of the open sheets and dialogs, topmost last. */
@@ -33,15 +34,21 @@ export function OverlayStackProvider({ children }: PropsWithChildren) {
 
 /**
  * Registers an overlay while the caller is mounted, and returns its id for `OverlayLayer`.
- * Android's Back button calls `onRequestClose`.
+ * Screen readers announce `title`, and Android's Back button calls `onRequestClose`.
  */
-export function useOverlay(onRequestClose: () => void): string {
+export function useOverlay(onRequestClose: () => void, title?: string): string {
   const overlayId = useId();
   const setOverlayIds = use(SetOverlayIdsContext);
+  const isLocked = useIsLocked();
   const requestClose = useEffectEvent(onRequestClose);
+  const announceTitle = useEffectEvent(() => {
+    // `title` can name a client, so a locked app must not announce it.
+    if (title && !isLocked) AccessibilityInfo.announceForAccessibility(title);
+  });
 
   useEffect(() => {
     Keyboard.dismiss();
+    announceTitle();
     setOverlayIds((ids) => [...ids, overlayId]);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();

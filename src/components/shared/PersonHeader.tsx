@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Column, Row } from '@/src/design-system/layout';
-import { Text } from '@/src/design-system/Text';
+import { FittedText } from '@/src/design-system/FittedText';
 
 import { Avatar } from './Avatar';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -19,8 +19,8 @@ export function PersonHeader({ name, subtitle, action }: PersonHeaderProps) {
     <Row gap="md">
       {!isNarrow && <Avatar name={name} size="huge" />}
       <Column flex={1}>
-        <Text variant="title">{name}</Text>
-        {subtitle !== null && <Text variant="meta">{subtitle}</Text>}
+        <FittedText variant="title">{name}</FittedText>
+        {subtitle !== null && <FittedText variant="meta">{subtitle}</FittedText>}
       </Column>
       {action}
     </Row>

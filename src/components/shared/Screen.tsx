@@ -13,7 +13,7 @@ import { sizes, spacing } from '@/src/design-system/tokens';
 
 import { ActionFooter } from './ActionFooter';
 import { BackButton } from './BackButton';
-import { IsPinnedContext } from './IsPinnedContext';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { ScrollPaddingContext } from './ScrollPaddingContext';
 import { useSnackbarOffset } from './Snackbar';
 import { TitleBar } from './TitleBar';

@@ -1,17 +1,21 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SosContext } from '@/src/context/SosContext';
+import { FittedText } from '@/src/design-system/FittedText';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
-import { FIXED_CONTROL_MAX_FONT_SCALE, sizes } from '@/src/design-system/tokens';
+import { sizes, spacing } from '@/src/design-system/tokens';
 
-import { IsPinnedContext } from './IsPinnedContext';
 import { SosButton } from './SosButton';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const MIN_TITLE_FONT_SCALE = 0.7;
 
 interface TitleBarProps {
   title: string;
+  /** Moves under the buttons when they leave it too little width. */
   subtitle?: string;
   titleVariant?: 'display' | 'title';
   /** A longer `title` shrinks, then truncates. */
@@ -20,7 +24,7 @@ interface TitleBarProps {
   actions?: ReactNode;
 }
 
-/** The heading of a screen, sheet or dialog. It does not scroll, so its font scale is limited. */
+/** The heading of a screen, sheet or dialog. */
 export function TitleBar({
   title,
   subtitle,
@@ -29,34 +33,43 @@ export function TitleBar({
   leading,
   actions,
 }: TitleBarProps) {
+  const hasSosButton = use(SosContext) !== null;
+  const isNarrow = useIsNarrowLayout();
+  const isSubtitleStacked =
+    (hasSosButton && Boolean(actions)) || (isNarrow && maxTitleLineCount === 1);
+  const subtitleText = subtitle ? (
+    <Text variant="meta" numberOfLines={maxTitleLineCount}>
+      {subtitle}
+    </Text>
+  ) : null;
+
   return (
-    <Row gap="md" style={styles.bar}>
-      {leading}
-      <Column flex={1}>
-        <Text
-          role="heading"
-          variant={titleVariant}
-          numberOfLines={maxTitleLineCount}
-          adjustsFontSizeToFit={maxTitleLineCount !== undefined}
-          minimumFontScale={MIN_TITLE_FONT_SCALE}
-          maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant="meta"
-            numberOfLines={maxTitleLineCount}
-            maxFontSizeMultiplier={FIXED_CONTROL_MAX_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+    <IsPinnedContext value>
+      <Column>
+        <Row gap="md" style={styles.bar}>
+          {leading}
+          <Column flex={1}>
+            <FittedText
+              role="heading"
+              variant={titleVariant}
+              numberOfLines={maxTitleLineCount}
+              adjustsFontSizeToFit={maxTitleLineCount !== undefined}
+              minimumFontScale={MIN_TITLE_FONT_SCALE}
+            >
+              {title}
+            </FittedText>
+            {!isSubtitleStacked && subtitleText}
+          </Column>
+          {actions}
+          <SosButton />
+        </Row>
+        {isSubtitleStacked && <View style={leading ? styles.indented : null}>{subtitleText}</View>}
       </Column>
-      <IsPinnedContext value>{actions}</IsPinnedContext>
-      <SosButton />
-    </Row>
+    </IsPinnedContext>
   );
 }
 
-const styles = StyleSheet.create({ bar: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({
+  bar: { minHeight: sizes.touchTarget },
+  indented: { marginLeft: sizes.touchTarget + spacing.md },
+});

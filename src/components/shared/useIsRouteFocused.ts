@@ -1,7 +1,7 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect, useState } from 'react';
 
-/** Like expo-router's `useIsFocused`, but returns true outside a navigator instead of throwing. */
+/** Returns true until the route blurs. Unlike `useIsFocused`, it does not throw outside a navigator. */
 export function useIsRouteFocused(): boolean {
   const navigation = use(NavigationContext);
   const [isFocused, setIsFocused] = useState(true);

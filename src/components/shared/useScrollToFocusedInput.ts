@@ -3,9 +3,9 @@ import { useRef, type ComponentRef } from 'react';
 import { Keyboard, TextInput, type View } from 'react-native';
 
 /** The space above the input that shows its label. */
-const LABEL_CLEARANCE = 48;
+const LABEL_CLEARANCE = 28;
 
-/** A tall sheet shrinks above the keyboard but does not scroll, which can hide the focused input. */
+/** A tall sheet shrinks above the keyboard but does not scroll, so its footer can cover the input. */
 export function useScrollToFocusedInput() {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);

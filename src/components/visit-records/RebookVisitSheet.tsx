@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { useServices } from '@/src/context/ServicesContext';
 import { getExpectedDeparture } from '@/src/domain/visit-records/attendanceTimes';
@@ -10,7 +10,7 @@ import { useNow } from '@/src/hooks/useNow';
 
 import { SubmitButton } from '../data/SubmitButton';
 import { createSchemaResolver } from '../form/createSchemaResolver';
-import { CarerSelectInput } from '../rota/CarerSelectInput';
+import { ControlledCarerSelectInput } from '../rota/ControlledCarerSelectInput';
 import { Card } from '../shared/Card';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
@@ -26,7 +26,6 @@ export function RebookVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
     resolver: createSchemaResolver(REBOOK_VISIT.inputSchema),
     defaultValues: { visitId: visit.id, newVisitId, carerId: visit.carerId ?? '' },
   });
-  const carer = useController({ control, name: 'carerId' });
 
   const rebookVisit = handleSubmit(async (input) => {
     if (!(await sendRequest(input)).isSuccess) return;
@@ -44,12 +43,7 @@ export function RebookVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
       <Card variant="inset">
         <PlannedTimes start={now} end={getExpectedDeparture(visit, now)} />
       </Card>
-      <CarerSelectInput
-        label="Carer"
-        value={carer.field.value}
-        onChange={carer.field.onChange}
-        error={carer.fieldState.error?.message}
-      />
+      <ControlledCarerSelectInput control={control} name="carerId" />
     </ModalSheet>
   );
 }

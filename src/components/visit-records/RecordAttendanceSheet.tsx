@@ -1,4 +1,4 @@
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { toLocalDate, toLocalTime } from '@/src/domain/time/zonedTime';
 import { getExpectedDeparture } from '@/src/domain/visit-records/attendanceTimes';
@@ -12,7 +12,7 @@ import { ControlledDateInput } from '../form/ControlledDateInput';
 import { ControlledTextInput } from '../form/ControlledTextInput';
 import { ControlledTimeInput } from '../form/ControlledTimeInput';
 import { createSchemaResolver } from '../form/createSchemaResolver';
-import { CarerSelectInput } from '../rota/CarerSelectInput';
+import { ControlledCarerSelectInput } from '../rota/ControlledCarerSelectInput';
 import { ModalSheet } from '../shared/ModalSheet';
 import { useSnackbar } from '../shared/Snackbar';
 import { DateTimeRow } from './DateTimeRow';
@@ -44,7 +44,6 @@ export function RecordAttendanceSheet({
       reason: '',
     },
   });
-  const carer = useController({ control, name: 'carerId' });
 
   const recordAttendance = handleSubmit(async (input) => {
     const result = await sendRequest(input);
@@ -72,12 +71,7 @@ export function RecordAttendanceSheet({
         />
       }
     >
-      <CarerSelectInput
-        label="Carer"
-        value={carer.field.value}
-        onChange={carer.field.onChange}
-        error={carer.fieldState.error?.message}
-      />
+      <ControlledCarerSelectInput control={control} name="carerId" />
       <DateTimeRow
         dateInput={<ControlledDateInput control={control} name="arrivalDate" label="Arrived on" />}
         timeInput={<ControlledTimeInput control={control} name="arrivalTime" label="Arrived at" />}

@@ -4,6 +4,7 @@ import { HeroCard } from '@/src/components/shared/HeroCard';
 import { Touchable } from '@/src/components/shared/Touchable';
 import { Icon } from '@/src/design-system/Icon';
 import { Row } from '@/src/design-system/layout';
+import { FittedText } from '@/src/design-system/FittedText';
 import { Text } from '@/src/design-system/Text';
 import type { Client } from '@/src/domain/clients/client';
 import { splitAddress } from '@/src/domain/clients/formatClient';
@@ -37,9 +38,9 @@ export function CoverVisitCard({ visit, client, onEdit }: CoverVisitCardProps) {
           <Text variant="label">{formatTimeRange(scheduledStart, scheduledEnd, timeZone)}</Text>
         </Row>
         <Row gap="sm">
-          <Text variant="title" flex={1}>
+          <FittedText variant="title" flex={1}>
             {client?.name ?? 'Visit'}
-          </Text>
+          </FittedText>
           <Icon name="pen" size="small" color="muted" />
         </Row>
         <Text variant="meta">{details.join(' · ')}</Text>

@@ -7,6 +7,7 @@ import { Touchable } from '@/src/components/shared/Touchable';
 import { QueuedMarker } from '@/src/components/sync/QueuedMarker';
 import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
+import { FittedText } from '@/src/design-system/FittedText';
 import { Text } from '@/src/design-system/Text';
 import { spacing } from '@/src/design-system/tokens';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
@@ -56,13 +57,13 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
       <Row gap="md" style={styles.row}>
         <ConversationAvatar colleague={colleague} />
         <Column flex={1}>
-          <Row justify="between" align="baseline" wrap={isLargeText} style={styles.heading}>
-            <Row gap="sm" style={styles.title}>
-              <Text variant="bodyStrong" numberOfLines={2}>
+          <Row wrap style={styles.heading}>
+            <Column style={isLargeText ? styles.fullWidthTitle : styles.title}>
+              <FittedText variant="bodyStrong" numberOfLines={2}>
                 {title}
-              </Text>
-              {isMarkedPrivate && <Icon name="lock" size="tiny" color="muted" />}
-            </Row>
+              </FittedText>
+            </Column>
+            {isMarkedPrivate && <Icon name="lock" size="tiny" color="muted" />}
             <Text variant="micro" color={isUnread ? 'primary' : 'muted'}>
               {time}
             </Text>
@@ -83,5 +84,6 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   heading: { columnGap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
 });

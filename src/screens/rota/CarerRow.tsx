@@ -5,7 +5,9 @@ import { Avatar } from '@/src/components/shared/Avatar';
 import { Chip } from '@/src/components/shared/Chip';
 import { Touchable } from '@/src/components/shared/Touchable';
 import { CLASH_APPEARANCES } from '@/src/components/rota/clashAppearance';
-import { Row } from '@/src/design-system/layout';
+import { Column, Row } from '@/src/design-system/layout';
+import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
+import { FittedText } from '@/src/design-system/FittedText';
 import { Text } from '@/src/design-system/Text';
 import { spacing } from '@/src/design-system/tokens';
 import { formatWorkload } from '@/src/domain/rota/formatRota';
@@ -21,6 +23,7 @@ interface CarerRowProps {
 }
 
 export function CarerRow({ carerDay, scale, onPress }: CarerRowProps) {
+  const isNarrow = useIsNarrowLayout();
   const { displayName } = carerDay.staff;
   const clashes = [...carerDay.clashesByVisitId.values()].flat();
 
@@ -29,9 +32,9 @@ export function CarerRow({ carerDay, scale, onPress }: CarerRowProps) {
       <Row gap="md">
         <Avatar name={displayName} size="small" />
         <Row flex={1} justify="between" wrap>
-          <Text variant="bodyStrong" style={styles.name}>
-            {displayName}
-          </Text>
+          <Column style={isNarrow ? styles.fullWidthName : styles.name}>
+            <FittedText variant="bodyStrong">{displayName}</FittedText>
+          </Column>
           <Text variant="meta">{formatWorkload(carerDay)}</Text>
         </Row>
       </Row>
@@ -49,5 +52,6 @@ export function CarerRow({ carerDay, scale, onPress }: CarerRowProps) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
-  name: { paddingRight: spacing.sm },
+  name: { flex: 1, paddingRight: spacing.sm },
+  fullWidthName: { width: '100%' },
 });

@@ -1,5 +1,5 @@
 import { Card } from '@/src/components/shared/Card';
-import { IconButton } from '@/src/components/shared/IconButton';
+import { CallButton } from '@/src/components/shared/CallButton';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { PersonHeader } from '@/src/components/shared/PersonHeader';
@@ -8,11 +8,9 @@ import { TRAVEL_MODE_LABELS } from '@/src/domain/geo/travel';
 import { ROLE_LABELS, type Staff } from '@/src/domain/staff/staff';
 import { formatDateWithYear } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
-import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
 export function StaffCard({ staff }: { staff: Staff }) {
-  const externalApps = useExternalApps();
   const timeZone = useTimeZone();
   const { displayName, phone, joinedAt, invitedAt, travelMode } = staff;
   const date = formatDateWithYear(toLocalDate(joinedAt ?? invitedAt, timeZone));
@@ -35,13 +33,7 @@ export function StaffCard({ staff }: { staff: Staff }) {
           leading={<IconCircle icon="mobile-screen" tone="neutral" />}
           title="Phone"
           subtitle={phone}
-          action={
-            <IconButton
-              icon="phone"
-              label={`Call ${displayName}`}
-              onPress={() => externalApps.callPhone(phone)}
-            />
-          }
+          action={<CallButton name={displayName} phone={phone} />}
         />
       )}
       <ListItem

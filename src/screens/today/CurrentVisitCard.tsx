@@ -7,6 +7,7 @@ import { HeroCard } from '@/src/components/shared/HeroCard';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
 import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
+import { FittedText } from '@/src/design-system/FittedText';
 import { Text } from '@/src/design-system/Text';
 import type { TravelEstimate } from '@/src/domain/geo/travel';
 import { formatDuration, formatTimeRange } from '@/src/domain/time/format';
@@ -37,7 +38,7 @@ export function CurrentVisitCard({ visit, plannedTravel, now }: CurrentVisitCard
         <VisitStatusChip status={getVisitStatus(visit, now)} />
       </Row>
       <Column>
-        <Text variant="display">{client?.name ?? 'Visit'}</Text>
+        <FittedText variant="display">{client?.name ?? 'Visit'}</FittedText>
         <Text variant="meta">{client?.address ?? 'Loading the client’s details…'}</Text>
       </Column>
       <Row gap="md" wrap>

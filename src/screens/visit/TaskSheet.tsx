@@ -36,25 +36,16 @@ export function TaskSheet({ task, result, onMark, onClose }: TaskSheetProps) {
       hasUnsavedText={reason !== savedReason && !COMMON_REASONS.includes(reason)}
       onClose={onClose}
       footer={
-        <>
-          <ButtonRow>
-            <Button
-              isExpanded
-              variant="secondary"
-              icon="check"
-              label="Mark as done"
-              onPress={() => onMark({ done: true, reasonNotDone: null })}
-            />
-            <Button isExpanded label="Mark as not done" onPress={markNotDone} />
-          </ButtonRow>
-          {typeof result?.done === 'boolean' && (
-            <Button
-              variant="text"
-              label="Clear this mark"
-              onPress={() => onMark({ done: null, reasonNotDone: null })}
-            />
-          )}
-        </>
+        <ButtonRow>
+          <Button
+            isExpanded
+            variant="secondary"
+            icon="check"
+            label="Mark as done"
+            onPress={() => onMark({ done: true, reasonNotDone: null })}
+          />
+          <Button isExpanded label="Mark as not done" onPress={markNotDone} />
+        </ButtonRow>
       }
     >
       <ChoiceChips
@@ -70,6 +61,13 @@ export function TaskSheet({ task, result, onMark, onClose }: TaskSheetProps) {
         onChangeText={setReason}
         error={isSubmitted ? parsedReason.error?.issues[0]?.message : undefined}
       />
+      {typeof result?.done === 'boolean' && (
+        <Button
+          variant="text"
+          label="Clear this mark"
+          onPress={() => onMark({ done: null, reasonNotDone: null })}
+        />
+      )}
     </ModalSheet>
   );
 }

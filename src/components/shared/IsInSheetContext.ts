@@ -1,4 +1,0 @@
-import { createContext } from 'react';
-
-/** True inside a `ModalSheet`, where a text input must report its focus to the sheet. */
-export const IsInSheetContext = createContext(false);
