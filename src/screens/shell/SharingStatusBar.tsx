@@ -12,7 +12,7 @@ interface SharingStatusBarProps {
 /** Tells an on-duty user whether their position is being shared. */
 export function SharingStatusBar({ dutyLabel, action }: SharingStatusBarProps) {
   const updateStatus = useLocationUpdateStatus();
-  const isLimited = updateStatus === 'not_permitted' || updateStatus === 'foreground_only';
+  const isLimited = updateStatus !== 'running' && updateStatus !== 'stopped';
   return (
     <InlineMessage
       tone={isLimited ? 'warning' : 'success'}

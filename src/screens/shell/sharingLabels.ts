@@ -6,4 +6,5 @@ export const SHARING_LABELS: Record<UpdateStatus, string> = {
   running: 'sharing your location',
   foreground_only: 'sharing only while the app is open',
   not_permitted: 'location is off',
+  other_phone: 'not sharing from this phone',
 };

@@ -7,8 +7,12 @@ import type { Unsubscribe } from '@/src/platform/unsubscribe';
 import { runExclusive } from '../runExclusive';
 import { allowsPosition, watchPermittedPosition } from './watchPermittedPosition';
 
-/** `foreground_only` means that the system refused to start the background service. */
-export type UpdateStatus = 'stopped' | 'running' | 'foreground_only' | 'not_permitted';
+/**
+ * `foreground_only` means that the system refused to start the background service, and
+ * `other_phone` that another phone owns the visit in progress.
+ */
+export type UpdateStatus =
+  'stopped' | 'running' | 'foreground_only' | 'not_permitted' | 'other_phone';
 
 export type LocationServices = Pick<
   DeviceServices,

@@ -9,6 +9,7 @@ import { combineSubscriptions } from '../combineSubscriptions';
 import { createBestEffortWriter } from '../storage/bestEffortWriter';
 import type { EncryptedStore } from '../storage/encryptedStore';
 import { estimateServerTime, type SyncStore } from '../sync/syncStore';
+import { openVisitOwnership } from './visitOwnership';
 
 const SHIFT_START_KEY = 'tracking/shiftStartedAt';
 const EXPIRY_CHECK_INTERVAL_MS = 15_000;
@@ -18,6 +19,8 @@ export interface ShiftState {
   shiftStartedAt: Date | null;
   /** Null outside a shift and a visit. */
   duty: Duty | null;
+  /** If true, this phone may be far from the carer, so it shares no position. */
+  isVisitOnOtherPhone: boolean;
 }
 
 /** Decides when the staff member is on duty. A shift is stored only on this phone. */
@@ -41,10 +44,12 @@ export async function openShiftController(
   syncStore: SyncStore,
 ): Promise<ShiftController> {
   const { rows } = await storage.readRows(SHIFT_START_KEY, instantSchema);
+  const visitOwnership = await openVisitOwnership(storage, syncStore);
   const rowWriter = createBestEffortWriter(storage);
   const store = createStore<ShiftState>(() => ({
     shiftStartedAt: rows[0]?.value ?? null,
     duty: null,
+    isVisitOnOtherPhone: false,
   }));
 
   function applyShiftStart(shiftStartedAt: Date | null): void {
@@ -53,7 +58,12 @@ export async function openShiftController(
       { shiftStartedAt, visits: Object.values(visits), alerts: Object.values(alerts) },
       estimateServerTime(syncStore, clock),
     );
-    const state = { shiftStartedAt: duty ? shiftStartedAt : null, duty };
+    visitOwnership.updateOwnedVisit();
+    const state = {
+      shiftStartedAt: duty ? shiftStartedAt : null,
+      duty,
+      isVisitOnOtherPhone: Boolean(duty?.visitId) && !visitOwnership.ownsVisitInProgress(),
+    };
     if (!isEqual(state, store.getState())) store.setState(state);
   }
 
@@ -100,10 +110,10 @@ export async function openShiftController(
       const alerts = Object.values(syncStore.getState().records.alerts);
       return shiftStartedAt !== null && hasOngoingSos(alerts, shiftStartedAt);
     },
-    stop() {
+    async stop() {
       clearInterval(expiryTimer);
       unsubscribe();
-      return rowWriter.stop();
+      await Promise.all([rowWriter.stop(), visitOwnership.stop()]);
     },
   };
 }

@@ -57,14 +57,17 @@ export function startTracker(
   let lastPingAt: Date | null = null;
   let isStopped = false;
 
-  function getCurrentDuty(): Duty | null {
-    return isStopped ? null : shift.refreshDuty();
+  /** Returns the duty for which this phone shares its position. */
+  function getTrackedDuty(): Duty | null {
+    if (isStopped) return null;
+    const duty = shift.refreshDuty();
+    return shift.store.getState().isVisitOnOtherPhone ? null : duty;
   }
 
   async function queuePing(position: Position): Promise<void> {
     const batteryPercent = await battery.getPercent().catch(() => null);
     // Read after the await: a duty that has ended meanwhile must stay hidden.
-    const duty = getCurrentDuty();
+    const duty = getTrackedDuty();
     if (!duty) return;
 
     const ping = { ...position, id: crypto.generateUuid(), staffId, visitId: duty.visitId };
@@ -79,7 +82,7 @@ export function startTracker(
   }
 
   async function recordFixes(fixes: readonly PositionFix[]): Promise<void> {
-    if (!getCurrentDuty()) return;
+    if (!getTrackedDuty()) return;
 
     const duePositions: Position[] = [];
     for (const fix of fixes.filter(({ isMocked }) => !isMocked)) {
@@ -103,14 +106,19 @@ export function startTracker(
   }
 
   async function refreshUpdates(): Promise<void> {
-    store.setState({ updateStatus: await locationUpdates.setEnabled(getCurrentDuty() !== null) });
+    const isTracking = getTrackedDuty() !== null;
+    const { shiftStartedAt, isVisitOnOtherPhone } = shift.store.getState();
+    // A shift keeps the service running, because Android cannot restart it in the background.
+    const isOnShift = !isStopped && shiftStartedAt !== null;
+    const serviceStatus = await locationUpdates.setEnabled(isTracking || isOnShift);
+    store.setState({ updateStatus: isVisitOnOtherPhone ? 'other_phone' : serviceStatus });
   }
 
   const unsubscribe = combineSubscriptions(
-    shift.store.subscribe(({ duty }) => {
+    shift.store.subscribe(({ duty }, previous) => {
       // The next fix is sent at once, with the new visitId and shiftEndsAt.
       lastPingAt = null;
-      if (!duty) void hidePosition();
+      if (!duty && !previous.isVisitOnOtherPhone) void hidePosition();
       void refreshUpdates();
     }),
     syncStore.subscribe(({ isOnline }, previous) => {
@@ -127,7 +135,7 @@ export function startTracker(
     refreshUpdates,
     sendPendingPings: () => pingQueue.flush(),
     async endSharing() {
-      const shouldHide = getCurrentDuty() !== null && !shift.hasUnacknowledgedSos();
+      const shouldHide = getTrackedDuty() !== null && !shift.hasUnacknowledgedSos();
       const finalWrite = shouldHide ? hidePosition() : pingQueue.flush();
       isStopped = true;
       await refreshUpdates();

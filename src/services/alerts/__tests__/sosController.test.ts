@@ -1,10 +1,13 @@
 import { noop } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 
-import { buildVisit } from '@/dev/fixtures/builders';
 import type { ActionRequest } from '@/src/domain/sync/pendingAction';
 
-import { buildFix, createTrackingSimulation } from '../../tracking/__tests__/trackingSimulation';
+import {
+  buildFix,
+  createTrackingSimulation,
+  VISIT,
+} from '../../tracking/__tests__/trackingSimulation';
 import { createSosController } from '../sosController';
 
 const COUNTDOWN_MS = 3000;
@@ -12,7 +15,7 @@ const COUNTDOWN_MS = 3000;
 async function createSosSimulation() {
   const simulation = await createTrackingSimulation();
   const { device, queue, shift, syncStore, tracker } = simulation;
-  simulation.setVisits([buildVisit({ id: 'current', status: 'in_progress' })]);
+  await simulation.startVisit();
   const sync = {
     store: syncStore,
     dispatchAction: (request: ActionRequest) => queue.enqueueAction(request),
@@ -42,7 +45,7 @@ describe('SosController', () => {
     await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
 
     expect(getAlerts()).toMatchObject([
-      { category: 'sos', visitId: 'current', position: { lat: 53.9 }, batteryPercent: 80 },
+      { category: 'sos', visitId: VISIT.id, position: { lat: 53.9 }, batteryPercent: 80 },
     ]);
   });
 

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { buildVisit } from '@/dev/fixtures/builders';
 
-import { buildFix, createTrackingSimulation } from './trackingSimulation';
+import { buildFix, createTrackingSimulation, VISIT } from './trackingSimulation';
 
 describe('pings', () => {
   it('sends nothing off shift', async () => {
@@ -30,12 +30,12 @@ describe('pings', () => {
   });
 
   it('sends pings with visitId during a visit without a shift', async () => {
-    const { tracker, setVisits, getReceivedPings } = await createTrackingSimulation();
-    setVisits([buildVisit({ id: 'current', status: 'in_progress' })]);
+    const { tracker, startVisit, getReceivedPings } = await createTrackingSimulation();
+    await startVisit();
 
     await tracker.recordFixes([buildFix()]);
 
-    expect(getReceivedPings()).toMatchObject([{ visitId: 'current' }]);
+    expect(getReceivedPings()).toMatchObject([{ visitId: VISIT.id }]);
   });
 
   it('stamps a ping with the corrected clock', async () => {
