@@ -80,7 +80,13 @@ export async function openSession(
       sos.cancelCountdown();
       notifications.stop();
       stopVisitReminder();
-      await Promise.all([sync.stop(), tracker.stop(), shift.stop(), deliveryLog.stop()]);
+      await Promise.all([
+        sync.stop(),
+        tracker.stop(),
+        shift.stop(),
+        deliveryLog.stop(),
+        drafts.stop(),
+      ]);
     },
   };
 }
