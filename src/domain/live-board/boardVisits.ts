@@ -1,5 +1,3 @@
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
-
 import type { Visit } from '../visits/visit';
 import { getVisitStatus } from '../visits/visitStatus';
 
@@ -7,10 +5,12 @@ export type BoardTab = 'in_progress' | 'late' | 'missed' | 'completed';
 export type UnfinishedVisits = Record<Exclude<BoardTab, 'completed'>, Visit[]>;
 
 export const BOARD_REFRESH_INTERVAL_MS = 1000;
+const CUTOFF_INTERVAL_MS = 15 * 60_000;
 
 /** Returns the next quarter of an hour. No visit that starts after it can be late or missed yet. */
 export function getDueVisitsCutoff(now: Date): Date {
-  return roundToNearestMinutes(now, { nearestTo: 15, roundingMethod: 'ceil' });
+  // date-fns rounds in local time, which is ambiguous in the hour after the clocks go back.
+  return new Date(Math.ceil(now.getTime() / CUTOFF_INTERVAL_MS) * CUTOFF_INTERVAL_MS);
 }
 
 /**

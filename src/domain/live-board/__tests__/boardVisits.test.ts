@@ -1,5 +1,5 @@
 import { subHours, subMinutes } from 'date-fns';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { buildVisit } from '@/dev/fixtures/builders';
 
@@ -51,9 +51,21 @@ describe('groupUnfinishedVisits', () => {
 });
 
 describe('getDueVisitsCutoff', () => {
+  afterEach(() => {
+    vi.unstubAllEnvs();
+  });
+
   it.each(['10:00:01', '10:14:59', '10:15:00'])('returns 10:15 at %s', (time) => {
     expect(getDueVisitsCutoff(new Date(`2027-01-12T${time}Z`))).toEqual(
       new Date('2027-01-12T10:15Z'),
     );
+  });
+
+  it('stays in the future during the hour that repeats when the clocks go back', () => {
+    vi.stubEnv('TZ', 'Europe/London');
+
+    const cutoff = getDueVisitsCutoff(new Date('2027-10-31T01:20Z'));
+
+    expect(cutoff).toEqual(new Date('2027-10-31T01:30Z'));
   });
 });

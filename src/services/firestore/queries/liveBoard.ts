@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 
+import { MAX_VISIT_HOURS } from '@/src/domain/rota/visitDetails';
 import { LATEST_POSITIONS, type LatestPosition } from '@/src/domain/tracking/locationPing';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
@@ -9,7 +10,6 @@ import type { Database } from '../database';
 
 /** Five times the staff of a large agency. */
 const MAX_RESULT_COUNT = 1000;
-const OVERNIGHT_LOOKBACK_HOURS = 24;
 
 export function buildVisitsInProgressQuery(database: Database): Query<Visit> {
   return query(
@@ -24,7 +24,7 @@ export function buildDueVisitsQuery(database: Database, dayStart: Date, dueBy: D
   return query(
     database.getCollection(VISITS),
     where('status', 'in', ['scheduled', 'late']),
-    where('scheduledStart', '>=', subHours(dayStart, OVERNIGHT_LOOKBACK_HOURS)),
+    where('scheduledStart', '>=', subHours(dayStart, MAX_VISIT_HOURS)),
     where('scheduledStart', '<=', dueBy),
     orderBy('scheduledStart'),
     limit(MAX_RESULT_COUNT),

@@ -5,6 +5,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createAgency } from '@/dev/fixtures/agency';
 import { signInAs } from '@/dev/fixtures/signedInUser';
 import { createDatabase } from '@/src/services/firestore/database';
+import { buildDueVisitsQuery } from '@/src/services/firestore/queries/liveBoard';
 import {
   buildVisitRecordsQuery,
   type VisitFilter,
@@ -16,7 +17,7 @@ await agency.addVisits([
   { id: 'future', clientId: 'ivy', carerId: 'amy', scheduledStart: addHours(now, 1) },
   { id: 'ivy-amy', clientId: 'ivy', carerId: 'amy', scheduledStart: subHours(now, 1) },
   { id: 'ivy-tom', clientId: 'ivy', carerId: 'tom', scheduledStart: subHours(now, 2) },
-  { id: 'joan-amy', clientId: 'joan', carerId: 'amy', scheduledStart: subHours(now, 30) },
+  { id: 'joan-amy', clientId: 'joan', carerId: 'amy', scheduledStart: subHours(now, 24.5) },
 ]);
 const manager = await signInAs(agency.manager);
 const database = createDatabase(manager.firestore, agency.organisation.id);
@@ -41,5 +42,15 @@ describe('buildVisitRecordsQuery', () => {
     const { docs } = await getDocs(query);
 
     expect(docs.map((document) => document.id)).toEqual(expectedIds);
+  });
+});
+
+describe('buildDueVisitsQuery', () => {
+  it('includes a visit from the first hour of a preceding 25-hour day', async () => {
+    const dayStart = now;
+
+    const { docs } = await getDocs(buildDueVisitsQuery(database, dayStart, now));
+
+    expect(docs.map((document) => document.id)).toContain('joan-amy');
   });
 });
