@@ -1,4 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { min } from 'date-fns/min';
 
 import type { Alert } from '../alerts/alert';
 import { formatMeters } from '../geo/formatDistance';
@@ -16,6 +17,7 @@ export function getPinMoveRestriction({
   status,
   position,
   createdAt,
+  receivedAt,
 }: Alert): string | null {
   if (category !== 'cannot_start') return 'This alert is not about starting a visit';
   if (status === 'resolved') return 'This alert has already been resolved';
@@ -23,7 +25,9 @@ export function getPinMoveRestriction({
   if (position.accuracyM > MAX_FIX_ACCURACY_METERS) {
     return `The carer’s position is only accurate to ${formatMeters(position.accuracyM)}`;
   }
-  if (differenceInMinutes(createdAt, position.at) > MAX_PIN_POSITION_AGE_MINUTES) {
+  // `position.at` is in server time, whereas `createdAt` is ahead of it if the device clock is fast.
+  const raisedAt = min([createdAt, receivedAt ?? createdAt]);
+  if (differenceInMinutes(raisedAt, position.at) > MAX_PIN_POSITION_AGE_MINUTES) {
     return 'The carer’s position was out of date';
   }
   return null;

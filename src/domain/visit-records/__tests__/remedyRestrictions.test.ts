@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { addMinutes, subMinutes } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
 import { buildAlert } from '@/dev/fixtures/safetyBuilders';
@@ -24,8 +24,25 @@ describe('getPinMoveRestriction', () => {
       { position: { ...position, at: subMinutes(createdAt, 3) } },
     ],
   ])('returns %s', (expected, overrides) => {
-    const alert = buildAlert({ category: 'cannot_start', createdAt, position, ...overrides });
+    const alert = buildAlert({
+      category: 'cannot_start',
+      createdAt,
+      receivedAt: createdAt,
+      position,
+      ...overrides,
+    });
 
     expect(getPinMoveRestriction(alert)).toBe(expected);
+  });
+
+  it('accepts a current position from a phone whose clock is 10 minutes fast', () => {
+    const alert = buildAlert({
+      category: 'cannot_start',
+      createdAt: addMinutes(position.at, 10),
+      receivedAt: position.at,
+      position,
+    });
+
+    expect(getPinMoveRestriction(alert)).toBeNull();
   });
 });
