@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { VISIT_CANCELLED_MESSAGE } from '@/src/domain/visits/visitStatus';
 import { useRecord } from '@/src/hooks/useRecords';
 import { useSyncState } from '@/src/hooks/useSyncState';
 
@@ -23,7 +24,7 @@ export function VisitUnavailableScreen({ title }: { title: string }) {
         <EmptyState
           icon="calendar-xmark"
           tone="neutral"
-          title={isCancelled ? 'This visit was cancelled' : 'This visit is not on your rota'}
+          title={isCancelled ? VISIT_CANCELLED_MESSAGE : 'This visit is not on your rota'}
           message="You can see only the clients you are visiting. Ask your manager if this looks wrong."
           action={{ label: 'See today’s visits', onPress: () => router.dismissTo('/today') }}
         />

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { orderBy } from 'es-toolkit/array/orderBy';
 
-import type { DirectoryEntry } from '../staff/staff';
+import { isActiveManager, type DirectoryEntry } from '../staff/staff';
 import { toAlert } from '../sync/actionDocuments';
 import type { PendingAction } from '../sync/pendingAction';
 import type { Table } from '../sync/records';
@@ -37,9 +37,7 @@ export function getAlertDeliveries(sources: DeliverySources): AlertDelivery[] {
   const pendingAlerts = sources.pendingActions.filter(({ kind }) => kind === 'raiseAlert');
   // Alerts are sent one at a time, so one failed attempt delays all of them.
   const isDelayed = !sources.isOnline || pendingAlerts.some(({ attempts }) => attempts > 0);
-  const managers = Object.values(sources.staffDirectory).filter(
-    ({ role, active }) => role === 'manager' && active,
-  );
+  const managers = Object.values(sources.staffDirectory).filter(isActiveManager);
   const soleManagerId = managers.length === 1 ? managers[0]?.id : undefined;
 
   function getStatus(alert: Alert): DeliveryStatus {

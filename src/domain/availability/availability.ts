@@ -8,6 +8,8 @@ export const ALL_DAY = { start: '00:00', end: '23:59' };
 /** The most entries that one staff member's phone caches. */
 export const MAX_AVAILABILITY_ENTRIES = 500;
 
+export const END_TIME_MESSAGE = 'The end must be after the start';
+
 export const availabilitySchema = z.object({
   id: idSchema,
   staffId: idSchema,

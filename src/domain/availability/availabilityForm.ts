@@ -9,6 +9,7 @@ import {
   ALL_DAY,
   availabilitySchema,
   coversWholeDay,
+  END_TIME_MESSAGE,
   formatAvailability,
   MAX_AVAILABILITY_ENTRIES,
   type Availability,
@@ -119,7 +120,7 @@ function findRangeError(values: AvailabilityFormValues, today: LocalDate): Field
     return { field: 'date', message: 'This date has passed. Choose today or a later date' };
   if (date > getMaxEntryDate(today))
     return { field: 'date', message: 'Choose a date in the next 12 months' };
-  if (end <= start) return { field: 'end', message: 'The end must be after the start' };
+  if (end <= start) return { field: 'end', message: END_TIME_MESSAGE };
   if (repeatUntil && (repeatUntil < minimumDate || repeatUntil > maximumDate)) {
     return {
       field: 'repeatUntil',

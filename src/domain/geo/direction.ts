@@ -14,11 +14,15 @@ const COMPASS_POINTS = [
 const MILES_THRESHOLD_METERS = 1000;
 const METERS_PRECISION = 10;
 
+/** "420 m", or "2.0 mi" from a kilometre. */
+export function formatStraightLineDistance(meters: number): string {
+  return meters < MILES_THRESHOLD_METERS ? formatMeters(meters) : formatMiles(meters);
+}
+
 /** "700 m to the north-east, in a straight line". */
 export function describeDirection(from: Coordinates, to: Coordinates): string {
   const meters = Math.round(getDistanceMeters(from, to) / METERS_PRECISION) * METERS_PRECISION;
-  const distance = meters < MILES_THRESHOLD_METERS ? formatMeters(meters) : formatMiles(meters);
-  return `${distance} to the ${getCompassPoint(from, to)}, in a straight line`;
+  return `${formatStraightLineDistance(meters)} to the ${getCompassPoint(from, to)}, in a straight line`;
 }
 
 /** Uses a flat-earth bearing, as the drawn map does. */

@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE, toRadians, type Coordinates } from './coordinates';
+import { getMetersPerLngDegree, METERS_PER_DEGREE, type Coordinates } from './coordinates';
 
 /** A rectangle that a map shows in full: its centre, and its height and width in degrees. */
 export interface MapRegion extends Coordinates {
@@ -17,12 +17,13 @@ export function fitRegion(
   const south = Math.min(...points.map((point) => point.lat));
   const east = Math.max(...points.map((point) => point.lng));
   const west = Math.min(...points.map((point) => point.lng));
-  const lat = (north + south) / 2;
-  const minLatDelta = minSpanMeters / METERS_PER_DEGREE;
+  const center = { lat: (north + south) / 2, lng: (east + west) / 2 };
   return {
-    lat,
-    lng: (east + west) / 2,
-    latDelta: Math.max((north - south) * PADDING_FACTOR, minLatDelta),
-    lngDelta: Math.max((east - west) * PADDING_FACTOR, minLatDelta / Math.cos(toRadians(lat))),
+    ...center,
+    latDelta: Math.max((north - south) * PADDING_FACTOR, minSpanMeters / METERS_PER_DEGREE),
+    lngDelta: Math.max(
+      (east - west) * PADDING_FACTOR,
+      minSpanMeters / getMetersPerLngDegree(center),
+    ),
   };
 }

@@ -4,11 +4,9 @@ import { compact } from 'es-toolkit/array/compact';
 import type { Client } from '../clients/client';
 import { formatAddress, splitAddress } from '../clients/formatClient';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
-import { formatMeters, formatMiles } from '../geo/formatDistance';
+import { formatStraightLineDistance } from '../geo/direction';
 import type { Position } from '../geo/positionFix';
 import { formatDuration, formatRelativeDateTime } from '../time/format';
-
-const MAX_DISTANCE_IN_METERS = 1000;
 
 /** Describes `position` by the address of `client`, or by coordinates that can be read out. */
 export function formatLocation(position: Coordinates, client: Client | undefined): string {
@@ -16,8 +14,7 @@ export function formatLocation(position: Coordinates, client: Client | undefined
 
   const meters = getDistanceMeters(position, client);
   if (meters <= client.geofenceMeters) return formatAddress(client.address);
-  const distance = meters < MAX_DISTANCE_IN_METERS ? formatMeters(meters) : formatMiles(meters);
-  return `${distance} from ${splitAddress(client.address).street}`;
+  return `${formatStraightLineDistance(meters)} from ${splitAddress(client.address).street}`;
 }
 
 /** "53.82680, -1.50310", which is precise to about a metre. */

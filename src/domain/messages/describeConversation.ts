@@ -1,4 +1,4 @@
-import { ROLE_LABELS, type DirectoryEntry } from '../staff/staff';
+import { isActiveManager, ROLE_LABELS, type DirectoryEntry } from '../staff/staff';
 import type { Table } from '../sync/records';
 import { formatCount } from '../text/format';
 import type { ConversationKey } from './conversation';
@@ -46,7 +46,7 @@ export function describeConversation(
 /** "Priya Shah", "Helen Marsh and Priya Shah" or "Helen Marsh and 2 others". */
 function formatManagerNames(directory: Table<DirectoryEntry>): string {
   const names = Object.values(directory)
-    .filter(({ role, active }) => role === 'manager' && active)
+    .filter(isActiveManager)
     .map(({ displayName }) => displayName)
     .sort();
   const parts = names.length > 2 ? [names[0], formatCount(names.length - 1, 'other')] : names;

@@ -1,4 +1,4 @@
-import type { Alert, AlertCategory } from '../alerts/alert';
+import { ALERT_CATEGORY_LABELS, type Alert, type AlertCategory } from '../alerts/alert';
 import type { StaffNotification } from './notification';
 
 type NotificationText = Pick<StaffNotification, 'title' | 'body'>;
@@ -24,7 +24,7 @@ function getNotificationText(category: AlertCategory, carerName: string | null):
     case 'cannot_start':
       return { title: `${name} can’t start a visit`, body: 'They are waiting for your help.' };
     case 'no_answer':
-      return { title: 'No answer at the door', body: `${name} can’t get in for a visit.` };
+      return { title: ALERT_CATEGORY_LABELS.no_answer, body: `${name} can’t get in for a visit.` };
     case 'visit_missed':
       return {
         title: 'A visit was missed',

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
 
+import { END_TIME_MESSAGE } from '../availability/availability';
 import { defineCallable, emptyOutputSchema } from '../schema/callable';
 import {
   END_DATE_MESSAGE,
@@ -34,7 +35,7 @@ export const absenceSchema = z
   })
   .refine(({ start, end }) => end > start, {
     path: ['end'],
-    error: 'The end must be after the start',
+    error: END_TIME_MESSAGE,
   })
   .refine(({ startDate, endDate }) => endDate >= startDate, {
     path: ['endDate'],

@@ -41,3 +41,7 @@ export const directoryEntrySchema = staffSchema
 export type DirectoryEntry = z.infer<typeof directoryEntrySchema>;
 
 export const STAFF_DIRECTORY = defineCollection('staffDirectory', directoryEntrySchema);
+
+export function isActiveManager({ role, active }: Pick<Staff, 'role' | 'active'>): boolean {
+  return role === 'manager' && active;
+}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { isOnVisitDay, type Visit } from '../visits/visit';
+import { VISIT_CANCELLED_MESSAGE } from '../visits/visitStatus';
 import { pendingActionSchema, type VisitAction } from './pendingAction';
 
 export const rejectionReasonSchema = z.enum([
@@ -17,7 +18,7 @@ export const rejectionReasonSchema = z.enum([
 export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
 
 export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
-  visit_cancelled: 'This visit was cancelled',
+  visit_cancelled: VISIT_CANCELLED_MESSAGE,
   visit_reassigned: 'This visit was taken off the rota or given to another carer',
   visit_moved: 'This visit is planned for a different time',
   visit_started_elsewhere: 'This visit was started on another phone',

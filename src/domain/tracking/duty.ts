@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 
-import type { Alert } from '../alerts/alert';
+import { isUnresolvedSos, type Alert } from '../alerts/alert';
 import { isOnVisitDay, type Visit } from '../visits/visit';
 import { findVisitInProgress } from '../visits/visitStatus';
 
@@ -46,8 +46,7 @@ export function isUnacknowledgedSos({ category, status }: Alert): boolean {
 /** Ignores an SOS that was acknowledged before `shiftStartedAt` and never resolved. */
 export function hasOngoingSos(alerts: readonly Alert[], shiftStartedAt: Date): boolean {
   return alerts.some(
-    ({ category, status, ackAt }) =>
-      category === 'sos' && status !== 'resolved' && (!ackAt || ackAt >= shiftStartedAt),
+    (alert) => isUnresolvedSos(alert) && (!alert.ackAt || alert.ackAt >= shiftStartedAt),
   );
 }
 

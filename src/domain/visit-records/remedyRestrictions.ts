@@ -5,7 +5,11 @@ import type { Alert } from '../alerts/alert';
 import { formatMeters } from '../geo/formatDistance';
 import { MAX_FIX_ACCURACY_METERS } from '../visits/startRestriction';
 import type { Visit } from '../visits/visit';
-import { getVisitStatus } from '../visits/visitStatus';
+import {
+  getVisitStatus,
+  VISIT_CANCELLED_MESSAGE,
+  VISIT_STARTED_MESSAGE,
+} from '../visits/visitStatus';
 
 // Each function returns why a remedy is unavailable, in a manager's words, or null if it is available.
 
@@ -44,8 +48,8 @@ export function getAttendanceRestriction(visit: Visit, now: Date): string | null
 }
 
 function getOutcomeRestriction({ status, rebookedAsVisitId }: Visit): string | null {
-  if (status === 'cancelled') return 'This visit was cancelled';
-  if (status === 'in_progress') return 'This visit has already started';
+  if (status === 'cancelled') return VISIT_CANCELLED_MESSAGE;
+  if (status === 'in_progress') return VISIT_STARTED_MESSAGE;
   if (status === 'completed') return 'This visit has already been completed';
   return rebookedAsVisitId ? 'This visit has already been rebooked' : null;
 }

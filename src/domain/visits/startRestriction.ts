@@ -6,7 +6,12 @@ import { getDistanceMeters } from '../geo/coordinates';
 import { formatMeters } from '../geo/formatDistance';
 import type { LocationPermission, PositionFix } from '../geo/positionFix';
 import { isOnVisitDay, type Visit } from './visit';
-import { getVisitStatus, hasStarted } from './visitStatus';
+import {
+  getVisitStatus,
+  hasStarted,
+  VISIT_CANCELLED_MESSAGE,
+  VISIT_STARTED_MESSAGE,
+} from './visitStatus';
 
 export const MAX_FIX_ACCURACY_METERS = 100;
 const MAX_FIX_AGE_SECONDS = 60;
@@ -27,7 +32,9 @@ export interface StartConditions {
   now: Date;
 }
 
-const PERMISSION_MESSAGES: Record<Exclude<LocationPermission, 'granted'>, string> = {
+export const NO_FIX_MESSAGE = 'Finding your location…';
+
+export const PERMISSION_MESSAGES: Record<Exclude<LocationPermission, 'granted'>, string> = {
   undetermined: 'Allow location to start this visit',
   approximate: 'Precise location is switched off',
   denied: 'Location is switched off',
@@ -39,8 +46,8 @@ export function getStartRestriction(conditions: StartConditions): StartRestricti
   const { visit, hasOtherVisitInProgress, permission, now } = conditions;
   const status = getVisitStatus(visit, now);
 
-  if (status === 'cancelled') return { cause: 'status', message: 'This visit was cancelled' };
-  if (hasStarted(status)) return { cause: 'status', message: 'This visit has already started' };
+  if (status === 'cancelled') return { cause: 'status', message: VISIT_CANCELLED_MESSAGE };
+  if (hasStarted(status)) return { cause: 'status', message: VISIT_STARTED_MESSAGE };
   if (!isOnVisitDay(visit, now)) return { cause: 'day', message: "Not today's visit" };
   if (status === 'missed') return { cause: 'status', message: 'This visit was missed' };
   if (hasOtherVisitInProgress) {
@@ -55,7 +62,7 @@ export function getStartRestriction(conditions: StartConditions): StartRestricti
 }
 
 function getPositionMessage({ client, fix, now }: StartConditions): string | null {
-  if (!fix) return 'Finding your location…';
+  if (!fix) return NO_FIX_MESSAGE;
   if (fix.isMocked) return 'Another app is changing your location. Switch it off to start.';
   if (fix.at < subSeconds(now, MAX_FIX_AGE_SECONDS)) {
     return 'Your location is out of date. Waiting for a new one…';

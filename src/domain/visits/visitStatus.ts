@@ -4,6 +4,9 @@ import type { Visit, VisitStatus } from './visit';
 
 export const LATE_THRESHOLD_MINUTES = 15;
 
+export const VISIT_CANCELLED_MESSAGE = 'This visit was cancelled';
+export const VISIT_STARTED_MESSAGE = 'This visit has already started';
+
 export const VISIT_STATUS_LABELS: Record<VisitStatus, string> = {
   scheduled: 'Scheduled',
   late: 'Late',

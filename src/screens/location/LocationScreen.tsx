@@ -6,13 +6,14 @@ import { Button } from '@/src/components/shared/Button';
 import { EmptyState } from '@/src/components/shared/EmptyState';
 import { Screen } from '@/src/components/shared/Screen';
 import { useSession } from '@/src/context/SessionContext';
+import { PERMISSION_MESSAGES } from '@/src/domain/visits/startRestriction';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useLocationPermission } from '@/src/hooks/useLocationPermission';
 
 const TITLES = {
   undetermined: 'Homeround uses your location',
-  approximate: 'Precise location is switched off',
-  denied: 'Location is switched off',
+  approximate: PERMISSION_MESSAGES.approximate,
+  denied: PERMISSION_MESSAGES.denied,
   disabled: 'Location is switched off for this whole phone',
 };
 

@@ -4,6 +4,7 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { getDistanceMeters } from '@/src/domain/geo/coordinates';
 import { describeDirection } from '@/src/domain/geo/direction';
 import { formatRelativeDateTime } from '@/src/domain/time/format';
+import { NO_FIX_MESSAGE } from '@/src/domain/visits/startRestriction';
 import { useNow } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import { useIsOnline } from '@/src/hooks/useSyncState';
@@ -35,7 +36,7 @@ export function RouteSummary(props: RouteSummaryProps) {
         />
       )}
       {!isBlocked && !position && (
-        <InlineMessage icon="location-crosshairs" message="Finding your location…" />
+        <InlineMessage icon="location-crosshairs" message={NO_FIX_MESSAGE} />
       )}
       <DistanceToClient {...props} />
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/src/components/shared/Button';
 import { Row } from '@/src/design-system/layout';
+import { ALERT_CATEGORY_LABELS } from '@/src/domain/alerts/alert';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
 import { CannotStartSheet } from './CannotStartSheet';
@@ -20,7 +21,7 @@ export function ArrivalProblemLinks({ visit, client }: VisitWithClient) {
       />
       <Button
         variant="text"
-        label="No answer at the door"
+        label={ALERT_CATEGORY_LABELS.no_answer}
         onPress={() => setOpenSheet('noAnswer')}
       />
       {openSheet === 'cannotStart' && <CannotStartSheet visit={visit} onClose={closeSheet} />}

@@ -4,6 +4,7 @@ import { useAlertForm } from '@/src/components/alerts/useAlertForm';
 import { ControlledTextInput } from '@/src/components/form/ControlledTextInput';
 import { Button } from '@/src/components/shared/Button';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
+import { ALERT_CATEGORY_LABELS } from '@/src/domain/alerts/alert';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
 export function NoAnswerSheet({
@@ -20,7 +21,7 @@ export function NoAnswerSheet({
 
   return (
     <ModalSheet
-      title="No answer at the door"
+      title={ALERT_CATEGORY_LABELS.no_answer}
       subtitle="Tell your managers before you leave"
       onClose={onClose}
       footer={<Button label="Send alert" onPress={submitForm} />}

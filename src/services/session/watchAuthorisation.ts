@@ -13,7 +13,7 @@ import { getMembershipRef } from '../firestore/database';
 import { listenToServerDocument } from '../firestore/listenToServerDocument';
 import { listenWithRetry } from '../firestore/listenWithRetry';
 
-/** `expired` means that the credentials are gone or were revoked; the account may be fine. */
+/** `expired` means that the credentials are missing or revoked; the account may still be active. */
 export type AuthorisationLoss = 'not_enabled' | 'expired';
 
 /** Calls `onLoss` when the server says that this phone may no longer act as the owner of `staffRef`. */
