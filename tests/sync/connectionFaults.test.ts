@@ -70,7 +70,7 @@ describe('restart with a queue', () => {
 });
 
 describe('a reply lost after the write committed', () => {
-  async function loseReplyToNote() {
+  async function recordNoteWithDroppedReply() {
     const scenario = await createSyncScenario();
     scenario.phone.network.setMode('droppingReplies');
     await recordNote(scenario);
@@ -80,13 +80,13 @@ describe('a reply lost after the write committed', () => {
   }
 
   it('stores the action once', async () => {
-    const scenario = await loseReplyToNote();
+    const scenario = await recordNoteWithDroppedReply();
 
     expect(await readLogTexts(scenario)).toEqual([LOG_TEXT]);
   });
 
   it('is not reported as a rejection', async () => {
-    const { phone } = await loseReplyToNote();
+    const { phone } = await recordNoteWithDroppedReply();
 
     expect(phone.getSyncState().rejectedActions).toEqual([]);
   });

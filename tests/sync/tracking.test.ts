@@ -30,7 +30,7 @@ function runLocationTask({ phone }: SyncScenario): Promise<void> {
   return createBackgroundTaskHandlers(services, sessionManager).handlePositions([fix]);
 }
 
-async function startShiftAndLeaveApp({ phone }: SyncScenario): Promise<void> {
+async function startShiftAndMoveToBackground({ phone }: SyncScenario): Promise<void> {
   phone.device.location.setPosition(null);
   phone.getSession().shift.startShift();
   await waitUntil(() => phone.device.backgroundLocation.isRunning());
@@ -50,7 +50,7 @@ describe('the background location task', () => {
 
   it('shares the position after the process is restarted during a shift', async () => {
     const scenario = await createSyncScenario();
-    await startShiftAndLeaveApp(scenario);
+    await startShiftAndMoveToBackground(scenario);
     await scenario.phone.restart();
 
     await runLocationTask(scenario);
@@ -64,7 +64,7 @@ describe('the background location task', () => {
 
   it('sends an offline backlog of several batches after reconnection', async () => {
     const scenario = await createOfflineScenario();
-    await startShiftAndLeaveApp(scenario);
+    await startShiftAndMoveToBackground(scenario);
     for (let minutesAgo = 50; minutesAgo > 0; minutesAgo -= 2) {
       scenario.phone.device.clock.setOffsetMs(-minutesAgo * 60_000);
       await runLocationTask(scenario);
@@ -82,7 +82,7 @@ describe('the background location task', () => {
       at: addMinutes(new Date(), 2),
     });
     await writeEntities(scenario.agency.database.getCollection(LATEST_POSITIONS), [newerPosition]);
-    await startShiftAndLeaveApp(scenario);
+    await startShiftAndMoveToBackground(scenario);
 
     await runLocationTask(scenario);
 
@@ -103,7 +103,7 @@ describe('the background location task', () => {
 describe('sign-out during a shift', () => {
   it('stops the background service', async () => {
     const scenario = await createSyncScenario();
-    await startShiftAndLeaveApp(scenario);
+    await startShiftAndMoveToBackground(scenario);
 
     await scenario.phone.getProcess().sessionManager.signOut();
 
@@ -112,7 +112,7 @@ describe('sign-out during a shift', () => {
 
   it('hides the shared position', async () => {
     const scenario = await createSyncScenario();
-    await startShiftAndLeaveApp(scenario);
+    await startShiftAndMoveToBackground(scenario);
     await runLocationTask(scenario);
 
     await scenario.phone.getProcess().sessionManager.signOut();

@@ -3,11 +3,11 @@ import { describe, expect, it } from 'vitest';
 
 import { getDistanceMeters, offsetCoordinates } from '../coordinates';
 
-const ukPoint = fc.record({
+const ukPointArbitrary = fc.record({
   lat: fc.double({ min: 50, max: 60.8, noNaN: true }),
   lng: fc.double({ min: -8, max: 1.8, noNaN: true }),
 });
-const offsetMeters = fc.integer({ min: -700, max: 700 });
+const offsetArbitrary = fc.integer({ min: -700, max: 700 });
 
 describe('getDistanceMeters', () => {
   it('returns 343.6 km from London to Paris', () => {
@@ -18,7 +18,7 @@ describe('getDistanceMeters', () => {
 
   it('is within the 1 m tolerance of the flat-earth distance that the rules use', async () => {
     await fc.assert(
-      fc.property(ukPoint, offsetMeters, offsetMeters, (origin, north, east) => {
+      fc.property(ukPointArbitrary, offsetArbitrary, offsetArbitrary, (origin, north, east) => {
         const meters = getDistanceMeters(origin, offsetCoordinates(origin, north, east));
 
         expect(Math.abs(meters - Math.hypot(north, east))).toBeLessThan(1);

@@ -31,12 +31,12 @@ function buildRows(messages: Message[], overrides: Partial<ThreadContext> = {}) 
 describe('buildThreadRows', () => {
   it('orders messages by arrival, with queued ones last', () => {
     const queued = { ...buildMessageAt('07:00'), receivedAt: null };
-    const late = buildMessageAt('10:00', { sentAt: toDate('08:00') });
-    const prompt = buildMessageAt('09:00');
+    const delayedMessage = buildMessageAt('10:00', { sentAt: toDate('08:00') });
+    const onTimeMessage = buildMessageAt('09:00');
 
-    const rows = buildRows([queued, late, prompt]);
+    const rows = buildRows([queued, delayedMessage, onTimeMessage]);
 
-    expect(rows.map((row) => row.message)).toEqual([prompt, late, queued]);
+    expect(rows.map((row) => row.message)).toEqual([onTimeMessage, delayedMessage, queued]);
   });
 
   it('starts a day at midnight in the organisation’s time zone', () => {
@@ -116,10 +116,12 @@ describe('formatRowTime', () => {
 
 describe('getNextReadUpTo', () => {
   it('returns the newest receivedAt for a message written before readUpTo and received after it', () => {
-    const late = buildMessageAt('10:00', { senderId: 'priya', sentAt: toDate('08:00') });
+    const delayedMessage = buildMessageAt('10:00', { senderId: 'priya', sentAt: toDate('08:00') });
     const queued = { ...buildMessageAt('11:00'), receivedAt: null };
 
-    expect(getNextReadUpTo([late, queued], 'amy', toDate('09:00'))).toEqual(toDate('10:00'));
+    expect(getNextReadUpTo([delayedMessage, queued], 'amy', toDate('09:00'))).toEqual(
+      toDate('10:00'),
+    );
   });
 
   it('returns null if only the viewer’s own messages follow readUpTo', () => {

@@ -4,7 +4,7 @@ import type { Visit } from '../../visits/visit';
 import { formatClash } from '../formatRota';
 import type { RotaRecords } from '../rotaDay';
 import { getTimelineScale } from '../timeline';
-import { buildHours, buildTestRota, planVisit } from './rotaScenario';
+import { buildAvailabilityEntry, buildTestRota, planVisit } from './rotaScenario';
 
 /** Returns the warnings for `visit`, which must be Amy's. */
 function getWarnings(
@@ -26,7 +26,7 @@ describe('clashes', () => {
   });
 
   it('warns of unavailability', () => {
-    const availability = [buildHours('amy', 'unavailable', '07:00', '10:15')];
+    const availability = [buildAvailabilityEntry('amy', 'unavailable', '07:00', '10:15')];
 
     expect(getWarnings(visit, { availability })).toEqual(['Unavailable 07:00–10:15']);
   });
@@ -62,7 +62,7 @@ describe('clashes', () => {
   });
 
   it('warns when an overnight visit runs into unavailability on the next day', () => {
-    const availability = [{ ...buildHours('amy', 'unavailable'), date: '2027-01-14' }];
+    const availability = [{ ...buildAvailabilityEntry('amy', 'unavailable'), date: '2027-01-14' }];
 
     const warnings = getWarnings(planVisit('amy', '22:00', '07:00'), { availability });
 
@@ -77,7 +77,7 @@ describe('uncoveredVisits', () => {
 
     const { uncoveredVisits } = buildTestRota({
       visits: [unassignedVisit, absentCarerVisit, planVisit('tom', '14:00', '14:30')],
-      availability: [buildHours('tom', 'unavailable', '08:00', '13:00')],
+      availability: [buildAvailabilityEntry('tom', 'unavailable', '08:00', '13:00')],
     });
 
     expect(uncoveredVisits).toEqual([absentCarerVisit, unassignedVisit]);

@@ -29,7 +29,7 @@ export function planVisit(
   return buildVisit({ carerId, clientId: HOME.id, ...schedule, ...overrides });
 }
 
-export function buildHours(
+export function buildAvailabilityEntry(
   staffId: string,
   kind: Availability['kind'],
   start = ALL_DAY.start,

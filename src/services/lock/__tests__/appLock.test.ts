@@ -25,7 +25,7 @@ async function launchUnlockedApp() {
   return app;
 }
 
-function leaveApp({ appLifecycle }: FakeDevice, durationMinutes: number): void {
+function moveToBackground({ appLifecycle }: FakeDevice, durationMinutes: number): void {
   appLifecycle.setState('background');
   vi.advanceTimersByTime(minutesToMilliseconds(durationMinutes));
 }
@@ -36,7 +36,7 @@ describe('the lock timeout', () => {
     [5, 'locked'],
   ])('after %d minutes in the background gives %s', async (durationMinutes, expectedStatus) => {
     const { device, getStatus } = await launchUnlockedApp();
-    leaveApp(device, durationMinutes);
+    moveToBackground(device, durationMinutes);
 
     device.appLifecycle.setState('active');
 
@@ -45,7 +45,7 @@ describe('the lock timeout', () => {
 
   it.each([8, 60])('expires although the clock is set back %d minutes', async (offsetMinutes) => {
     const { device, getStatus } = await launchUnlockedApp();
-    leaveApp(device, 10);
+    moveToBackground(device, 10);
 
     device.clock.setOffsetMs(-minutesToMilliseconds(offsetMinutes));
     device.appLifecycle.setState('active');
@@ -55,7 +55,7 @@ describe('the lock timeout', () => {
 
   it('expires although the monotonic clock stopped during sleep', async () => {
     const { device, getStatus } = await launchUnlockedApp();
-    leaveApp(device, 0);
+    moveToBackground(device, 0);
 
     device.clock.setOffsetMs(minutesToMilliseconds(10));
     device.appLifecycle.setState('active');
@@ -65,9 +65,9 @@ describe('the lock timeout', () => {
 
   it('does not restart when the app becomes inactive and leaves again', async () => {
     const { device, getStatus } = await launchUnlockedApp();
-    leaveApp(device, 3);
+    moveToBackground(device, 3);
     device.appLifecycle.setState('inactive');
-    leaveApp(device, 3);
+    moveToBackground(device, 3);
 
     device.appLifecycle.setState('active');
 
@@ -87,7 +87,7 @@ describe('the lock timeout', () => {
   it('does not count time that the prompt is open', async () => {
     const { device, appLock, getStatus } = launchApp();
     const prompting = appLock.requestUnlock();
-    leaveApp(device, 10);
+    moveToBackground(device, 10);
     await prompting;
 
     device.appLifecycle.setState('active');
@@ -98,7 +98,7 @@ describe('the lock timeout', () => {
   it('counts time in the background that follows the prompt', async () => {
     const { device, appLock, getStatus } = launchApp();
     const prompting = appLock.requestUnlock();
-    leaveApp(device, 0);
+    moveToBackground(device, 0);
     await prompting;
     vi.advanceTimersByTime(minutesToMilliseconds(10));
 
@@ -130,7 +130,7 @@ describe('requestUnlock', () => {
     const { device, appLock } = launchApp();
     device.deviceLock.setUnlockResult('cancelled');
     const prompting = appLock.requestUnlock();
-    leaveApp(device, 0);
+    moveToBackground(device, 0);
     await prompting;
 
     device.appLifecycle.setState('active');

@@ -15,7 +15,7 @@ afterEach(() => {
 
 async function createDisconnectedSimulation() {
   const simulation = await createQueueSimulation();
-  simulation.setNetwork('losingRequests');
+  simulation.setNetwork('droppingRequests');
   return simulation;
 }
 

@@ -11,7 +11,7 @@ const PARAMETERS = { seed: 2027, numRuns: Number(process.env.QUEUE_SEQUENCE_COUN
 
 const eventArbitrary = fc.constantFrom(
   ...(['note', 'note', 'note', 'rejectedNote', 'alert'] as const),
-  ...(['connected', 'losingRequests', 'losingReplies', 'flush'] as const),
+  ...(['connected', 'droppingRequests', 'droppingReplies', 'flush'] as const),
   ...(['restart', 'restart', 'fillStorage', 'freeStorage', 'setClockBack'] as const),
 );
 

@@ -13,7 +13,7 @@ import { openLocalState } from '../localState';
 
 export const REJECTED_TEXT = 'The server rejects a note with this text';
 
-export type SimulatedNetwork = 'connected' | 'losingRequests' | 'losingReplies';
+export type SimulatedNetwork = 'connected' | 'droppingRequests' | 'droppingReplies';
 
 /** WebCrypto completes on another thread, which would make the interleaving depend on timing. */
 const IDENTITY_CIPHER: Cipher = {
@@ -33,12 +33,12 @@ export async function createQueueSimulation() {
 
   function handleRequest(action: PendingAction): Promise<RejectionReason | null> {
     requestCount += 1;
-    if (network === 'losingRequests') return Promise.reject(new Error('Request lost'));
+    if (network === 'droppingRequests') return Promise.reject(new Error('Request lost'));
 
     const reason =
       action.kind === 'recordLog' && action.payload.text === REJECTED_TEXT ? 'not_allowed' : null;
     if (!receipts.has(action.id)) receipts.set(action.id, { action, reason });
-    return network === 'losingReplies'
+    return network === 'droppingReplies'
       ? Promise.reject(new Error('Reply lost'))
       : Promise.resolve(reason);
   }
@@ -48,9 +48,9 @@ export async function createQueueSimulation() {
 
     /** A killed process starts no further I/O and receives no further results. */
     async function runIo<Result>(operation: () => Promise<Result>): Promise<Result> {
-      const waitUnlessAlive = () => (isAlive ? undefined : new Promise(noop));
-      await waitUnlessAlive();
-      return operation().finally(waitUnlessAlive);
+      const blockIfKilled = () => (isAlive ? undefined : new Promise(noop));
+      await blockIfKilled();
+      return operation().finally(blockIfKilled);
     }
 
     const keyValueStore: KeyValueStore = {

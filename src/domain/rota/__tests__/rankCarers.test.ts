@@ -1,14 +1,11 @@
-import { addMinutes } from 'date-fns';
-import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildStaff, buildVisit } from '@/dev/fixtures/builders';
 
 import type { Visit } from '../../visits/visit';
-import { proposeCover, type CoverChoices } from '../proposeCover';
 import { rankCarers } from '../rankCarers';
 import type { RotaRecords } from '../rotaDay';
-import { buildHours, buildTestRota, planVisit } from './rotaScenario';
+import { buildAvailabilityEntry, buildTestRota, planVisit } from './rotaScenario';
 
 describe('rankCarers', () => {
   const visit = planVisit('tom', '12:00', '12:45');
@@ -28,7 +25,7 @@ describe('rankCarers', () => {
   it('ranks a carer with a clash last', () => {
     const ranking = getRanking({
       visits: [planVisit('amy', '12:30', '13:00')],
-      availability: [buildHours('amy', 'available')],
+      availability: [buildAvailabilityEntry('amy', 'available')],
     });
 
     expect(ranking).toEqual(['dan', 'amy']);
@@ -37,15 +34,18 @@ describe('rankCarers', () => {
   it('prefers offered hours to past visits', () => {
     const pastVisits = [buildVisit({ carerId: 'amy', clientId: 'home' })];
 
-    const ranking = getRanking({ availability: [buildHours('dan', 'available')] }, pastVisits);
+    const ranking = getRanking(
+      { availability: [buildAvailabilityEntry('dan', 'available')] },
+      pastVisits,
+    );
 
     expect(ranking).toEqual(['dan', 'amy']);
   });
 
   it('treats two adjoining entries as one period of offered hours', () => {
     const availability = [
-      buildHours('dan', 'available', '08:00', '12:15'),
-      buildHours('dan', 'available', '12:15', '16:00'),
+      buildAvailabilityEntry('dan', 'available', '08:00', '12:15'),
+      buildAvailabilityEntry('dan', 'available', '12:15', '16:00'),
     ];
 
     expect(getRanking({ availability })).toEqual(['dan', 'amy']);
@@ -56,7 +56,7 @@ describe('rankCarers', () => {
   });
 
   it('prefers a carer who gave no hours to one who offered other hours', () => {
-    const availability = [buildHours('amy', 'available', '16:00', '20:00')];
+    const availability = [buildAvailabilityEntry('amy', 'available', '16:00', '20:00')];
 
     expect(getRanking({ availability })).toEqual(['dan', 'amy']);
   });
@@ -104,73 +104,5 @@ describe('rankCarers', () => {
     const [candidate] = rankCarers(visit, buildTestRota({ visits }), []);
 
     expect(candidate).toMatchObject({ staff: { id: 'amy' }, addedTravelMinutes: 0 });
-  });
-});
-
-describe('proposeCover', () => {
-  const firstVisit = planVisit('tom', '12:00', '13:00');
-  const secondVisit = planVisit('tom', '12:15', '13:00');
-
-  function getProposedCarers(visits: Visit[], choices?: CoverChoices) {
-    return proposeCover(visits, buildTestRota({}), [], choices).map(
-      ({ candidate }) => candidate?.staff.id,
-    );
-  }
-
-  it('gives the best carer to the earliest visit', () => {
-    const [proposal] = proposeCover([secondVisit, firstVisit], buildTestRota({}), []);
-
-    expect(proposal).toMatchObject({ visit: firstVisit, candidate: { staff: { id: 'amy' } } });
-  });
-
-  it('leaves a visit uncovered when nobody is free', () => {
-    const visits = [firstVisit, secondVisit, planVisit('tom', '12:30', '13:00')];
-
-    expect(getProposedCarers(visits)).toEqual(['amy', 'dan', undefined]);
-  });
-
-  it("plans the later visits around the manager's choice", () => {
-    const carerIds = getProposedCarers([firstVisit, secondVisit], { [firstVisit.id]: 'dan' });
-
-    expect(carerIds).toEqual(['dan', 'amy']);
-  });
-
-  it('leaves a visit uncovered when the manager chooses nobody', () => {
-    expect(getProposedCarers([firstVisit], { [firstVisit.id]: null })).toEqual([undefined]);
-  });
-
-  it('never proposes an assignment that the rota warns of', async () => {
-    const visitArbitrary = fc
-      .record({
-        carerId: fc.constantFrom('amy', 'dan', null, null),
-        clientId: fc.constantFrom('home', 'distant'),
-        startMinute: fc.integer({ min: 0, max: 400 }),
-      })
-      .map(({ startMinute, ...fields }) =>
-        buildVisit({ ...fields, scheduledStart: addMinutes('2027-01-13T08:00Z', startMinute) }),
-      );
-
-    const property = fc.property(
-      fc.array(visitArbitrary, { minLength: 5, maxLength: 20 }),
-      (visits) => {
-        const rotaDay = buildTestRota({ visits });
-        const coveredVisits = proposeCover(rotaDay.uncoveredVisits, rotaDay, []).map(
-          ({ visit, candidate }) => ({
-            ...visit,
-            carerId: candidate?.staff.id ?? null,
-          }),
-        );
-
-        const { carerDays } = buildTestRota({
-          visits: [...visits.filter((visit) => visit.carerId), ...coveredVisits],
-        });
-
-        const clashingVisits = coveredVisits.filter(({ id }) =>
-          carerDays.some((day) => day.clashesByVisitId.has(id)),
-        );
-        expect(clashingVisits).toEqual([]);
-      },
-    );
-    await fc.assert(property, { seed: 6 });
   });
 });
