@@ -2,7 +2,6 @@
 import './shared/initialise';
 
 export * from './accounts';
-export * from './alert-delivery';
 export * from './alerts';
 export * from './availability';
 export * from './care-documents';

@@ -1,3 +1,4 @@
 export { acknowledgeAlert } from './acknowledgeAlert';
 export { moveClientPin } from './moveClientPin';
+export { onAlertCreated } from './onAlertCreated';
 export { resolveAlert } from './resolveAlert';

@@ -1,1 +1,1 @@
-export { onAvailabilityWritten } from './reportConflict';
+export { onAvailabilityWritten } from './onAvailabilityWritten';

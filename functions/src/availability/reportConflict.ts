@@ -1,14 +1,8 @@
 import { subHours } from 'date-fns';
 import { without } from 'es-toolkit';
-import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import {
-  AVAILABILITY,
-  availabilitySchema,
-  getAvailabilityRange,
-} from '@/src/domain/availability/availability';
-import { findConflictingVisits, isOwnUnavailability } from '@/src/domain/availability/conflicts';
+import { AVAILABILITY, getAvailabilityRange } from '@/src/domain/availability/availability';
+import { findConflictingVisits } from '@/src/domain/availability/conflicts';
 import { MAX_VISIT_HOURS } from '@/src/domain/rota/visitDetails';
 import { STAFF_DIRECTORY } from '@/src/domain/staff/staff';
 import { formatCount } from '@/src/domain/text/format';
@@ -16,17 +10,8 @@ import { formatLongDay } from '@/src/domain/time/format';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { getActiveManagerIds, notifyStaff } from '../notifications/notify';
-import { loadOrgContext, type OrgContext } from '../shared/context';
+import type { OrgContext } from '../shared/context';
 import { getEntities } from '../shared/snapshots';
-
-export const onAvailabilityWritten = onDocumentWritten(
-  { document: 'orgs/{orgId}/availability/{availabilityId}', retry: true },
-  async ({ data, params }) => {
-    if (!data?.after.exists) return;
-    if (!isOwnUnavailability(availabilitySchema.parse(data.after.data()))) return;
-    await reportConflict(await loadOrgContext(getFirestore(), params.orgId), params.availabilityId);
-  },
-);
 
 /**
  * Tells the managers if the entry makes its carer unavailable for a booked visit. It reads the

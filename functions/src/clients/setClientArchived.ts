@@ -2,7 +2,7 @@ import { CLIENTS } from '@/src/domain/clients/client';
 import { SET_CLIENT_ARCHIVED } from '@/src/domain/clients/clientCallables';
 import { getNextRevision } from '@/src/domain/schema/revision';
 
-import { cancelClientVisits } from '../rota/releaseFutureVisits';
+import { cancelClientVisits } from '../rota/upcomingVisits';
 import { writeAuditEvent } from '../shared/audit';
 import { createManagerCallable } from '../shared/callable';
 import { requireEntity } from '../shared/snapshots';

@@ -129,8 +129,9 @@ function removeDuplicates<Item extends ImportRecord>(
   const newRecords: Item[] = [];
   for (const record of records) {
     const knownEntities = [...storedEntities, ...newRecords.map(({ details }) => details)];
-    if (!knownEntities.some((entity) => isDuplicate(entity, record.details)))
+    if (!knownEntities.some((entity) => isDuplicate(entity, record.details))) {
       newRecords.push(record);
+    }
   }
   return newRecords;
 }

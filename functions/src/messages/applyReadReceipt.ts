@@ -1,10 +1,9 @@
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { parseConversationId } from '@/src/domain/messages/conversation';
-import { MESSAGES, readReceiptSchema, type ReadReceipt } from '@/src/domain/messages/message';
+import { MESSAGES, type ReadReceipt } from '@/src/domain/messages/message';
 
-import { createOrgDatabase, type OrgDatabase } from '../shared/database';
+import type { OrgDatabase } from '../shared/database';
 import { refreshConversation } from './refreshConversation';
 
 const PAGE_SIZE = 400;
@@ -15,18 +14,6 @@ interface ReceiptChange {
   before: ReadReceipt | null;
   after: ReadReceipt;
 }
-
-export const onReadReceiptWritten = onDocumentWritten(
-  { document: 'orgs/{orgId}/conversations/{conversationId}/readReceipts/{staffId}', retry: true },
-  async ({ data, params }) => {
-    if (!data?.after.exists) return;
-    await applyReadReceipt(createOrgDatabase(getFirestore(), params.orgId), {
-      conversationId: params.conversationId,
-      before: data.before.exists ? readReceiptSchema.parse(data.before.data()) : null,
-      after: readReceiptSchema.parse(data.after.data()),
-    });
-  },
-);
 
 /** Updates the reader's unread count and the messages' `readBy`. Changes can apply in any order. */
 export async function applyReadReceipt(

@@ -1,24 +1,13 @@
 import { union } from 'es-toolkit';
-import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { isRecipient, parseConversationId } from '@/src/domain/messages/conversation';
-import { messageSchema, type Message } from '@/src/domain/messages/message';
+import type { Message } from '@/src/domain/messages/message';
 import { STAFF_DIRECTORY } from '@/src/domain/staff/staff';
 
 import { getActiveManagerIds, notifyStaff } from '../notifications/notify';
-import { createOrgDatabase, type OrgDatabase } from '../shared/database';
+import type { OrgDatabase } from '../shared/database';
 import { getEntities } from '../shared/snapshots';
 import { refreshConversation } from './refreshConversation';
-
-export const onMessageCreated = onDocumentCreated(
-  { document: 'orgs/{orgId}/conversations/{conversationId}/messages/{messageId}', retry: true },
-  async ({ data, params }) => {
-    if (!data?.exists) return;
-    const database = createOrgDatabase(getFirestore(), params.orgId);
-    await deliverMessage(database, messageSchema.parse(data.data()));
-  },
-);
 
 /** Updates the conversation of the stored `message` and notifies its recipients. It is idempotent. */
 export async function deliverMessage(database: OrgDatabase, message: Message): Promise<void> {

@@ -1,2 +1,2 @@
-export { onMessageCreated } from './deliverMessage';
-export { onReadReceiptWritten } from './applyReadReceipt';
+export { onMessageCreated } from './onMessageCreated';
+export { onReadReceiptWritten } from './onReadReceiptWritten';

@@ -9,8 +9,8 @@ import { writeAuditEvent } from '../shared/audit';
 import { createManagerCallable } from '../shared/callable';
 import { assertNoEditConflict } from '../shared/refusal';
 import { writeVisitChanges } from '../visits/writeVisitChanges';
-import { readUpcomingVisits } from './releaseFutureVisits';
 import { readActiveClient } from './rotaRecords';
+import { readUpcomingVisits } from './upcomingVisits';
 
 export const setClientPause = createManagerCallable(
   SET_CLIENT_PAUSE,

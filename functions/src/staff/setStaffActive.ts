@@ -3,7 +3,7 @@ import { STAFF } from '@/src/domain/staff/staff';
 import { SET_STAFF_ACTIVE } from '@/src/domain/staff/staffCallables';
 
 import { writeStaff } from '../accounts/writeStaff';
-import { unassignCarerVisits } from '../rota/releaseFutureVisits';
+import { unassignCarerVisits } from '../rota/upcomingVisits';
 import { writeAuditEvent } from '../shared/audit';
 import { createManagerCallable } from '../shared/callable';
 import { requireEntity } from '../shared/snapshots';

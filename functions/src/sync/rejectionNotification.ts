@@ -21,8 +21,9 @@ export function getRejectionNotification(receipt: Rejection): NotificationConten
   }
 
   const body = `A carer's update was not accepted. ${REJECTION_MESSAGES[rejectionReason]}.`;
-  if (!visitId)
+  if (!visitId) {
     return { ...staffLink, kind: 'action_rejected', title: 'An update needs checking', body };
+  }
   return {
     id: `rejected-${visitId}-${staffId}`,
     kind: 'action_rejected',

@@ -25,7 +25,7 @@ export async function writeRejectionReview(
   const date = toLocalDate(createdAt, organisation.timeZone);
   const key: ReviewKey = { kind: 'rejection', visitId, staffId };
   const reviewRef = database.getCollection(TIMESHEET_REVIEWS).doc(getReviewId(key));
-  // The visit is missing if a manager removed it from the rota.
+  // The visit is missing if its client has been erased.
   const visit = (await database.getCollection(VISITS).doc(visitId).get()).data();
   const newReview = createReview({
     ...key,

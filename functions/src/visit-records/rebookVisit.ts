@@ -1,13 +1,12 @@
 import { startOfMinute } from 'date-fns';
 
-import { CLIENTS } from '@/src/domain/clients/client';
 import { getNextRevision } from '@/src/domain/schema/revision';
-import { STAFF } from '@/src/domain/staff/staff';
 import { getExpectedDeparture } from '@/src/domain/visit-records/attendanceTimes';
 import { getRebookRestriction } from '@/src/domain/visit-records/remedyRestrictions';
 import { REBOOK_VISIT } from '@/src/domain/visit-records/visitRemedies';
 import { toVisitSchedule, VISITS, visitSchema } from '@/src/domain/visits/visit';
 
+import { readActiveCarer, readActiveClient } from '../rota/rotaRecords';
 import { createManagerCallable } from '../shared/callable';
 import { requireEntity } from '../shared/snapshots';
 import { assertNoRestriction } from './remedyGuards';
@@ -24,12 +23,10 @@ export const rebookVisit = createManagerCallable(REBOOK_VISIT, (input, context) 
     assertNoRestriction(visit, getRebookRestriction(visit, now));
 
     const [carer, client, existingVisit] = await Promise.all([
-      transaction.get(database.getCollection(STAFF).doc(input.carerId)).then(requireEntity),
-      transaction.get(database.getCollection(CLIENTS).doc(visit.clientId)).then(requireEntity),
+      readActiveCarer(transaction, context, input.carerId),
+      readActiveClient(transaction, context, visit.clientId),
       transaction.get(visits.doc(input.newVisitId)),
     ]);
-    assertNoRestriction(visit, carer.active ? null : 'This carer’s account is not active');
-    assertNoRestriction(visit, client.archived ? 'This client has been archived' : null);
     assertNoRestriction(visit, existingVisit.exists ? 'The new visit already exists' : null);
 
     const start = startOfMinute(now);

@@ -1,3 +1,4 @@
+import { groupBy, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import {
@@ -13,13 +14,58 @@ import { getEntities } from '../shared/snapshots';
 
 const EXPIRED_ACCESS_PAGE_SIZE = 200;
 
-export interface Assignment {
+interface Assignment {
   carerId: string;
   clientId: string;
 }
 
+/**
+ * Returns each assignment that is affected when `nextVisits` replace `previousVisits`, with all the
+ * visits that it then has.
+ */
+export async function readChangedAssignments(
+  transaction: Transaction,
+  context: OrgContext,
+  previousVisits: readonly Visit[],
+  nextVisits: readonly Visit[],
+): Promise<{ assignment: Assignment; visits: Visit[] }[]> {
+  const assignments = getAssignments([...previousVisits, ...nextVisits]);
+  const assignmentsWithAccess = await filterAssignmentsWithAccess(
+    transaction,
+    context,
+    assignments,
+  );
+  const replacedIds = new Set(previousVisits.map((visit) => visit.id));
+  const nextVisitsByKey = groupBy(nextVisits, toAssignmentKey);
+
+  return Promise.all(
+    assignments.map(async (assignment) => {
+      // Without a clientAccess document, no stored visit grants access, so the query is skipped.
+      const storedVisits = assignmentsWithAccess.includes(assignment)
+        ? await readAssignmentVisits(transaction, context, assignment)
+        : [];
+      const visits = [
+        ...storedVisits.filter((visit) => !replacedIds.has(visit.id)),
+        ...(nextVisitsByKey[toAssignmentKey(assignment)] ?? []),
+      ];
+      return { assignment, visits };
+    }),
+  );
+}
+
+function getAssignments(visits: readonly Visit[]): Assignment[] {
+  const assignments = visits.flatMap(({ carerId, clientId }) =>
+    carerId ? [{ carerId, clientId }] : [],
+  );
+  return uniqBy(assignments, toAssignmentKey);
+}
+
+function toAssignmentKey({ carerId, clientId }: Pick<Visit, 'carerId' | 'clientId'>): string {
+  return [carerId, clientId].join('/');
+}
+
 /** Returns those of `assignments` that have a `clientAccess` document. */
-export async function filterAssignmentsWithAccess(
+async function filterAssignmentsWithAccess(
   transaction: Transaction,
   { database }: OrgContext,
   assignments: readonly Assignment[],
@@ -34,7 +80,7 @@ export async function filterAssignmentsWithAccess(
 }
 
 /** Reads the visits that can still grant the carer access to the client. */
-export async function readAssignmentVisits(
+async function readAssignmentVisits(
   transaction: Transaction,
   { database, now }: OrgContext,
   { carerId, clientId }: Assignment,

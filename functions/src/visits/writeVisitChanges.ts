@@ -1,16 +1,11 @@
-import { compact, groupBy, uniqBy } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { VisitChange } from '@/src/domain/visits/rotaChange';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
 import type { OrgContext } from '../shared/context';
-import {
-  filterAssignmentsWithAccess,
-  readAssignmentVisits,
-  writeClientAccess,
-  type Assignment,
-} from './clientAccess';
+import { readChangedAssignments, writeClientAccess } from './clientAccess';
 import { writeRotaNotifications } from './rotaNotifications';
 
 /**
@@ -27,67 +22,55 @@ export async function writeVisitChanges(
   const visitCollection = context.database.getCollection(VISITS);
   const previousVisits = compact(changes.map((change) => change.before));
   const nextVisits = compact(changes.map((change) => change.after));
-  const changedIds = new Set([...previousVisits, ...nextVisits].map((visit) => visit.id));
-  const createdIds = new Set(changes.filter(({ before }) => !before).map(({ after }) => after?.id));
+  const assignments = await readChangedAssignments(
+    transaction,
+    context,
+    previousVisits,
+    nextVisits,
+  );
+  const partners = await readOtherPartners(transaction, context, [
+    ...previousVisits,
+    ...nextVisits,
+  ]);
+  const visitsById = new Map([...partners, ...nextVisits].map((visit) => [visit.id, visit]));
 
-  const assignments = getAssignments([...previousVisits, ...nextVisits]);
-  const existingAssignments = await filterAssignmentsWithAccess(transaction, context, assignments);
-  const nextVisitsByKey = groupBy(nextVisits, toKey);
-  const accessUpdates = await Promise.all(
-    assignments.map(async (assignment) => {
-      // Without a clientAccess document, no stored visit grants access, so the query is skipped.
-      const storedVisits = existingAssignments.includes(assignment)
-        ? await readAssignmentVisits(transaction, context, assignment)
-        : [];
-      const visits = [
-        ...storedVisits.filter((visit) => !changedIds.has(visit.id)),
-        ...(nextVisitsByKey[toKey(assignment)] ?? []),
-      ];
-      return { assignment, visits };
-    }),
-  );
-  const partnerIds = compact(
-    [...previousVisits, ...nextVisits].map((visit) => visit.pairedVisitId),
-  );
-  const partners = await Promise.all(
-    [...new Set(partnerIds)]
-      .filter((id) => !changedIds.has(id))
-      .map(async (id) => (await transaction.get(visitCollection.doc(id))).data()),
-  );
-
-  const visitsById = new Map(
-    [...compact(partners), ...nextVisits].map((visit) => [visit.id, visit]),
-  );
-  for (const visit of visitsById.values()) {
-    const isUnchangedCompletedVisit = !changedIds.has(visit.id) && visit.status === 'completed';
-    if (isUnchangedCompletedVisit) continue;
-    const visitRef = visitCollection.doc(visit.id);
-    // A creation fails rather than overwrite a visit that has the same id.
-    if (createdIds.has(visit.id)) transaction.create(visitRef, addPairedCarerId(visit, visitsById));
-    else transaction.set(visitRef, addPairedCarerId(visit, visitsById));
-  }
   for (const { before, after } of changes) {
-    if (before && !after) transaction.delete(visitCollection.doc(before.id));
+    if (before && after) {
+      transaction.set(visitCollection.doc(after.id), addPairedCarerId(after, visitsById));
+    } else if (after) {
+      // A creation fails rather than overwrite a visit that has the same id.
+      transaction.create(visitCollection.doc(after.id), addPairedCarerId(after, visitsById));
+    } else if (before) {
+      transaction.delete(visitCollection.doc(before.id));
+    }
   }
-  for (const { assignment, visits } of accessUpdates) {
+  for (const partner of partners.filter((visit) => visit.status !== 'completed')) {
+    transaction.set(visitCollection.doc(partner.id), addPairedCarerId(partner, visitsById));
+  }
+  for (const { assignment, visits } of assignments) {
     writeClientAccess(transaction, context, assignment, visits);
   }
   writeRotaNotifications(transaction, context, changes);
+}
+
+/** Reads the visits that `visits` are paired with and that are not among them. */
+async function readOtherPartners(
+  transaction: Transaction,
+  { database }: OrgContext,
+  visits: readonly Visit[],
+): Promise<Visit[]> {
+  const partnerIds = difference(
+    uniq(compact(visits.map((visit) => visit.pairedVisitId))),
+    visits.map((visit) => visit.id),
+  );
+  const snapshots = await Promise.all(
+    partnerIds.map((id) => transaction.get(database.getCollection(VISITS).doc(id))),
+  );
+  return compact(snapshots.map((snapshot) => snapshot.data()));
 }
 
 function addPairedCarerId(visit: Visit, visitsById: ReadonlyMap<string, Visit>): Visit {
   const partner = visit.pairedVisitId ? visitsById.get(visit.pairedVisitId) : undefined;
   const pairedCarerId = partner && partner.status !== 'cancelled' ? partner.carerId : null;
   return { ...visit, pairedCarerId };
-}
-
-function getAssignments(visits: readonly Visit[]): Assignment[] {
-  const assignments = visits.flatMap(({ carerId, clientId }) =>
-    carerId ? [{ carerId, clientId }] : [],
-  );
-  return uniqBy(assignments, toKey);
-}
-
-function toKey({ carerId, clientId }: Pick<Visit, 'carerId' | 'clientId'>): string {
-  return [carerId, clientId].join('/');
 }

@@ -3,6 +3,12 @@ import * as z from 'zod';
 
 import { normaliseText } from '@/src/domain/text/search';
 
+/** Aborts a transform with `message`. `path` is relative to the transformed value. */
+export function rejectValue(context: z.RefinementCtx, message: string, path: string[] = []): never {
+  context.addIssue({ code: 'custom', message, path });
+  return z.NEVER;
+}
+
 /** Reads a cell with `parseText`, and shows `message` to the user if that returns undefined. */
 export function createCellSchema<Value>(
   parseText: (text: string) => Value | undefined,
@@ -10,10 +16,7 @@ export function createCellSchema<Value>(
 ) {
   return z.string().transform((text, context) => {
     const value = parseText(text);
-    if (value !== undefined) return value;
-    context.addIssue(message);
-    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- A failed zod transform returns z.NEVER.
-    return z.NEVER;
+    return value === undefined ? rejectValue(context, message) : value;
   });
 }
 

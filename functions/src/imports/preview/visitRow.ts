@@ -8,7 +8,7 @@ import type { Recurrence } from '@/src/domain/rota/visitSeries';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import type { Staff } from '@/src/domain/staff/staff';
 
-import { createChoiceSchema, listCellSchema } from '../cells/cellSchema';
+import { createChoiceSchema, listCellSchema, rejectValue } from '../cells/cellSchema';
 import { createDateCellSchema } from '../cells/dates';
 import { hasHonorificConflict, toNameKey } from '../cells/names';
 import {
@@ -45,12 +45,6 @@ const intervalCellSchema = createChoiceSchema<Recurrence['intervalWeeks']>(
 const tasksCellSchema = listCellSchema
   .transform((titles) => titles.map((title, index) => ({ id: `task-${index + 1}`, title })))
   .pipe(visitDetailsSchema.shape.tasks);
-
-/** Aborts a transform with `message`. `path` is relative to the transformed value. */
-function rejectValue(context: z.RefinementCtx, message: string, path: string[] = []): never {
-  context.addIssue({ code: 'custom', message, path });
-  return z.NEVER;
-}
 
 /** Outputs every active client who has the name in the cell. */
 function createClientCellSchema(clients: readonly Client[]) {

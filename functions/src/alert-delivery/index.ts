@@ -1,1 +1,0 @@
-export { onAlertCreated } from './onAlertCreated';
