@@ -174,6 +174,12 @@ describe('Staff', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the e-mail address as read-only once the person has signed in', async () => {
+    await launchAppAs(agency.manager, `/staff/${agency.manager.id}/edit`);
+
+    expect(await screen.findByLabelText('E-mail address')).toBeDisabled();
+  });
+
   it('narrows the list to a search', async () => {
     await agency.addStaff();
     await launchAppAs(agency.manager, '/staff');
@@ -197,7 +203,7 @@ describe('Staff', () => {
   });
 
   it('opens Today for a manager who demotes themselves', async () => {
-    await agency.addStaff({ role: 'manager', joinedAt: new Date() });
+    await agency.addStaff({ role: 'manager', authSubject: crypto.randomUUID() });
     await launchAppAs(agency.manager, `/staff/${agency.manager.id}/edit`);
 
     await pressControl('radio', 'Carer');

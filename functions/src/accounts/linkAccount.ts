@@ -8,6 +8,7 @@ import { writeStaff } from './writeStaff';
 /**
  * Links the account `uid` to `invitation`, and unlinks it from its previous staff record. Only one
  * record therefore has `uid` as its `authSubject`, so a former employer cannot write its membership.
+ * The previous record keeps `joinedAt`, which locks its `email`.
  */
 export async function linkAccount(
   transaction: Transaction,
@@ -20,11 +21,10 @@ export async function linkAccount(
     writeStaff(transaction, createOrgDatabase(firestore, previousStaff.orgId), {
       ...previousStaff,
       authSubject: null,
-      joinedAt: null,
     });
   }
 
-  const staff = { ...invitation, authSubject: uid, joinedAt: new Date() };
+  const staff = { ...invitation, authSubject: uid, joinedAt: invitation.joinedAt ?? new Date() };
   writeStaff(transaction, createOrgDatabase(firestore, staff.orgId), staff);
   return staff;
 }

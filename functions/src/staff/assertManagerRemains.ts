@@ -1,15 +1,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getAccountStatus } from '@/src/domain/staff/invitation';
 import { STAFF, type Staff } from '@/src/domain/staff/staff';
 
 import type { OrgDatabase } from '../shared/database';
 import { createRefusal } from '../shared/refusal';
 import { getEntities } from '../shared/snapshots';
 
-/** An invited manager does not count, because their e-mail address may be mistyped. */
-function isJoinedManager(staff: Staff): boolean {
-  return staff.role === 'manager' && getAccountStatus(staff) === 'joined';
+/** Without an `authSubject`, `email` may be mistyped or in use in another organisation. */
+function canSignInAsManager({ role, active, authSubject }: Staff): boolean {
+  return role === 'manager' && active && authSubject !== null;
 }
 
 /**
@@ -21,14 +20,14 @@ export async function assertManagerRemains(
   database: OrgDatabase,
   { before, after }: { before: Staff; after: Staff },
 ): Promise<void> {
-  if (!isJoinedManager(before) || isJoinedManager(after)) return;
+  if (!canSignInAsManager(before) || canSignInAsManager(after)) return;
 
   const managersQuery = database
     .getCollection(STAFF)
     .where('role', '==', 'manager')
     .where('active', '==', true);
   const managers = getEntities(await transaction.get(managersQuery));
-  if (managers.some((manager) => manager.id !== before.id && isJoinedManager(manager))) return;
+  if (managers.some((manager) => manager.id !== before.id && canSignInAsManager(manager))) return;
 
   throw createRefusal('failed-precondition', `Staff ${before.id} is the last active manager`, {
     userMessage:

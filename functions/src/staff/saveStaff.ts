@@ -2,12 +2,17 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { STAFF, type Staff } from '@/src/domain/staff/staff';
 import { SAVE_STAFF } from '@/src/domain/staff/staffCallables';
-import { applyStaffDetails, createInvitedStaff } from '@/src/domain/staff/staffDetails';
+import {
+  applyStaffDetails,
+  createInvitedStaff,
+  EMAIL_LOCKED_MESSAGE,
+  isEmailLocked,
+} from '@/src/domain/staff/staffDetails';
 
 import { writeStaff } from '../accounts/writeStaff';
 import { writeAuditEvent } from '../shared/audit';
 import { createManagerCallable } from '../shared/callable';
-import { getMembershipRef, type OrgDatabase } from '../shared/database';
+import type { OrgDatabase } from '../shared/database';
 import { readForEdit } from '../shared/readForEdit';
 import { createRefusal } from '../shared/refusal';
 import { getEntities } from '../shared/snapshots';
@@ -22,21 +27,31 @@ export const saveStaff = createManagerCallable(SAVE_STAFF, ({ revision, ...detai
     const after = before
       ? applyStaffDetails(before, details, managerId)
       : createInvitedStaff(details, { orgId: database.orgId, managerId, now });
-    if (after.email !== before?.email) await assertEmailUnused(transaction, database, after.email);
+    if (after.email !== before?.email) {
+      if (before) assertEmailUnlocked(before);
+      await assertEmailUnused(transaction, database, after.email);
+    }
     if (before) await assertManagerRemains(transaction, database, { before, after });
 
     writeStaff(transaction, database, after);
-    if (before?.authSubject && !after.authSubject) {
-      // The account with the previous e-mail address loses its access.
-      transaction.update(getMembershipRef(database.firestore, before.authSubject), {
-        active: false,
-      });
-    }
     for (const summary of getAuditSummaries(before, after)) {
       writeAuditEvent(transaction, context, { category: 'staff', summary, staffId: after.id });
     }
   });
 });
+
+function assertEmailUnlocked(staff: Staff): void {
+  if (!isEmailLocked(staff)) return;
+
+  throw createRefusal(
+    'failed-precondition',
+    `email cannot change because staff ${staff.id} has signed in`,
+    {
+      userMessage: EMAIL_LOCKED_MESSAGE,
+      field: 'email',
+    },
+  );
+}
 
 async function assertEmailUnused(
   transaction: Transaction,
@@ -61,6 +76,6 @@ function getAuditSummaries(before: Staff | undefined, after: Staff): string[] {
 
   const summaries: string[] = [];
   if (after.role !== before.role) summaries.push(`Made a ${before.role} a ${after.role}`);
-  if (after.email !== before.email) summaries.push('Changed a staff member’s e-mail address');
+  if (after.email !== before.email) summaries.push('Changed an invitation’s e-mail address');
   return summaries.length > 0 ? summaries : ['Edited a staff member'];
 }

@@ -9,6 +9,9 @@ import { roleSchema, staffIdSchema, type Staff } from './staff';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as amy@example.com';
 
+export const EMAIL_LOCKED_MESSAGE =
+  'This can’t change once they have signed in, so that their messages and records stay theirs. To use another address, deactivate them and invite the new one.';
+
 /** The fields of a staff record that a manager types. */
 export const staffDetailsSchema = z.object({
   id: staffIdSchema,
@@ -41,13 +44,16 @@ export function createInvitedStaff(
   };
 }
 
-/** Returns `stored` with `details` applied. A new `email` reopens the invitation for that address. */
+/** Whoever signed in with a new `email` would read this person's messages and write in their name. */
+export function isEmailLocked({ joinedAt }: Staff): boolean {
+  return joinedAt !== null;
+}
+
 export function applyStaffDetails(stored: Staff, details: StaffDetails, managerId: string): Staff {
   return {
     ...stored,
     ...details,
     ...deriveStaffFields(details.displayName),
     ...getNextRevision(stored, managerId),
-    ...(details.email !== stored.email && { authSubject: null, joinedAt: null }),
   };
 }

@@ -14,10 +14,15 @@ import { useServices } from '@/src/context/ServicesContext';
 import { useSession } from '@/src/context/SessionContext';
 import { playErrorHaptic } from '@/src/design-system/haptics';
 import { TRAVEL_MODE_LABELS, travelModeSchema } from '@/src/domain/geo/travel';
-import { describeAccessChanges } from '@/src/domain/staff/accessChanges';
+import { describeRoleChange } from '@/src/domain/staff/describeRoleChange';
 import { ROLE_LABELS, roleSchema, type Role, type Staff } from '@/src/domain/staff/staff';
 import { SAVE_STAFF } from '@/src/domain/staff/staffCallables';
-import { staffDetailsSchema, type StaffDetails } from '@/src/domain/staff/staffDetails';
+import {
+  EMAIL_LOCKED_MESSAGE,
+  isEmailLocked,
+  staffDetailsSchema,
+  type StaffDetails,
+} from '@/src/domain/staff/staffDetails';
 import { STAFF_FIELD_GROUPS } from '@/src/domain/staff/staffFieldGroups';
 
 const ROLE_OPTIONS = roleSchema.options.map((value) => ({ value, label: ROLE_LABELS[value] }));
@@ -51,6 +56,7 @@ export function StaffForm({ staff }: { staff: Staff | null }) {
     },
   });
   const role = useWatch({ control, name: 'role' });
+  const isEmailReadOnly = initialStaff !== null && isEmailLocked(initialStaff);
   const { saveRecord, failure } = useSaveRecord({
     callable: SAVE_STAFF,
     fieldGroups: STAFF_FIELD_GROUPS,
@@ -60,18 +66,17 @@ export function StaffForm({ staff }: { staff: Staff | null }) {
     onSaved: staff ? navigateBack : () => router.replace(`/staff/${staffId}`),
   });
 
-  async function confirmAccessChanges(details: StaffDetails): Promise<boolean> {
-    const changes = initialStaff ? describeAccessChanges(initialStaff, details, managerId) : [];
-    if (changes.length === 0) return true;
+  async function confirmRoleChange(details: StaffDetails): Promise<boolean> {
+    if (!initialStaff || details.role === initialStaff.role) return true;
     return confirm({
       title: 'Change access?',
-      message: changes.join('\n\n'),
+      message: describeRoleChange(details, managerId),
       confirmLabel: 'Change access',
     });
   }
 
   const submitForm = handleSubmit(async (details) => {
-    if (!(await confirmAccessChanges(details))) return;
+    if (!(await confirmRoleChange(details))) return;
     const refusal = await saveRecord(details);
     if (refusal?.field === 'email') {
       setError('email', { message: refusal.userMessage }, { shouldFocus: true });
@@ -100,7 +105,8 @@ export function StaffForm({ staff }: { staff: Staff | null }) {
         control={control}
         name="email"
         label="E-mail address"
-        hint="The Google account they sign in with."
+        hint={isEmailReadOnly ? EMAIL_LOCKED_MESSAGE : 'The Google account they sign in with.'}
+        isDisabled={isEmailReadOnly}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

@@ -56,8 +56,7 @@ export const NOTICE_SECTIONS: NoticeSection[] = [
       {
         icon: 'comments',
         title: 'Private messages',
-        subtitle:
-          'Only your account and the other person’s can open them. If a manager changes your e-mail address, you are signed out and whoever has the new address can read them.',
+        subtitle: 'Only your account and the other person’s can open them.',
       },
     ],
   },

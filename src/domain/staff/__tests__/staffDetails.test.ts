@@ -2,13 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { buildStaff } from '@/dev/fixtures/builders';
 
-import { describeAccessChanges } from '../accessChanges';
+import { describeRoleChange } from '../describeRoleChange';
 import { applyStaffDetails, staffDetailsSchema } from '../staffDetails';
 import { STAFF_FIELD_GROUPS } from '../staffFieldGroups';
 
 const joinedCarer = buildStaff({ authSubject: 'uid', joinedAt: new Date('2027-01-04T09:00Z') });
 const details = staffDetailsSchema.parse(joinedCarer);
-const detailsWithNewEmail = { ...details, email: 'amy@example.org' };
 
 describe('applyStaffDetails', () => {
   it('keeps the account link when the name changes', () => {
@@ -16,39 +15,15 @@ describe('applyStaffDetails', () => {
 
     expect(staff).toMatchObject({ sortName: 'amy reid', authSubject: 'uid' });
   });
-
-  it('reopens the invitation when the e-mail address changes', () => {
-    const staff = applyStaffDetails(joinedCarer, detailsWithNewEmail, 'priya');
-
-    expect(staff).toMatchObject({ authSubject: null, joinedAt: null });
-  });
 });
 
-describe('describeAccessChanges', () => {
-  it('warns that a new e-mail address signs the person out', () => {
-    const changes = describeAccessChanges(joinedCarer, detailsWithNewEmail, 'priya');
-
-    expect(changes).toEqual([expect.stringContaining('Amy will be signed out')]);
-  });
-
-  it('has no warning for correcting the address of an open invitation', () => {
-    const changes = describeAccessChanges(
-      { ...joinedCarer, joinedAt: null },
-      detailsWithNewEmail,
-      'priya',
-    );
-
-    expect(changes).toEqual([]);
+describe('describeRoleChange', () => {
+  it('names a colleague who is promoted', () => {
+    expect(describeRoleChange({ ...details, role: 'manager' }, 'priya')).toContain('Amy will see');
   });
 
   it('addresses a manager who demotes themselves', () => {
-    const changes = describeAccessChanges(
-      { ...joinedCarer, role: 'manager' },
-      details,
-      joinedCarer.id,
-    );
-
-    expect(changes).toEqual([expect.stringContaining('You will lose')]);
+    expect(describeRoleChange(details, details.id)).toContain('You will lose');
   });
 });
 
