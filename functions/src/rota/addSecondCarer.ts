@@ -1,10 +1,10 @@
-import { filterAsync } from 'es-toolkit';
+import { compact, difference, filterAsync } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { isActivePartner, pairVisit } from '@/src/domain/rota/pairVisits';
 import { ADD_SECOND_CARER } from '@/src/domain/rota/rotaCallables';
 import { isUpcoming } from '@/src/domain/rota/visitEdits';
-import { getSeriesVisitId, hasSeriesEnded, VISIT_SERIES } from '@/src/domain/rota/visitSeries';
+import { getSeriesVisitId, isOccurrenceDate } from '@/src/domain/rota/visitSeries';
 import { getNextRevision } from '@/src/domain/schema/revision';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
@@ -16,7 +16,7 @@ import { requireEntity } from '../shared/snapshots';
 import { writeVisitChanges } from '../visits/writeVisitChanges';
 import { assertDistinctCarers } from './planChecks';
 import { readActiveCarer, readEditableVisit } from './rotaRecords';
-import { readSeriesFromVisit, writeSeriesUpdates } from './seriesRecords';
+import { readPairedSeries, readSeriesFromVisit, writeSeriesUpdates } from './seriesRecords';
 
 export const addSecondCarer = createManagerCallable(ADD_SECOND_CARER, (input, context) =>
   context.database.firestore.runTransaction(async (transaction) => {
@@ -69,20 +69,16 @@ async function writeSecondSeries(
   firstVisit: Visit,
   { id, carerId }: { id: string; carerId: string | null },
 ): Promise<void> {
-  const { database, managerId, now } = context;
+  const { managerId, now } = context;
   const { series, seriesDate, laterVisits } = await readSeriesFromVisit(
     transaction,
     context,
     firstVisit,
   );
-  if (series.pairedSeriesId) {
-    const pairedSeriesRef = database.getCollection(VISIT_SERIES).doc(series.pairedSeriesId);
-    if (!hasSeriesEnded(requireEntity(await transaction.get(pairedSeriesRef)), seriesDate)) {
-      throw createRefusal('failed-precondition', `Series ${series.id} is already paired`, {
-        userMessage:
-          'The following visits already have a second carer. Add one to this visit only.',
-      });
-    }
+  if (await readPairedSeries(transaction, context, series, seriesDate)) {
+    throw createRefusal('failed-precondition', `Series ${series.id} is already paired`, {
+      userMessage: 'The following visits already have a second carer. Add one to this visit only.',
+    });
   }
 
   const unpairedVisits = await filterAsync(
@@ -100,6 +96,10 @@ async function writeSecondSeries(
     return pairVisit(visit, secondFields, managerId);
   });
 
+  const skippedDates = compact(
+    difference(laterVisits, unpairedVisits).map((visit) => visit.seriesDate),
+  ).filter((date) => isOccurrenceDate(series, date));
+
   const firstSeries = { ...series, ...getNextRevision(series, managerId), pairedSeriesId: id };
   const secondSeries = {
     ...series,
@@ -107,6 +107,7 @@ async function writeSecondSeries(
     id,
     carerId,
     pairedSeriesId: series.id,
+    excludedDates: [...series.excludedDates, ...skippedDates],
   };
   await writeSeriesUpdates(transaction, context, [
     { series: firstSeries, changes: [] },

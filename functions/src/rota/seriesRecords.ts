@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Client } from '@/src/domain/clients/client';
 import type { SeriesConditions, SeriesUpdate } from '@/src/domain/rota/seriesVisits';
 import { isUpcoming } from '@/src/domain/rota/visitEdits';
-import { VISIT_SERIES, type VisitSeries } from '@/src/domain/rota/visitSeries';
+import { hasSeriesEnded, VISIT_SERIES, type VisitSeries } from '@/src/domain/rota/visitSeries';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
@@ -46,6 +46,20 @@ export async function readSeriesFromVisit(
     (visit) => visit.isEditedIndividually && isUpcoming(visit, now),
   ).length;
   return { series: requireEntity(seriesSnapshot), seriesDate, laterVisits, skippedCount };
+}
+
+/** Returns the other carer's series, or null if `series` has none that continues to `date`. */
+export async function readPairedSeries(
+  transaction: Transaction,
+  { database }: OrgContext,
+  { pairedSeriesId }: VisitSeries,
+  date: LocalDate,
+): Promise<VisitSeries | null> {
+  if (!pairedSeriesId) return null;
+  const pairedSeries = requireEntity(
+    await transaction.get(database.getCollection(VISIT_SERIES).doc(pairedSeriesId)),
+  );
+  return hasSeriesEnded(pairedSeries, date) ? null : pairedSeries;
 }
 
 export function getSeriesConditions(

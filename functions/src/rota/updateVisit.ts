@@ -9,6 +9,7 @@ import {
 import { reconcileVisits } from '@/src/domain/rota/seriesVisits';
 import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
 import { createVisitEdit, getMovedFields } from '@/src/domain/rota/visitEdits';
+import { changeRecurrence, type Recurrence } from '@/src/domain/rota/visitSeries';
 import { getNextRevision } from '@/src/domain/schema/revision';
 import type { Visit } from '@/src/domain/visits/visit';
 
@@ -19,7 +20,12 @@ import { assertNoEditConflict, createRefusal } from '../shared/refusal';
 import { writeVisitChanges } from '../visits/writeVisitChanges';
 import { assertDistinctCarers, assertEndsInFuture, assertNotPaused } from './planChecks';
 import { readActiveCarer, readActiveClient, readEditableVisit } from './rotaRecords';
-import { getSeriesConditions, readSeriesFromVisit, writeSeriesUpdates } from './seriesRecords';
+import {
+  getSeriesConditions,
+  readPairedSeries,
+  readSeriesFromVisit,
+  writeSeriesUpdates,
+} from './seriesRecords';
 
 interface VisitUpdate {
   visit: Visit;
@@ -39,8 +45,10 @@ export const updateVisit = createManagerCallable(UPDATE_VISIT, (plan, context) =
     if (plan.carerId) await readActiveCarer(transaction, context, plan.carerId);
     assertDistinctCarers(plan.carerId, visit.pairedCarerId);
 
-    const writeUpdate = plan.recurrence ? writeFollowingVisits : writeSingleVisit;
-    const output = await writeUpdate(transaction, context, { visit, client, plan });
+    const update = { visit, client, plan };
+    const output = plan.recurrence
+      ? await writeFollowingVisits(transaction, context, update, plan.recurrence)
+      : await writeSingleVisit(transaction, context, update);
     writeAuditEvent(transaction, context, {
       category: 'visits',
       summary: plan.recurrence ? 'Changed a recurring visit' : 'Changed a visit',
@@ -78,6 +86,7 @@ async function writeFollowingVisits(
   transaction: Transaction,
   context: ManagerContext,
   { visit, client, plan }: VisitUpdate,
+  recurrence: Recurrence,
 ): Promise<SeriesEditOutput> {
   const { series, seriesDate, laterVisits, skippedCount } = await readSeriesFromVisit(
     transaction,
@@ -89,13 +98,13 @@ async function writeFollowingVisits(
     getPlannedSchedule(seriesDate, plan, context.organisation.timeZone),
     context.now,
   );
+  const pairedSeries = await readPairedSeries(transaction, context, series, seriesDate);
+  if (pairedSeries) assertDistinctCarers(plan.carerId, pairedSeries.carerId);
 
-  const { carerId, startTime, endTime, tasks, recurrence } = plan;
+  const { carerId, startTime, endTime, tasks } = plan;
   const nextSeries = {
-    ...series,
-    ...recurrence,
+    ...changeRecurrence(series, recurrence, seriesDate),
     ...getNextRevision(series, context.managerId),
-    startDate: seriesDate,
     carerId,
     startTime,
     endTime,

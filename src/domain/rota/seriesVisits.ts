@@ -22,6 +22,7 @@ import {
   getHorizonDate,
   getOccurrenceDates,
   getSeriesVisitId,
+  isOccurrenceDate,
   type SeriesDetails,
   type VisitSeries,
 } from './visitSeries';
@@ -46,6 +47,7 @@ export function toNewSeries(details: NewSeries, managerId: string): VisitSeries 
     ...details,
     ...getNextRevision(undefined, managerId),
     pairedSeriesId: details.pairedSeriesId ?? null,
+    excludedDates: [],
     nextGenerationDate: details.startDate,
   };
 }
@@ -84,7 +86,7 @@ export function reconcileVisits(
     )
     .flatMap((visit) => reconcileVisit(series, visit, conditions));
   const creations = getOccurrenceDates(series, getLaterDate(fromDate, today), untilDate)
-    .filter((date) => !storedDates.includes(date))
+    .filter((date) => !storedDates.includes(date) && !series.excludedDates.includes(date))
     .flatMap((date) => createOccurrence(series, date, conditions));
 
   const isFullyGenerated = series.endDate !== null && series.endDate <= untilDate;
@@ -98,7 +100,7 @@ function reconcileVisit(
   { pause, timeZone, now }: SeriesConditions,
 ): VisitChange[] {
   const date = visit.seriesDate;
-  if (!date || getOccurrenceDates(series, date, date).length === 0) {
+  if (!date || !isOccurrenceDate(series, date)) {
     const cancelledFields = getCancelledFields('The regular days changed');
     return isUpcoming(visit, now)
       ? [createVisitEdit(visit, cancelledFields, series.updatedBy)]
@@ -109,7 +111,8 @@ function reconcileVisit(
     ...getMovedFields(visit, getPlannedSchedule(date, series, timeZone)),
     ...(visit.status === 'cancelled' && RESUMED_FIELDS),
     ...(isDatePaused(pause, date) && PAUSED_FIELDS),
-    carerId: series.carerId,
+    // The carer of the series may be covering the paired visit.
+    carerId: series.carerId === visit.pairedCarerId ? null : series.carerId,
     tasks: series.tasks,
   };
   const isUnchanged = isEqual({ ...visit, ...fields }, visit);

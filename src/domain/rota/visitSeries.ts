@@ -1,4 +1,5 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import { intersection } from 'es-toolkit/array/intersection';
 import { uniq } from 'es-toolkit/array/uniq';
 import { range } from 'es-toolkit/math/range';
 import * as z from 'zod';
@@ -43,6 +44,8 @@ const visitSeriesSchema = revisionedSchema.extend({
   ...seriesDetailsSchema.shape,
   /** The series of the other carer, if the visits need two. */
   pairedSeriesId: defaultToNull(idSchema),
+  /** Occurrences that have no visit, because the paired series needed no second carer on them. */
+  excludedDates: z.array(localDateSchema).default([]),
   /** The first date whose visit has not been generated. Null once the last one has been. */
   nextGenerationDate: localDateSchema.nullable(),
 });
@@ -70,6 +73,28 @@ export function endSeriesBefore(series: VisitSeries, date: LocalDate): VisitSeri
   return { ...series, endDate, nextGenerationDate: null };
 }
 
+/** Returns `series` with `recurrence` from its occurrence on `date` onwards. */
+export function changeRecurrence<Series extends SeriesDetails>(
+  series: Series,
+  recurrence: Recurrence,
+  date: LocalDate,
+): Series {
+  const keepsFortnightlyDay =
+    series.intervalWeeks === 2 &&
+    recurrence.intervalWeeks === 2 &&
+    intersection(series.weekdays, recurrence.weekdays).length > 0;
+  // Counting from the week after `date` would move the kept days to the alternate weeks.
+  const startDate =
+    keepsFortnightlyDay && !hasWeekdayFrom(recurrence, date)
+      ? addLocalDays(getWeekStart(date), 14)
+      : date;
+  return { ...series, ...recurrence, startDate };
+}
+
+function hasWeekdayFrom({ weekdays }: Recurrence, date: LocalDate): boolean {
+  return Math.max(...weekdays) >= getIsoWeekday(date);
+}
+
 /** Returns the dates from `fromDate` to `untilDate`, inclusive, on which `series` has a visit. */
 export function getOccurrenceDates(
   series: Recurrence & { startDate: LocalDate },
@@ -77,7 +102,7 @@ export function getOccurrenceDates(
   untilDate: LocalDate,
 ): LocalDate[] {
   const { startDate, endDate, weekdays, intervalWeeks } = series;
-  const occursInStartWeek = Math.max(...weekdays) >= getIsoWeekday(startDate);
+  const occursInStartWeek = hasWeekdayFrom(series, startDate);
   const firstMonday = addLocalDays(getWeekStart(startDate), occursInStartWeek ? 0 : 7);
   const getWeekIndex = (date: LocalDate) =>
     Math.floor((Date.parse(date) - Date.parse(firstMonday)) / millisecondsInWeek);
@@ -89,4 +114,8 @@ export function getOccurrenceDates(
     )
     .filter((date) => date >= startDate && (endDate === null || date <= endDate))
     .filter((date) => date >= fromDate && date <= untilDate);
+}
+
+export function isOccurrenceDate(series: VisitSeries, date: LocalDate): boolean {
+  return getOccurrenceDates(series, date, date).length > 0;
 }

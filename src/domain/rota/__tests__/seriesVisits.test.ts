@@ -83,6 +83,23 @@ describe('generateVisits', () => {
     expect(visits.map(getPlannedMinutes)).toEqual([9 * 60, 8 * 60]);
   });
 
+  it.each([
+    ['01:00', '02:00', 60],
+    ['01:30', '02:15', 45],
+  ])(
+    'keeps the length of a visit from %s to %s when the clocks skip its start',
+    (startTime, endTime, expectedMinutes) => {
+      const { visits } = generateSeries({
+        startTime,
+        endTime,
+        startDate: '2027-03-28',
+        endDate: '2027-03-28',
+      });
+
+      expect(visits.map(getPlannedMinutes)).toEqual([expectedMinutes]);
+    },
+  );
+
   it('creates the visits within a pause as paused', () => {
     const pause = { startDate: '2027-01-12', endDate: '2027-01-12' };
 
@@ -119,6 +136,10 @@ describe('reconcileVisits', () => {
 
   it('restores a visit that an earlier change to the series cancelled', () => {
     expect(editSeries({}, { status: 'cancelled' })?.status).toBe('scheduled');
+  });
+
+  it('leaves a visit unassigned if the new carer has its paired visit', () => {
+    expect(editSeries({ carerId: 'tom' }, { pairedCarerId: 'tom' })?.carerId).toBeNull();
   });
 
   it('does not write a visit that already matches', () => {

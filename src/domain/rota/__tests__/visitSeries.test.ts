@@ -3,10 +3,27 @@ import { describe, expect, it } from 'vitest';
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 
 import { formatRecurrence } from '../formatSeries';
-import { getOccurrenceDates, seriesDetailsSchema } from '../visitSeries';
+import { changeRecurrence, getOccurrenceDates, seriesDetailsSchema } from '../visitSeries';
 
 const MONDAY = '2027-01-11';
 const WEDNESDAY = '2027-01-13';
+
+describe('changeRecurrence', () => {
+  /** Returns the January dates of a fortnightly series that is changed to Mondays on `WEDNESDAY`. */
+  function getDatesAfterChange(weekdays: number[]): string[] {
+    const series = buildSeriesDetails({ startDate: MONDAY, weekdays, intervalWeeks: 2 });
+    const changedSeries = changeRecurrence(series, { ...series, weekdays: [1] }, WEDNESDAY);
+    return getOccurrenceDates(changedSeries, WEDNESDAY, '2027-01-31');
+  }
+
+  it('keeps a remaining fortnightly day in its weeks', () => {
+    expect(getDatesAfterChange([1, 3])).toEqual(['2027-01-25']);
+  });
+
+  it('starts a replacement day at its next occurrence', () => {
+    expect(getDatesAfterChange([3])).toEqual(['2027-01-18']);
+  });
+});
 
 describe('getOccurrenceDates', () => {
   it('returns the chosen weekdays from startDate', () => {
