@@ -1,5 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
+import { removePastAvailability } from '@/src/domain/sync/pastAvailability';
 import { isUserUpdate, type PendingAction } from '@/src/domain/sync/pendingAction';
 import type { RejectionReason } from '@/src/domain/sync/rejection';
 import type { Clock } from '@/src/platform/clock';
@@ -20,7 +21,9 @@ export function startActionSender(
 ): QueueSender {
   let isStopped = false;
 
-  async function sendAction(action: PendingAction): Promise<void> {
+  async function sendAction(queuedAction: PendingAction): Promise<void> {
+    const { timeZone } = store.getState().profile.organisation;
+    const action = removePastAvailability(queuedAction, clock.getNow(), timeZone);
     const rejectionReason = await submitAction(action).catch((error: unknown) => {
       countFailedAttempt(action.id);
       throw error;
