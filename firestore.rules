@@ -86,8 +86,9 @@ service cloud.firestore {
           allow read: if isManager() || isOwner(staffId);
         }
 
+        // Managers are excluded, because a notification names the sender of a private message.
         match /notifications/{notificationId} {
-          allow read: if isManager() || isOwner(staffId);
+          allow read: if isOwner(staffId);
         }
       }
 

@@ -64,7 +64,7 @@ export const ACCESS_TABLE: CollectionAccess[] = [
     buildFields: () => buildAccess(),
     ...OWNER_AND_MANAGER_READ,
   },
-  { path: `${ORG_PATH}/staff/amy/notifications`, ...OWNER_AND_MANAGER_READ },
+  { path: `${ORG_PATH}/staff/amy/notifications`, ...allowRead('owner') },
   {
     path: `${ORG_PATH}/clients`,
     documentId: CLIENT.id,

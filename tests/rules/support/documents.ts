@@ -3,7 +3,7 @@ import { serverTimestamp } from 'firebase/firestore';
 
 import { buildClient } from '@/dev/fixtures/builders';
 import { buildAlert, buildLatestPosition } from '@/dev/fixtures/safetyBuilders';
-import { toLocalDate } from '@/src/domain/time/zonedTime';
+import { addLocalDays, toLocalDate } from '@/src/domain/time/zonedTime';
 
 // Valid documents as Amy's phone writes them.
 
@@ -48,7 +48,7 @@ export function buildAlertFields(id: string) {
 }
 
 export function getDateFromToday(dayCount: number): string {
-  return toLocalDate(addDays(new Date(), dayCount), 'UTC');
+  return addLocalDays(toLocalDate(new Date(), 'UTC'), dayCount);
 }
 
 export function buildAvailabilityFields(id: string) {

@@ -20,7 +20,9 @@ export function listStaffDeviceSources({ database, subjectId }: SubjectContext):
       id: 'notifications',
       title: 'Notifications',
       query: database.getSubcollection(NOTIFICATIONS, subjectId),
-      toRecords: ({ createdAt, title, body }) => [{ Time: createdAt, Title: title, Text: body }],
+      // The notification of a message would reveal who is in a private conversation.
+      toRecords: ({ kind, createdAt, title, body }) =>
+        kind === 'message' ? [] : [{ Time: createdAt, Title: title, Text: body }],
     }),
     defineSource({
       id: 'latestPosition',
