@@ -1,11 +1,10 @@
 import { onSnapshot } from 'firebase/firestore';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { createAgency, type Agency } from '@/dev/fixtures/agency';
+import { createAgency } from '@/dev/fixtures/agency';
 import { createPhone, type Phone } from '@/dev/fixtures/phone';
-import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
 import { waitUntil } from '@/dev/fixtures/waitUntil';
-import { CLIENTS, type Client } from '@/src/domain/clients/client';
+import { CLIENTS } from '@/src/domain/clients/client';
 import type { Staff } from '@/src/domain/staff/staff';
 import {
   REVOKE_STAFF_SESSIONS,
@@ -15,19 +14,11 @@ import {
 import { createDatabase } from '@/src/services/firestore/database';
 
 import { openCarerPhone } from '../sync/support/syncScenario';
-import { signInForTest } from './support/adminScenario';
+import { signInForFile, signInForTest } from './support/signIn';
 
-let agency: Agency;
-let client: Client;
-let manager: SignedInUser;
-
-beforeAll(async () => {
-  agency = await createAgency();
-  client = await agency.addClient();
-  manager = await signInAs(agency.manager);
-});
-
-afterAll(() => manager.close());
+const agency = await createAgency();
+const client = await agency.addClient();
+const manager = await signInForFile(agency.manager);
 
 function deactivateStaff({ id }: Staff) {
   return manager.callFunction(SET_STAFF_ACTIVE, { staffId: id, active: false });

@@ -1,32 +1,18 @@
-import { addDays, subDays } from 'date-fns';
-import { getDocs } from 'firebase/firestore';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { addDays } from 'date-fns';
+import { describe, expect, it } from 'vitest';
 
-import { createAgency, type Agency } from '@/dev/fixtures/agency';
+import { createAgency } from '@/dev/fixtures/agency';
 import { buildClient } from '@/dev/fixtures/builders';
-import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
 import { CLIENTS, type Client } from '@/src/domain/clients/client';
 import { SAVE_CLIENT, SET_CLIENT_ARCHIVED } from '@/src/domain/clients/clientCallables';
 import { NEW_RECORD_REVISION } from '@/src/domain/schema/revision';
-import { createDatabase } from '@/src/services/firestore/database';
-import {
-  buildClientListQuery,
-  countOpenVisits,
-  type ClientFilter,
-} from '@/src/services/firestore/queries/admin';
 
-import { readAuditSummaries } from './support/adminScenario';
+import { readAuditSummaries } from './support/readRecords';
+import { ABORTED, NOT_FOUND } from './support/refusals';
+import { signInForFile } from './support/signIn';
 
-let agency: Agency;
-let otherAgency: Agency;
-let manager: SignedInUser;
-
-beforeAll(async () => {
-  [agency, otherAgency] = await Promise.all([createAgency(), createAgency()]);
-  manager = await signInAs(agency.manager);
-});
-
-afterAll(() => manager.close());
+const [agency, otherAgency] = await Promise.all([createAgency(), createAgency()]);
+const manager = await signInForFile(agency.manager);
 
 function buildNewClient(overrides: Partial<Client>): Client {
   return buildClient({ revision: NEW_RECORD_REVISION, ...overrides });
@@ -37,7 +23,7 @@ async function readClient(clientId: string, { database } = agency): Promise<Clie
 }
 
 describe('saveClient', () => {
-  it('creates a client with an audit event', async () => {
+  it('creates a client', async () => {
     const client = buildNewClient({ name: 'Zoë O’Neill', phone: '01134960114' });
 
     await manager.callFunction(SAVE_CLIENT, client);
@@ -48,6 +34,13 @@ describe('saveClient', () => {
       phone: '0113 496 0114',
       revision: 1,
     });
+  });
+
+  it('audits a new client', async () => {
+    const client = buildNewClient({ name: 'Iris Bell' });
+
+    await manager.callFunction(SAVE_CLIENT, client);
+
     expect(await readAuditSummaries(agency, 'clientId', client.id)).toEqual(['Added a client']);
   });
 
@@ -76,7 +69,7 @@ describe('saveClient', () => {
 
     const request = manager.callFunction(SAVE_CLIENT, { ...client, name: 'Peggy', revision: 1 });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/aborted' });
+    await expect(request).rejects.toMatchObject(ABORTED);
     expect(await readClient(client.id)).toEqual(client);
   });
 
@@ -114,7 +107,7 @@ describe('saveClient', () => {
 
     const request = manager.callFunction(SAVE_CLIENT, { ...client, name: 'Peggy' });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(request).rejects.toMatchObject(NOT_FOUND);
     expect(await readClient(client.id, otherAgency)).toEqual(client);
   });
 });
@@ -124,12 +117,19 @@ describe('setClientArchived', () => {
     return agency.addVisit({ clientId: id, carerId: null, scheduledStart: addDays(new Date(), 1) });
   }
 
-  it('archives a client with an audit event', async () => {
+  it('archives a client', async () => {
     const client = await agency.addClient();
 
     await manager.callFunction(SET_CLIENT_ARCHIVED, { clientId: client.id, archived: true });
 
     expect(await readClient(client.id)).toMatchObject({ archived: true });
+  });
+
+  it('audits the archiving', async () => {
+    const client = await agency.addClient();
+
+    await manager.callFunction(SET_CLIENT_ARCHIVED, { clientId: client.id, archived: true });
+
     expect(await readAuditSummaries(agency, 'clientId', client.id)).toEqual(['Archived a client']);
   });
 
@@ -161,56 +161,7 @@ describe('setClientArchived', () => {
       archived: true,
     });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(request).rejects.toMatchObject(NOT_FOUND);
     expect(await readClient(client.id, otherAgency)).toEqual(client);
-  });
-});
-
-describe('countOpenVisits', () => {
-  it.each(['clientId', 'carerId'] as const)('counts only open visits by %s', async (field) => {
-    const [client, carer] = await Promise.all([agency.addClient(), agency.addStaff()]);
-    const ids = { clientId: client.id, carerId: carer.id };
-    const now = new Date();
-    await agency.addVisits([
-      { ...ids, scheduledStart: subDays(now, 1), status: 'missed' },
-      { ...ids, status: 'in_progress' },
-      { ...ids, status: 'late' },
-      { ...ids, scheduledStart: addDays(now, 1) },
-      { ...ids, scheduledStart: addDays(now, 2), status: 'cancelled' },
-    ]);
-    const database = createDatabase(manager.firestore, agency.organisation.id);
-
-    const counts = await countOpenVisits(database, { field, id: ids[field] }, now);
-
-    expect(counts).toEqual({ upcomingCount: 2, inProgressCount: 1 });
-  });
-});
-
-describe('buildClientListQuery', () => {
-  beforeAll(async () => {
-    await agency.addClient({ name: 'Cora Brontë' });
-    await agency.addClient({ name: 'Anne Brontë', pinPrecision: 'town' });
-    await agency.addClient({ name: 'Beth Brontë', pinPrecision: 'town', archived: true });
-  });
-
-  async function listNames(filter: ClientFilter, searchText: string): Promise<string[]> {
-    const database = createDatabase(manager.firestore, agency.organisation.id);
-    const snapshot = await getDocs(buildClientListQuery(database, filter, searchText));
-    return snapshot.docs.map((document) => document.data().name);
-  }
-
-  describe.each<[ClientFilter, string[]]>([
-    ['all', ['Anne Brontë', 'Beth Brontë', 'Cora Brontë']],
-    ['active', ['Anne Brontë', 'Cora Brontë']],
-    ['needs_pin', ['Anne Brontë']],
-    ['archived', ['Beth Brontë']],
-  ])('with the %s filter', (filter, expectedNames) => {
-    it('finds a surname without case or accents', async () => {
-      expect(await listNames(filter, ' BRONTE')).toEqual(expectedNames);
-    });
-
-    it('lists the clients without a search', async () => {
-      expect(await listNames(filter, '')).toEqual(expect.arrayContaining(expectedNames));
-    });
   });
 });

@@ -3,7 +3,9 @@ import { beforeEach, expect, it } from 'vitest';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { SAVE_SETTINGS, type Settings } from '@/src/domain/organisation/settings';
 
-import { readAuditSummaries, signInForTest } from './support/adminScenario';
+import { readAuditSummaries } from './support/readRecords';
+import { ABORTED } from './support/refusals';
+import { signInForTest } from './support/signIn';
 
 let agency: Agency;
 
@@ -20,7 +22,7 @@ async function readOrganisation() {
   return (await agency.database.organisationRef.get()).data();
 }
 
-it('saves every setting of a new agency with an audit event', async () => {
+it('saves every setting of a new agency', async () => {
   const settings = {
     name: 'Elm Care',
     onCallPhone: '0113 496 0999',
@@ -31,6 +33,11 @@ it('saves every setting of a new agency with an audit event', async () => {
   await saveSettings(settings);
 
   expect(await readOrganisation()).toMatchObject({ ...settings, revision: 2 });
+});
+
+it('audits a save', async () => {
+  await saveSettings({ name: 'Elm Care' });
+
   expect(await readAuditSummaries(agency, 'category', 'settings')).toHaveLength(1);
 });
 
@@ -63,7 +70,5 @@ it('does not change another organisation whose id is in the request', async () =
 it('refuses to overwrite another manager’s edit', async () => {
   await agency.database.organisationRef.update({ revision: 2, updatedBy: 'helen' });
 
-  await expect(saveSettings({ name: 'Elm Care' })).rejects.toMatchObject({
-    code: 'functions/aborted',
-  });
+  await expect(saveSettings({ name: 'Elm Care' })).rejects.toMatchObject(ABORTED);
 });

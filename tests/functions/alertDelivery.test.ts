@@ -1,16 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { createAgency, writeEntities, type Agency } from '@/dev/fixtures/agency';
+import { createAgency, writeEntities } from '@/dev/fixtures/agency';
 import { buildAlert } from '@/dev/fixtures/safetyBuilders';
-import { notifyManagersOfAlert } from '@/functions/src/alert-delivery/notifyManagersOfAlert';
-import { getEntities } from '@/functions/src/shared/snapshots';
+import { notifyManagersOfAlert } from '@/functions/src/alerts/notifyManagersOfAlert';
 import { ALERTS } from '@/src/domain/alerts/alert';
-import { NOTIFICATIONS } from '@/src/domain/notifications/notification';
-import type { Staff } from '@/src/domain/staff/staff';
 
-async function readNotifications({ database }: Agency, staff: Staff) {
-  return getEntities(await database.getSubcollection(NOTIFICATIONS, staff.id).get());
-}
+import { readNotifications } from './support/readRecords';
 
 describe('onAlertCreated', () => {
   it('notifies a manager of an SOS with the name of the carer and the route of the alert', async () => {
@@ -21,7 +16,7 @@ describe('onAlertCreated', () => {
     await writeEntities(agency.database.getCollection(ALERTS), [alert]);
 
     await expect
-      .poll(() => readNotifications(agency, agency.manager))
+      .poll(() => readNotifications(agency, agency.manager.id))
       .toMatchObject([
         { kind: 'sos', title: 'SOS: Amy Khan needs help', route: `/alerts/${alert.id}` },
       ]);
@@ -41,7 +36,7 @@ describe('notifyManagersOfAlert', () => {
 
       await notifyManagersOfAlert(agency.database, buildAlert());
 
-      expect(await readNotifications(agency, staff)).toHaveLength(expectedCount);
+      expect(await readNotifications(agency, staff.id)).toHaveLength(expectedCount);
     },
   );
 
@@ -50,7 +45,7 @@ describe('notifyManagersOfAlert', () => {
 
     await notifyManagersOfAlert(agency.database, buildAlert({ raisedBy: agency.manager.id }));
 
-    expect(await readNotifications(agency, agency.manager)).toEqual([]);
+    expect(await readNotifications(agency, agency.manager.id)).toEqual([]);
   });
 
   it('ignores an alert that is created already resolved', async () => {
@@ -58,17 +53,17 @@ describe('notifyManagersOfAlert', () => {
 
     await notifyManagersOfAlert(agency.database, buildAlert({ status: 'resolved' }));
 
-    expect(await readNotifications(agency, agency.manager)).toEqual([]);
+    expect(await readNotifications(agency, agency.manager.id)).toEqual([]);
   });
 
   it('notifies once when the trigger is repeated', async () => {
     const agency = await createAgency();
     const alert = buildAlert();
     await notifyManagersOfAlert(agency.database, alert);
-    const [firstNotification] = await readNotifications(agency, agency.manager);
+    const [firstNotification] = await readNotifications(agency, agency.manager.id);
 
     await notifyManagersOfAlert(agency.database, alert);
 
-    expect(await readNotifications(agency, agency.manager)).toStrictEqual([firstNotification]);
+    expect(await readNotifications(agency, agency.manager.id)).toStrictEqual([firstNotification]);
   });
 });

@@ -1,8 +1,7 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createAgency } from '@/dev/fixtures/agency';
 import { addAlert, readAlert, readNotificationsForRoute } from '@/dev/fixtures/safetyRecords';
-import { signInAs } from '@/dev/fixtures/signedInUser';
 import type { Alert } from '@/src/domain/alerts/alert';
 import {
   ACKNOWLEDGE_ALERT,
@@ -11,14 +10,16 @@ import {
 } from '@/src/domain/alerts/alertResponses';
 import { CLIENTS } from '@/src/domain/clients/client';
 
+import { FAILED_PRECONDITION, NOT_FOUND } from './support/refusals';
+import { signInForFile } from './support/signIn';
+
 const NOTE = 'Rang the GP';
 const DOOR_POSITION = { lat: 60, lng: -1.2, accuracyM: 9, at: new Date() };
 
 const [agency, otherAgency] = await Promise.all([createAgency(), createAgency()]);
 const carer = await agency.addStaff();
-const manager = await signInAs(agency.manager);
-const secondManager = await signInAs(await agency.addStaff({ role: 'manager' }));
-afterAll(() => Promise.all([manager.close(), secondManager.close()]));
+const manager = await signInForFile(agency.manager);
+const secondManager = await signInForFile(await agency.addStaff({ role: 'manager' }));
 
 function addOpenAlert(): Promise<Alert> {
   return addAlert(agency, { raisedBy: carer.id });
@@ -98,7 +99,7 @@ describe('acknowledgeAlert', () => {
 
     const request = manager.callFunction(ACKNOWLEDGE_ALERT, { alertId: alert.id });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(request).rejects.toMatchObject(NOT_FOUND);
     expect(await readAlert(otherAgency, alert.id)).toEqual(alert);
   });
 });
@@ -139,7 +140,7 @@ describe('resolveAlert', () => {
 
     const request = manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/failed-precondition' });
+    await expect(request).rejects.toMatchObject(FAILED_PRECONDITION);
   });
 
   it("refuses another organisation's alert", async () => {
@@ -147,7 +148,7 @@ describe('resolveAlert', () => {
 
     const request = manager.callFunction(RESOLVE_ALERT, { alertId: alert.id, note: NOTE });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(request).rejects.toMatchObject(NOT_FOUND);
     expect(await readAlert(otherAgency, alert.id)).toEqual(alert);
   });
 });
@@ -176,7 +177,7 @@ describe('moveClientPin', () => {
 
     const request = manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/failed-precondition' });
+    await expect(request).rejects.toMatchObject(FAILED_PRECONDITION);
   });
 
   it("refuses another organisation's alert", async () => {
@@ -184,7 +185,7 @@ describe('moveClientPin', () => {
 
     const request = manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
 
-    await expect(request).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(request).rejects.toMatchObject(NOT_FOUND);
     expect(await readClient()).toEqual(client);
   });
 });

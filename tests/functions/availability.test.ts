@@ -5,12 +5,12 @@ import { writeEntities } from '@/dev/fixtures/agency';
 import { buildAvailability } from '@/dev/fixtures/rotaBuilders';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { reportConflict } from '@/functions/src/availability/reportConflict';
-import { getEntities } from '@/functions/src/shared/snapshots';
 import { AVAILABILITY, type Availability } from '@/src/domain/availability/availability';
-import { NOTIFICATIONS } from '@/src/domain/notifications/notification';
 import { formatLongDay } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 import type { Visit } from '@/src/domain/visits/visit';
+
+import { readNotifications } from './support/readRecords';
 
 /** By default, stores a visit at about midday tomorrow and an unavailable entry for all of that day. */
 async function createScenario(
@@ -34,8 +34,7 @@ async function createScenario(
   return {
     entry,
     runHandler: () => reportConflict(agency.getContext(), entry.id),
-    readManagerNotifications: async () =>
-      getEntities(await agency.database.getSubcollection(NOTIFICATIONS, agency.manager.id).get()),
+    readManagerNotifications: () => readNotifications(agency, agency.manager.id),
   };
 }
 

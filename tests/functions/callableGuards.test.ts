@@ -1,13 +1,14 @@
 import { globSync } from 'node:fs';
 import path from 'node:path';
 
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { describe, expect, it } from 'vitest';
 import * as z from 'zod';
 
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { getMembershipRef } from '@/functions/src/shared/database';
 import type { Membership } from '@/src/domain/staff/membership';
+
+import { readDocumentTree } from './support/readRecords';
 
 /** Any signed-in user may call these. Every other callable is for managers. */
 const SIGNED_IN_CALLABLES = ['claimInvitation', 'getServerTime'];
@@ -53,14 +54,10 @@ async function createCaller(overrides: Partial<Membership> | null) {
   return { uid, token: { auth_time: AUTH_TIME_SECONDS } };
 }
 
-/** Returns the path and update time of `document` and of every document below it. */
-async function readVersions(document: DocumentReference): Promise<string[]> {
-  const versions = [`${document.path} ${String((await document.get()).updateTime?.valueOf())}`];
-  for (const collection of await document.listCollections()) {
-    for (const child of await collection.listDocuments())
-      versions.push(...(await readVersions(child)));
-  }
-  return versions;
+/** Returns the path and update time of every document of the agency. */
+async function readVersions() {
+  const snapshots = await readDocumentTree(agency.database.organisationRef);
+  return snapshots.map(({ ref, updateTime }) => ({ path: ref.path, updateTime }));
 }
 
 const manager = await createCaller({});
@@ -122,7 +119,7 @@ describe.each(callables.filter(({ name }) => SIGNED_IN_CALLABLES.includes(name))
 
 describe('refused requests', () => {
   it('change no document', async () => {
-    const versionsBefore = await readVersions(agency.database.organisationRef);
+    const versionsBefore = await readVersions();
 
     await Promise.allSettled(
       managerCallables.flatMap(({ callable }) =>
@@ -130,6 +127,6 @@ describe('refused requests', () => {
       ),
     );
 
-    expect(await readVersions(agency.database.organisationRef)).toEqual(versionsBefore);
+    expect(await readVersions()).toEqual(versionsBefore);
   });
 });

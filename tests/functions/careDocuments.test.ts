@@ -1,35 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createAgency, type Agency } from '@/dev/fixtures/agency';
+import { createAgency } from '@/dev/fixtures/agency';
 import { readClientRecords } from '@/dev/fixtures/careRecords';
-import { signInAs, type SignedInUser } from '@/dev/fixtures/signedInUser';
 import { ASSESSMENTS, SAVE_ASSESSMENT, type Assessment } from '@/src/domain/clients/assessment';
 import { CARE_PLANS, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
 
-import { readAuditSummaries } from './support/adminScenario';
+import { readAuditSummaries } from './support/readRecords';
+import { ABORTED, NOT_FOUND } from './support/refusals';
+import { signInForFile } from './support/signIn';
 
-let agency: Agency;
-let manager: SignedInUser;
-let secondManager: SignedInUser;
-let outsideManager: SignedInUser;
+const agency = await createAgency();
+const manager = await signInForFile(agency.manager);
+const secondManager = await signInForFile(await agency.addStaff({ role: 'manager' }));
+const otherOrgManager = await signInForFile((await createAgency()).manager);
 let clientId: string;
 let assessmentId: string;
-
-beforeAll(async () => {
-  agency = await createAgency();
-  manager = await signInAs(agency.manager);
-  secondManager = await signInAs(await agency.addStaff({ role: 'manager' }));
-  outsideManager = await signInAs((await createAgency()).manager);
-});
 
 beforeEach(async () => {
   clientId = (await agency.addClient()).id;
   assessmentId = randomUUID();
 });
-
-afterAll(() => Promise.all([manager, secondManager, outsideManager].map((user) => user.close())));
 
 async function readSortedSummaries(): Promise<string[]> {
   return (await readAuditSummaries(agency, 'clientId', clientId)).sort();
@@ -107,9 +99,7 @@ describe('saveCarePlan', () => {
   });
 
   it("refuses another organisation's client", async () => {
-    await expect(saveCarePlan('First', 0, outsideManager)).rejects.toMatchObject({
-      code: 'functions/not-found',
-    });
+    await expect(saveCarePlan('First', 0, otherOrgManager)).rejects.toMatchObject(NOT_FOUND);
 
     expect(await readVersions()).toEqual([]);
   });
@@ -155,9 +145,7 @@ describe('saveAssessment', () => {
     await saveAssessment();
     await saveAssessment({ revision: 1, body: 'Low risk.' }, secondManager);
 
-    await expect(saveAssessment({ revision: 1 })).rejects.toMatchObject({
-      code: 'functions/aborted',
-    });
+    await expect(saveAssessment({ revision: 1 })).rejects.toMatchObject(ABORTED);
 
     expect(await readAssessments()).toMatchObject([{ body: 'Low risk.' }]);
   });
@@ -169,9 +157,7 @@ describe('saveAssessment', () => {
   });
 
   it("refuses another organisation's client", async () => {
-    await expect(saveAssessment({}, outsideManager)).rejects.toMatchObject({
-      code: 'functions/not-found',
-    });
+    await expect(saveAssessment({}, otherOrgManager)).rejects.toMatchObject(NOT_FOUND);
 
     expect(await readAssessments()).toEqual([]);
   });

@@ -9,10 +9,11 @@ import { createDatabase, type Database } from '@/src/services/firestore/database
 import { buildCarerLinesQuery, buildRatesQuery } from '@/src/services/firestore/queries/pay';
 import { fetchChartTotals } from '@/src/services/firestore/queries/payTotals';
 
-import { readAuditSummaries, signInForTest } from './support/adminScenario';
 import { createPayScenario } from './support/payScenario';
+import { readAuditSummaries } from './support/readRecords';
+import { NOT_FOUND } from './support/refusals';
+import { signInForTest } from './support/signIn';
 
-const NOT_FOUND = { code: 'functions/not-found' };
 const PERMISSION_DENIED = { code: 'permission-denied' };
 
 describe('rates', () => {

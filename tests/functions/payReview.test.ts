@@ -1,76 +1,33 @@
-import { randomUUID } from 'node:crypto';
-
 import { addMinutes } from 'date-fns';
-import { afterAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createAgency, writeEntities } from '@/dev/fixtures/agency';
 import { buildAction } from '@/dev/fixtures/builders';
-import { buildAdjustmentInput, buildLine } from '@/dev/fixtures/payBuilders';
 import { buildStartRequest } from '@/dev/fixtures/requests';
-import { signInAs } from '@/dev/fixtures/signedInUser';
 import { writeRejectionReview } from '@/functions/src/timesheets/writeRejectionReview';
 import { writeTimesheetLine } from '@/functions/src/timesheets/writeTimesheetLine';
-import { ACCEPT_TIMESHEET_REVIEW, ADD_TIMESHEET_ADJUSTMENT } from '@/src/domain/pay/payCallables';
-import { TIMESHEET_ADJUSTMENTS, type AdjustmentInput } from '@/src/domain/pay/timesheetAdjustment';
+import { ACCEPT_TIMESHEET_REVIEW } from '@/src/domain/pay/payCallables';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
-import { getReviewId, TIMESHEET_REVIEWS, type ReviewKey } from '@/src/domain/pay/timesheetReview';
-import type { CollectionDefinition } from '@/src/domain/schema/collection';
 import { ACTION_RECEIPTS, type ActionReceipt } from '@/src/domain/sync/actionReceipt';
 import type { ActionRequest } from '@/src/domain/sync/pendingAction';
 import type { Visit } from '@/src/domain/visits/visit';
 
-import { signInForTest } from './support/adminScenario';
+import { NOT_FOUND } from './support/refusals';
+import { createReviewScenario, VISIT_START } from './support/reviewScenario';
+import { signInForTest } from './support/signIn';
 
-const START = new Date('2024-10-21T09:00Z');
-
-const agency = await createAgency();
-const [carer, client, manager] = await Promise.all([
-  agency.addStaff(),
-  agency.addClient(),
-  signInAs(agency.manager),
-]);
-afterAll(() => manager.close());
-
-function addVisit(overrides: Partial<Visit>): Promise<Visit> {
-  return agency.addVisit({
-    carerId: carer.id,
-    clientId: client.id,
-    scheduledStart: START,
-    ...overrides,
-  });
-}
-
-/** Completes a visit that was planned for 45 minutes. */
-async function completeVisit(
-  workedMinutes: number,
-  overrides: Partial<Visit> = {},
-): Promise<Visit> {
-  const visit = await addVisit({
-    status: 'completed',
-    departedAt: addMinutes(START, workedMinutes),
-    ...overrides,
-  });
-  await writeTimesheetLine(agency.getContext(), visit);
-  return visit;
-}
-
-async function readEntity<Entity>(collection: CollectionDefinition<Entity>, id: string) {
-  return (await agency.database.getCollection(collection).doc(id).get()).data();
-}
-
-const toReviewKey = (kind: ReviewKey['kind'], visit: Visit) => ({
-  kind,
-  visitId: visit.id,
-  staffId: carer.id,
-});
-const readReview = (kind: ReviewKey['kind'], visit: Visit) =>
-  readEntity(TIMESHEET_REVIEWS, getReviewId(toReviewKey(kind, visit)));
-
-async function addAdjustment(overrides: Partial<AdjustmentInput>) {
-  const input = buildAdjustmentInput({ staffId: carer.id, ...overrides });
-  await manager.callFunction(ADD_TIMESHEET_ADJUSTMENT, input);
-  return readEntity(TIMESHEET_ADJUSTMENTS, input.id);
-}
+const {
+  agency,
+  carer,
+  client,
+  manager,
+  addVisit,
+  completeVisit,
+  addAdjustment,
+  readEntity,
+  readReview,
+  toReviewKey,
+} = await createReviewScenario();
 
 describe('the review of a line', () => {
   it('is not opened for a visit of the planned length', async () => {
@@ -132,7 +89,7 @@ describe('the review of a line', () => {
 
     const attempt = otherManager.callFunction(ACCEPT_TIMESHEET_REVIEW, toReviewKey('line', visit));
 
-    await expect(attempt).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(attempt).rejects.toMatchObject(NOT_FOUND);
     expect(await readReview('line', visit)).toMatchObject({ status: 'open' });
   });
 });
@@ -156,7 +113,7 @@ describe('the review of a visit in progress', () => {
       toReviewKey('in_progress', visit),
     );
 
-    await expect(attempt).rejects.toMatchObject({ code: 'functions/not-found' });
+    await expect(attempt).rejects.toMatchObject(NOT_FOUND);
     expect(await readReview('in_progress', visit)).toBeUndefined();
   });
 
@@ -173,11 +130,11 @@ describe('the review of a visit in progress', () => {
 });
 
 describe('care given on a cancelled visit', () => {
-  const departedAt = addMinutes(START, 40);
+  const departedAt = addMinutes(VISIT_START, 40);
 
   function buildRejectedReceipt(visit: Visit, request: ActionRequest): ActionReceipt {
     return {
-      ...buildAction(request, { staffId: carer.id, createdAt: START }),
+      ...buildAction(request, { staffId: carer.id, createdAt: VISIT_START }),
       visitId: visit.id,
       receivedAt: new Date(),
       outcome: 'rejected',
@@ -200,7 +157,7 @@ describe('care given on a cancelled visit', () => {
 
     await expect
       .poll(() => readReview('rejection', visit))
-      .toMatchObject({ status: 'open', arrivedAt: START, departedAt });
+      .toMatchObject({ status: 'open', arrivedAt: VISIT_START, departedAt });
   });
 
   it('can be paid without a line', async () => {
@@ -223,50 +180,5 @@ describe('care given on a cancelled visit', () => {
       isChargeable: false,
       authorId: agency.manager.id,
     });
-  });
-});
-
-describe('addTimesheetAdjustment', () => {
-  it('ignores a repeated request', async () => {
-    const input = {
-      id: randomUUID(),
-      visitId: (await completeVisit(10)).id,
-      reviewKind: 'line',
-    } as const;
-    const adjustment = await addAdjustment(input);
-
-    expect(await addAdjustment(input)).toEqual(adjustment);
-  });
-
-  it('refuses to deduct more than remains of a visit', async () => {
-    const deduction = {
-      visitId: (await completeVisit(45)).id,
-      direction: 'deduct',
-      workedMinutes: 30,
-    } as const;
-    await addAdjustment(deduction);
-
-    await expect(addAdjustment(deduction)).rejects.toThrow('"workedMinutes":-15');
-  });
-
-  it('refuses a future date', async () => {
-    await expect(addAdjustment({ date: '2099-01-01' })).rejects.toThrow('is in the future');
-  });
-
-  it('refuses another organisation’s visit', async () => {
-    const otherAgency = await createAgency();
-    const line = buildLine();
-    await writeEntities(otherAgency.database.getCollection(TIMESHEET_LINES), [line]);
-    const input = { id: randomUUID(), visitId: line.visitId };
-
-    await expect(addAdjustment(input)).rejects.toMatchObject({ code: 'functions/not-found' });
-    expect(await readEntity(TIMESHEET_ADJUSTMENTS, input.id)).toBeUndefined();
-  });
-
-  it('refuses another organisation’s carer', async () => {
-    const input = { id: randomUUID(), staffId: (await createAgency()).manager.id };
-
-    await expect(addAdjustment(input)).rejects.toMatchObject({ code: 'functions/not-found' });
-    expect(await readEntity(TIMESHEET_ADJUSTMENTS, input.id)).toBeUndefined();
   });
 });

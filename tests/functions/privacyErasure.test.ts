@@ -16,13 +16,8 @@ import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { ERASE_CLIENT } from '@/src/domain/privacy/erasure';
 import { ACTION_RECEIPTS } from '@/src/domain/sync/actionReceipt';
 
-import { readAuditSummaries } from './support/adminScenario';
-import {
-  addClientHistory,
-  CARE_TEXTS,
-  readDocumentTree,
-  type ClientHistory,
-} from './support/privacyScenario';
+import { addClientHistory, CARE_TEXTS, type ClientHistory } from './support/privacyScenario';
+import { readAuditSummaries, readDocumentTree } from './support/readRecords';
 
 const VISITS_PER_STEP = 240;
 const OTHER_HOME = { lat: 53.9, lng: -1.6 };
@@ -51,7 +46,8 @@ describe('a completed erasure', () => {
       addClientHistory(agency, 'Harold Okafor', OTHER_HOME),
     ]);
     await runErasure(manager, history.client);
-    storedText = JSON.stringify(await readDocumentTree(agency.database.organisationRef));
+    const snapshots = await readDocumentTree(agency.database.organisationRef);
+    storedText = JSON.stringify(snapshots.map((snapshot) => snapshot.data()));
   });
 
   it.each(['name', 'lat'] as const)('leaves the client’s %s in no document', (field) => {

@@ -25,9 +25,9 @@ import {
 import { LOCATION_PINGS } from '@/src/domain/tracking/locationPing';
 import { getDataSections } from '@/src/services/privacy/dataDownload';
 
-import { readAuditSummaries } from './support/adminScenario';
 import { createPayScenario } from './support/payScenario';
 import { addClientHistory, CARE_TEXTS, type ClientHistory } from './support/privacyScenario';
+import { readAuditSummaries } from './support/readRecords';
 
 let agency: Agency;
 let manager: SignedInUser;
@@ -131,6 +131,12 @@ describe('a staff member’s export', () => {
 
   it('includes only the direct messages that the caller can read', () => {
     expect(getValues(sections, 'Private messages', 'Message')).toEqual(['To Priya']);
+  });
+
+  it('omits the notification of a private message, which names its sender', async () => {
+    const recipientSections = await exportSections({ kind: 'staff', id: otherHistory.carer.id });
+
+    expect(JSON.stringify(recipientSections)).not.toContain('Sent you a message');
   });
 
   it('refuses a page of a conversation that the caller is not in', async () => {

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 
 import { createAgency, writeEntities } from '@/dev/fixtures/agency';
 import { buildLine, SAMPLE_WEEK } from '@/dev/fixtures/payBuilders';
-import { getEntities, requireEntity } from '@/functions/src/shared/snapshots';
+import { requireEntity } from '@/functions/src/shared/snapshots';
 import { DEFAULT_INVOICE_SETTINGS } from '@/src/domain/pay/invoiceSettings';
 import { START_INVOICE_EXPORT, START_PAYROLL_EXPORT } from '@/src/domain/pay/payCallables';
 import { EXPORT_COLLECTIONS, type ExportKey } from '@/src/domain/pay/payExport';
@@ -14,7 +14,8 @@ import type { CollectionDefinition } from '@/src/domain/schema/collection';
 import { createDatabase } from '@/src/services/firestore/database';
 import { fetchExportContent } from '@/src/services/pay/fetchExportContent';
 
-import { signInForTest } from './adminScenario';
+import { readEntities } from './readRecords';
+import { signInForTest } from './signIn';
 
 export type PayScenario = Awaited<ReturnType<typeof createPayScenario>>;
 
@@ -42,8 +43,8 @@ export async function createPayScenario(signIn = signInForTest) {
     manager,
     managerDatabase,
     addEntities,
-    readEntities: async <Entity>(collection: CollectionDefinition<Entity>) =>
-      getEntities(await agency.database.getCollection(collection).get()),
+    readEntities: <Entity>(collection: CollectionDefinition<Entity>) =>
+      readEntities(agency, collection),
     addLine: async (overrides: Partial<TimesheetLine> = {}) => {
       const line = buildLine({ staffId: carer.id, clientId: client.id, ...overrides });
       await addEntities(TIMESHEET_LINES, [line]);

@@ -1,5 +1,4 @@
 import { subDays } from 'date-fns';
-import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { writeEntities, type Agency } from '@/dev/fixtures/agency';
 import {
@@ -99,19 +98,4 @@ export async function addClientHistory(agency: Agency, name: string, home = DEFA
     writeEntities(database.getCollection(CHARGE_RATES), [buildChargeRate({ personId: clientId })]),
   ]);
   return { carer, client, visit, sos };
-}
-
-/** Returns the data of every document under `parentRef`, whatever its collection. */
-export async function readDocumentTree(parentRef: DocumentReference<unknown>): Promise<unknown[]> {
-  const collections = await parentRef.listCollections();
-  const references = await Promise.all(collections.map((collection) => collection.listDocuments()));
-  const subtrees = await Promise.all(
-    references
-      .flat()
-      .map(async (reference) => [
-        (await reference.get()).data(),
-        ...(await readDocumentTree(reference)),
-      ]),
-  );
-  return subtrees.flat();
 }

@@ -1,13 +1,15 @@
-import { afterAll } from 'vitest';
+import { randomUUID } from 'node:crypto';
 
 import { createAgency } from '@/dev/fixtures/agency';
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
-import { signInAs } from '@/dev/fixtures/signedInUser';
 import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { CLIENT_ACCESS } from '@/src/domain/clients/clientAccess';
 import {
+  ADD_SECOND_CARER,
+  ASSIGN_VISITS,
   CANCEL_VISIT,
+  CREATE_VISIT,
   UPDATE_VISIT,
   type EditScope,
   type VisitPlan,
@@ -18,11 +20,14 @@ import { getSeriesVisitId, type SeriesDetails } from '@/src/domain/rota/visitSer
 import { addLocalDays, toLocalDate } from '@/src/domain/time/zonedTime';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
+import { signInForFile } from './signIn';
+
+const DEFAULT_TIMES = { startTime: '10:00', endTime: '10:45' };
+
 /** Creates one agency and signed-in manager for a test file. Each test adds its own carer and client. */
 export async function createRotaScenario() {
   const agency = await createAgency();
-  const manager = await signInAs(agency.manager);
-  afterAll(() => manager.close());
+  const manager = await signInForFile(agency.manager);
 
   const { database } = agency;
   const { timeZone } = agency.organisation;
@@ -36,11 +41,7 @@ export async function createRotaScenario() {
   /** Adds a visit from 10:00 to 10:45 tomorrow. */
   async function addVisit(overrides: Partial<Visit> = {}) {
     const people = await addPeople();
-    const schedule = getPlannedSchedule(
-      getDate(1),
-      { startTime: '10:00', endTime: '10:45' },
-      timeZone,
-    );
+    const schedule = getPlannedSchedule(getDate(1), DEFAULT_TIMES, timeZone);
     return { ...people, visit: await agency.addVisit({ ...people, ...schedule, ...overrides }) };
   }
 
@@ -68,6 +69,16 @@ export async function createRotaScenario() {
     return (await database.getSubcollection(CLIENT_ACCESS, carerId).doc(clientId).get()).data();
   }
 
+  /** Returns the id of the new visit or series. By default it is from 10:00 to 10:45 tomorrow. */
+  async function createVisit(
+    overrides: Partial<VisitPlan> & { clientId: string },
+    id: string = randomUUID(),
+  ): Promise<string> {
+    const plan = { ...DEFAULT_TIMES, date: getDate(1), carerId: null, tasks: [], recurrence: null };
+    await manager.callFunction(CREATE_VISIT, { ...plan, ...overrides, id });
+    return id;
+  }
+
   function updateVisit(visit: Visit, changes: Partial<VisitPlan>) {
     return manager.callFunction(UPDATE_VISIT, {
       ...toVisitPlan({ visit, series: null }, 'visit', timeZone),
@@ -87,6 +98,24 @@ export async function createRotaScenario() {
     });
   }
 
+  function assignVisits(visits: Visit[], carerId: string) {
+    const assignments = visits.map(({ id, revision }) => ({ visitId: id, revision, carerId }));
+    return manager.callFunction(ASSIGN_VISITS, { assignments });
+  }
+
+  /** Returns the second carer's copy of `visit`. */
+  async function addSecondCarer(
+    { id: visitId, revision, seriesDate }: Visit,
+    carerId: string | null,
+    scope: EditScope = 'visit',
+  ): Promise<Visit> {
+    const id = randomUUID();
+    await manager.callFunction(ADD_SECOND_CARER, { id, visitId, revision, carerId, scope });
+    return agency.readVisit(
+      scope === 'following' && seriesDate ? getSeriesVisitId(id, seriesDate) : id,
+    );
+  }
+
   return {
     agency,
     manager,
@@ -96,7 +125,10 @@ export async function createRotaScenario() {
     addSeries,
     readClientVisits,
     readAccess,
+    createVisit,
     updateVisit,
     cancelVisit,
+    assignVisits,
+    addSecondCarer,
   };
 }
