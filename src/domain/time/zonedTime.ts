@@ -5,9 +5,13 @@ import { getISODay } from 'date-fns/getISODay';
 import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 // Luxon works on Hermes' own Intl. The time zone package of date-fns needs 0.9 MB of polyfills.
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
 
 import type { LocalDate, LocalTime } from '../schema/fields';
+import { getCachedZone } from './cachedZone';
+
+/** Luxon has the month and weekday names of this locale built in, and asks Intl for any other. */
+const FORMAT_OPTIONS = { locale: 'en-US' };
 
 /** A half-open interval: `start` is included and `end` is not. */
 export interface TimeRange {
@@ -17,12 +21,13 @@ export interface TimeRange {
 
 /** Formats `instant` in `timeZone` with a Luxon `pattern`. */
 export function formatInTimeZone(instant: Date, timeZone: string, pattern: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(pattern, { locale: 'en-US' });
+  const zone = getCachedZone(timeZone);
+  return DateTime.fromJSDate(instant, { zone }).toFormat(pattern, FORMAT_OPTIONS);
 }
 
 /** Formats `date` with a Luxon `pattern`. The device's time zone has no effect. */
 export function formatLocalDate(date: LocalDate, pattern: string): string {
-  return formatInTimeZone(new Date(date), 'UTC', pattern);
+  return DateTime.fromJSDate(new Date(date), { zone: 'UTC' }).toFormat(pattern, FORMAT_OPTIONS);
 }
 
 export function toLocalDate(instant: Date, timeZone: string): LocalDate {
@@ -38,7 +43,8 @@ export function toLocalTime(instant: Date, timeZone: string): LocalTime {
  * clock change skips moves forward with the clocks.
  */
 export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Date {
-  const candidates = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).getPossibleOffsets();
+  const zone = getCachedZone(timeZone);
+  const candidates = DateTime.fromISO(`${date}T${time}`, { zone }).getPossibleOffsets();
   return min(candidates.map((candidate) => candidate.toJSDate()));
 }
 
@@ -82,5 +88,5 @@ export function getWeekDates(date: LocalDate): LocalDate[] {
 }
 
 function toWallClockIso(instant: Date, timeZone: string): string {
-  return addMinutes(instant, IANAZone.create(timeZone).offset(instant.getTime())).toISOString();
+  return addMinutes(instant, getCachedZone(timeZone).offset(instant.getTime())).toISOString();
 }
