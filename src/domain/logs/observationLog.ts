@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { CLIENTS } from '../clients/client';
 import { defineSubcollection } from '../schema/collection';
 import { idSchema, instantSchema } from '../schema/fields';
+import { formatNumber } from '../text/format';
 
 export const MAX_LOG_TEXT_LENGTH = 2000;
 
@@ -28,7 +29,7 @@ export const LOG_UNITS: Record<LogType, string> = {
 
 /** "58.4 kg", "6 / 10", "37.0 °C" or "1,200 ml". */
 export function formatLogValue(type: LogType, value: number): string {
-  const digits = value.toLocaleString('en-GB');
+  const digits = formatNumber(value);
   const decimals = type === 'temperature' && Number.isInteger(value) ? '.0' : '';
   return `${digits}${decimals} ${LOG_UNITS[type]}`;
 }

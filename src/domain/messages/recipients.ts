@@ -1,4 +1,5 @@
 import { ROLE_LABELS, type DirectoryEntry, type Staff } from '../staff/staff';
+import { sortByName } from '../text/search';
 import {
   getDirectConversationId,
   getManagementConversationId,
@@ -23,15 +24,15 @@ export function listRecipients(
   viewer: Pick<Staff, 'id' | 'role'>,
   kind: Conversation['kind'],
 ): Recipient[] {
-  const directRecipients = directory
-    .filter(({ id, active }) => active && id !== viewer.id)
-    .sort((left, right) => left.displayName.localeCompare(right.displayName))
-    .map((colleague) => ({
+  const colleagues = directory.filter(({ id, active }) => active && id !== viewer.id);
+  const directRecipients = sortByName(colleagues, ({ displayName }) => displayName).map(
+    (colleague) => ({
       conversationId: getDirectConversationId(viewer.id, colleague.id),
       label: colleague.displayName,
       description: ROLE_LABELS[colleague.role],
       colleague,
-    }));
+    }),
+  );
 
   if (viewer.role === 'carer') {
     const conversationId = getManagementConversationId(viewer.id);

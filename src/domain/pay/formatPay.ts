@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit/array/compact';
 
 import { formatMiles } from '../geo/formatDistance';
-import { formatCount } from '../text/format';
+import { formatCount, formatNumber } from '../text/format';
 import { formatTimeRange } from '../time/format';
 import { toLocalTime } from '../time/zonedTime';
 import { MANAGER_ENTRY_LABELS } from '../visits/visit';
@@ -25,13 +25,13 @@ export function formatHours(signedMinutes: number): string {
   const sign = signedMinutes < 0 ? '−' : '';
   const minutes = Math.abs(signedMinutes);
   if (minutes < 60) return `${sign}${minutes} min`;
-  return `${sign}${Math.floor(minutes / 60).toLocaleString('en-GB')} h ${String(minutes % 60).padStart(2, '0')}`;
+  return `${sign}${formatNumber(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')}`;
 }
 
 /** Like `formatHours`, but "512 h" from 100 hours. */
 export function formatTotalHours(minutes: number): string {
   if (minutes < WHOLE_HOURS_THRESHOLD_MINUTES) return formatHours(minutes);
-  return `${Math.round(minutes / 60).toLocaleString('en-GB')} h`;
+  return `${formatNumber(Math.round(minutes / 60))} h`;
 }
 
 /** "+15 min care · +2.0 mi". Omits each quantity that is zero. */

@@ -5,6 +5,7 @@ const MAX_PENCE_PER_MILE = 300;
 /** A third decimal place is refused, because `1,250` could mean £1.25 or £1,250. */
 const TYPED_POUNDS_PATTERN = /^£?\s*(\d+(?:[.,]\d{0,2})?|[.,]\d{1,2})$/;
 const TYPED_PENCE_PATTERN = /^(\d+)\s*p$/i;
+const POUNDS_FORMAT = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 2 });
 
 /** Returns the pence in `12.5`, `£12.50`, `12,50` or `45p`, or NaN for any other `text`. */
 function parsePence(text: string): number {
@@ -40,7 +41,7 @@ export function formatDecimalPounds(pence: number): string {
 
 /** "£1,234.50" or "-£3.00". */
 export function formatMoney(pence: number): string {
-  const pounds = (Math.abs(pence) / 100).toLocaleString('en-GB', { minimumFractionDigits: 2 });
+  const pounds = POUNDS_FORMAT.format(Math.abs(pence) / 100);
   return `${pence < 0 ? '-' : ''}£${pounds}`;
 }
 

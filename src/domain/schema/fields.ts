@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { formatNumber } from '../text/format';
+
 export const END_DATE_MESSAGE = 'The last day can’t be before the first';
 
 interface TimestampLike {
@@ -41,7 +43,7 @@ function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use ${maxLength.toLocaleString('en-GB')} characters or fewer`);
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer`);
 }
 
 /** Trimmed text of 1 to `maxLength` characters. `emptyMessage` is shown to the user. */

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { deburr } from 'es-toolkit/string/deburr';
 
@@ -10,6 +11,12 @@ export function normaliseText(text: string): string {
     .replace(/['’]/g, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
+}
+
+/** Sorts by normalised name, which is computed once for each item rather than for each comparison. */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  const entries = items.map((item) => ({ item, sortName: normaliseText(getName(item)) }));
+  return sortBy(entries, ['sortName']).map((entry) => entry.item);
 }
 
 /** Returns the value to look for in a document's `searchTerms`. */

@@ -7,6 +7,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { ImportKind } from '@/src/domain/imports/importPreview';
+import { formatNumber } from '@/src/domain/text/format';
 import { useKeepAwakeWhileFocused } from '@/src/hooks/useKeepAwakeWhileFocused';
 
 import { IMPORT_APPEARANCES } from './importAppearance';
@@ -48,8 +49,7 @@ export function SavingStep({ kind, fileName, save }: SavingStepProps) {
         </Column>
         <ProgressBar label="Import progress" progress={save.progress} />
         <Text variant="meta">
-          {save.savedRecords.length.toLocaleString('en-GB')} of {formatRecordCount(save.totalCount)}{' '}
-          added
+          {formatNumber(save.savedRecords.length)} of {formatRecordCount(save.totalCount)} added
         </Text>
       </HeroCard>
       <InlineMessage

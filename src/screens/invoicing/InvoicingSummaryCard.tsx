@@ -5,7 +5,7 @@ import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { formatTotalHours } from '@/src/domain/pay/formatPay';
 import { formatMoney } from '@/src/domain/pay/money';
-import { formatCount } from '@/src/domain/text/format';
+import { formatCount, formatNumber } from '@/src/domain/text/format';
 import type { InvoicingTotals } from '@/src/services/firestore/queries/payTotals';
 
 interface InvoicingSummaryCardProps extends InvoicingTotals {
@@ -28,7 +28,7 @@ export function InvoicingSummaryCard({
       <Column gap="sm">
         <ProgressBar label="Visits invoiced" progress={invoicedVisitCount / totals.visitCount} />
         <Text variant="meta">
-          {`${invoicedVisitCount.toLocaleString('en-GB')} of ${formatCount(totals.visitCount, 'visit')} invoiced`}
+          {`${formatNumber(invoicedVisitCount)} of ${formatCount(totals.visitCount, 'visit')} invoiced`}
         </Text>
       </Column>
     </Card>

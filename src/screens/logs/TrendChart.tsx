@@ -4,6 +4,7 @@ import { radius, typography } from '@/src/design-system/tokens';
 import { useTheme } from '@/src/design-system/useTheme';
 import type { LogTrend } from '@/src/domain/logs/logTrend';
 import { getAxisTicks } from '@/src/domain/logs/trendAxis';
+import { formatNumber } from '@/src/domain/text/format';
 
 const PLOT_HEIGHT = 80;
 const AXIS_LABEL_WIDTH = 26;
@@ -42,7 +43,7 @@ export function TrendChart({ trend: { type, points }, width }: { trend: LogTrend
     yAxisOffset: axisMin,
     maxValue: axisMax - axisMin,
     noOfSections: ticks.length - 1,
-    yAxisLabelTexts: ticks.map((tick) => tick.toLocaleString('en-GB')),
+    yAxisLabelTexts: ticks.map((tick) => formatNumber(tick)),
     yAxisLabelWidth,
     yAxisThickness: 0,
     yAxisTextStyle: labelStyle,

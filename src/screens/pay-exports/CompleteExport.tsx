@@ -15,7 +15,7 @@ import { Text } from '@/src/design-system/Text';
 import type { ExportFile } from '@/src/domain/pay/exportFile';
 import { formatMoney } from '@/src/domain/pay/money';
 import type { PayExport } from '@/src/domain/pay/payExport';
-import { formatCount } from '@/src/domain/text/format';
+import { formatCount, formatNumber } from '@/src/domain/text/format';
 import { useFetchedData } from '@/src/hooks/useFetchedData';
 import { useFormatByline } from '@/src/hooks/useFormatByline';
 import { useShareFile } from '@/src/hooks/useShareFile';
@@ -69,11 +69,8 @@ export function CompleteExport({ payExport }: { payExport: PayExport }) {
         />
         <Divider />
         <StatisticRow>
-          <Statistic
-            label={EXPORT_TEXTS[kind].recipients}
-            value={recipientCount.toLocaleString('en-GB')}
-          />
-          <Statistic label="Visits" value={visitCount.toLocaleString('en-GB')} />
+          <Statistic label={EXPORT_TEXTS[kind].recipients} value={formatNumber(recipientCount)} />
+          <Statistic label="Visits" value={formatNumber(visitCount)} />
           {totalPence !== null && <Statistic label="Total" value={formatMoney(totalPence)} />}
         </StatisticRow>
       </Card>

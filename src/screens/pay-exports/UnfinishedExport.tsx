@@ -7,7 +7,7 @@ import { ProgressCard } from '@/src/components/shared/ProgressCard';
 import { useServices } from '@/src/context/ServicesContext';
 import { Text } from '@/src/design-system/Text';
 import type { PayExport } from '@/src/domain/pay/payExport';
-import { formatCount } from '@/src/domain/text/format';
+import { formatCount, formatNumber } from '@/src/domain/text/format';
 import { useIsOnline } from '@/src/hooks/useSyncState';
 import { getRefusalDetails } from '@/src/services/firestore/errors';
 import { finishExport } from '@/src/services/pay/finishExport';
@@ -32,7 +32,7 @@ export function UnfinishedExport({ payExport }: { payExport: PayExport }) {
     <>
       <ProgressCard
         title={isOnline && !error ? 'Exporting' : 'Export paused'}
-        detail={`${entryCount.toLocaleString('en-GB')} of ${formatCount(expectedCount, 'line')}`}
+        detail={`${formatNumber(entryCount)} of ${formatCount(expectedCount, 'line')}`}
         progress={entryCount / expectedCount}
       />
       {!isOnline && (

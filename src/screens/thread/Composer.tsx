@@ -5,7 +5,7 @@ import { playSuccessHaptic } from '@/src/design-system/haptics';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { MAX_MESSAGE_LENGTH } from '@/src/domain/messages/message';
-import { formatCount } from '@/src/domain/text/format';
+import { formatCount, formatNumber } from '@/src/domain/text/format';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
 import { useDraft } from '@/src/hooks/useDraft';
 
@@ -61,7 +61,7 @@ function LengthCounter({ remainingCount }: { remainingCount: number }) {
   return (
     <>
       <Text role="alert" aria-live="polite" variant="meta" tone="danger">
-        Too long by {(-remainingCount).toLocaleString('en-GB')}. The limit is{' '}
+        Too long by {formatNumber(-remainingCount)}. The limit is{' '}
         {formatCount(MAX_MESSAGE_LENGTH, 'character')}.
       </Text>
       <ErrorAnnouncement message="Message too long" />

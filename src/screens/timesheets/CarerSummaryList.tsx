@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit/array/sortBy';
 import { router } from 'expo-router';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
@@ -19,7 +18,7 @@ import { formatHours } from '@/src/domain/pay/formatPay';
 import type { Period } from '@/src/domain/pay/period';
 import { hasWork } from '@/src/domain/pay/timesheetEntry';
 import { formatCount } from '@/src/domain/text/format';
-import { normaliseText } from '@/src/domain/text/search';
+import { sortByName } from '@/src/domain/text/search';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useRecords } from '@/src/hooks/useRecords';
 import { fetchCarerSummaries, type CarerSummary } from '@/src/services/pay/summaryPages';
@@ -33,9 +32,8 @@ export function CarerSummaryList({
 }) {
   const { database } = useSession();
   const refreshTotals = useRefreshTotals();
-  const staffIds = sortBy(useRecords('staffDirectory'), [
-    (member) => normaliseText(member.displayName),
-  ]).map((member) => member.id);
+  const directory = useRecords('staffDirectory');
+  const staffIds = sortByName(directory, (member) => member.displayName).map((member) => member.id);
   const bars = useChartTotals(period);
   // In an empty period every page is empty, so paging would query every carer.
   const isEmptyPeriod = bars.data?.every((bar) => !hasWork(bar.totals)) ?? false;
