@@ -1,5 +1,3 @@
-import { orderBy } from 'es-toolkit/array/orderBy';
-
 import type { ObservationLog } from './observationLog';
 
 export interface LogEntry {
@@ -15,7 +13,9 @@ export interface Reading {
 
 /** Pairs each log with its earliest correction, newest log first. */
 export function toLogEntries(logs: readonly ObservationLog[]): LogEntry[] {
-  const newestFirst = orderBy(logs, [(log) => log.recordedAt.getTime()], ['desc']);
+  const newestFirst = [...logs].sort(
+    (left, right) => right.recordedAt.getTime() - left.recordedAt.getTime(),
+  );
   const correctionsByLogId = new Map(newestFirst.map((log) => [log.correctsLogId, log]));
   return newestFirst
     .filter((log) => log.correctsLogId === null)

@@ -1,4 +1,3 @@
-import { inRange } from 'es-toolkit/math/inRange';
 import { range } from 'es-toolkit/math/range';
 import { round } from 'es-toolkit/math/round';
 import { sum } from 'es-toolkit/math/sum';
@@ -126,7 +125,7 @@ function groupByDay(readings: readonly Reading[], { days, isTruncated }: TrendOp
     .map(({ label, startMs, endMs }) => ({
       label,
       values: readings
-        .filter(({ recordedAt }) => inRange(recordedAt.getTime(), startMs, endMs))
+        .filter(({ recordedAt }) => startMs <= recordedAt.getTime() && recordedAt.getTime() < endMs)
         .map(({ value }) => value),
     }));
 }

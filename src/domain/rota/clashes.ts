@@ -86,10 +86,13 @@ export function findAdjacentVisits(
 ): { previousVisit: Visit | undefined; nextVisit: Visit | undefined } {
   const startMs = visit.scheduledStart.getTime();
   const endMs = visit.scheduledEnd.getTime();
-  const otherVisits = visits.filter((other) => other.id !== visit.id);
   return {
-    previousVisit: otherVisits.findLast((other) => other.scheduledEnd.getTime() <= startMs),
-    nextVisit: otherVisits.find((other) => other.scheduledStart.getTime() >= endMs),
+    previousVisit: visits.findLast(
+      (other) => other.scheduledEnd.getTime() <= startMs && other.id !== visit.id,
+    ),
+    nextVisit: visits.find(
+      (other) => other.scheduledStart.getTime() >= endMs && other.id !== visit.id,
+    ),
   };
 }
 

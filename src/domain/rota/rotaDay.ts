@@ -67,7 +67,7 @@ export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
     .sort((left, right) => left.scheduledStart.getTime() - right.scheduledStart.getTime());
   const visitsByCarerId = groupBy(visits, (visit) => visit.carerId ?? '');
   const availabilityByStaffId = groupBy(records.availability, (entry) => entry.staffId);
-  // Time zone conversion is slow, and most entries have the same hours as others.
+  // Most entries have the same hours as others, so each range is converted once.
   const getEntryRange = memoize(
     (entry: Availability) => getAvailabilityRange(entry, organisation.timeZone),
     { getCacheKey: (entry) => `${entry.date} ${entry.start} ${entry.end}` },
@@ -89,8 +89,9 @@ export function buildRotaDay(records: RotaRecords, now: Date): RotaDay {
     };
     const dayVisits = commitments.visits.filter((visit) => overlapsRange(visit, dayRange));
     const visitClashes = dayVisits
+      .filter((visit) => isEditable(visit, now))
       .map((visit) => ({ visit, clashes: findClashes(visit, commitments, clientsById) }))
-      .filter(({ visit, clashes }) => clashes.length > 0 && isEditable(visit, now));
+      .filter(({ clashes }) => clashes.length > 0);
 
     return {
       ...commitments,
