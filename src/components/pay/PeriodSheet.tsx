@@ -46,7 +46,13 @@ export function PeriodSheet({ period, onSelect, onClose }: PeriodSheetProps) {
   const submitDates = handleSubmit((dates) => onSelect(dates));
 
   return (
-    <ModalSheet title="Choose a period" onClose={onClose}>
+    <ModalSheet
+      title="Choose a period"
+      onClose={onClose}
+      footer={
+        unit === 'custom' && <Button label="Show these dates" onPress={() => submitDates()} />
+      }
+    >
       <SegmentedControl
         aria-label="Period"
         options={UNIT_OPTIONS}
@@ -57,7 +63,6 @@ export function PeriodSheet({ period, onSelect, onClose }: PeriodSheetProps) {
         <>
           <ControlledDateInput control={control} name="startDate" label="First day" />
           <ControlledDateInput control={control} name="endDate" label="Last day" />
-          <Button label="Show these dates" onPress={() => submitDates()} />
         </>
       ) : (
         <ListCard>

@@ -45,7 +45,7 @@ export function TitleBar({
 
   return (
     <IsPinnedContext value>
-      <Column>
+      <Column gap={actions ? 'xs' : 'none'}>
         <Row gap="md" style={styles.bar}>
           {leading}
           <Column flex={1}>
@@ -63,7 +63,9 @@ export function TitleBar({
           {actions}
           <SosButton />
         </Row>
-        {isSubtitleStacked && <View style={leading ? styles.indented : null}>{subtitleText}</View>}
+        {isSubtitleStacked && subtitleText && (
+          <View style={leading ? styles.indented : null}>{subtitleText}</View>
+        )}
       </Column>
     </IsPinnedContext>
   );

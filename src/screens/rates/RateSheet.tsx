@@ -55,13 +55,15 @@ export function RateSheet({
       title={rate ? `Change this ${noun}` : addLabel}
       hasUnsavedText={isDirty}
       onClose={onClose}
+      footer={
+        <SubmitButton
+          label={`Save ${noun}`}
+          failure={saveFailure ?? deletion.failure}
+          onPress={onSave}
+        />
+      }
     >
       {children}
-      <SubmitButton
-        label={`Save ${noun}`}
-        failure={saveFailure ?? deletion.failure}
-        onPress={onSave}
-      />
       {rate && (
         <Button
           variant="dangerText"

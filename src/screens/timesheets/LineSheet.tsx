@@ -49,6 +49,7 @@ export function LineSheet({ line, onClose }: { line: TimesheetLine; onClose: () 
       title={client?.name ?? 'Care visit'}
       subtitle={`${formatLongDay(line.date)} · ${formatTimeRange(line.arrivedAt, line.departedAt, timeZone)}`}
       onClose={onClose}
+      footer={<Button label="Adjust this visit" onPress={() => setIsAdjusting(true)} />}
     >
       <ListCard>
         <DetailRow label="Care time" value={formatHours(line.workedMinutes)} />
@@ -66,7 +67,6 @@ export function LineSheet({ line, onClose }: { line: TimesheetLine; onClose: () 
           <DetailRow label="Invoice" value={renderExportStatus('Invoiced', line.invoicedAt)} />
         )}
       </ListCard>
-      <Button label="Adjust this visit" onPress={() => setIsAdjusting(true)} />
       {client && (
         <Button
           variant="secondary"

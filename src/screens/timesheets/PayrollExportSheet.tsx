@@ -30,14 +30,14 @@ export function PayrollExportSheet({ period, onClose }: { period: Period; onClos
       title="Export for payroll"
       subtitle="Each line is exported only once"
       onClose={onClose}
+      footer={
+        earliestDate ? (
+          <SubmitButton label="Create export" failure={failure} onPress={createExport} />
+        ) : null
+      }
     >
       <PendingEntries pending={pending} period={period} />
-      {earliestDate ? (
-        <>
-          <MissingRateNotice kind="payroll" date={earliestDate} />
-          <SubmitButton label="Create export" failure={failure} onPress={createExport} />
-        </>
-      ) : null}
+      {earliestDate ? <MissingRateNotice kind="payroll" date={earliestDate} /> : null}
     </ModalSheet>
   );
 }
