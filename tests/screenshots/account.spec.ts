@@ -3,16 +3,25 @@ import { NEXT_VISIT_ID } from '@/dev/demo/todayVisits';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureWhenVisible } from './support/steps';
 
-test('sign-in and its failures', async ({ openPhone }) => {
+test('the signed-out screens', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
-  await expect(page.getByText('Welcome')).toBeVisible();
-  await phone.capture('sign-in');
+  await captureWhenVisible(phone, 'Welcome', 'sign-in');
+
+  await page.getByRole('button', { name: 'How we use your data' }).click();
+  await captureWhenVisible(phone, 'In short', 'your-data');
+  await page.getByText(/aren’t deleted automatically/).scrollIntoViewIfNeeded();
+  await phone.capture('your-data-end');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await phone.submitSignIn('nobody@example.com');
-  await expect(page.getByText('Account not enabled – contact your manager')).toBeVisible();
-  await phone.capture('sign-in-not-enabled');
+  await captureWhenVisible(
+    phone,
+    'Account not enabled – contact your manager',
+    'sign-in-not-enabled',
+  );
 
   await phone.setControls({ connection: 'offline' });
   await phone.submitSignIn('nobody@example.com');
@@ -20,8 +29,7 @@ test('sign-in and its failures', async ({ openPhone }) => {
   await phone.capture('sign-in-unreachable');
 
   await phone.goToRoute('/no-such-screen');
-  await expect(page.getByText('Not found')).toBeVisible();
-  await phone.capture('not-found');
+  await captureWhenVisible(phone, 'Not found', 'not-found');
 });
 
 test('unsent and rejected updates', async ({ openPhone }) => {
@@ -46,8 +54,7 @@ test('unsent and rejected updates', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await phone.capture('sign-out');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByText('2 updates not sent yet')).toBeVisible();
-  await phone.capture('sign-out-unsent');
+  await captureWhenVisible(phone, '2 updates not sent yet', 'sign-out-unsent');
 
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await phone.goToRoute('/sync');
@@ -56,6 +63,5 @@ test('unsent and rejected updates', async ({ openPhone }) => {
   await demo.database.getCollection(VISITS).doc(NEXT_VISIT_ID).update({ status: 'cancelled' });
   phone.allowConsoleMessage(/permission-denied|403/);
   await phone.setControls({ connection: 'online' });
-  await expect(page.getByText('The office has all that you recorded.')).toBeVisible();
-  await phone.capture('sync-rejected');
+  await captureWhenVisible(phone, 'The office has all that you recorded.', 'sync-rejected');
 });

@@ -1,14 +1,9 @@
-import type { Locator } from '@playwright/test';
-
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createAgency } from '@/dev/fixtures/agency';
 import { CLIENTS } from '@/src/domain/clients/client';
 
 import { expect, test } from '../e2e/support/fixture';
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
+import { captureWhenVisible, LONG_NAME, pressButton, scrollToTop } from './support/steps';
 
 test('a new agency', async ({ openPhone }) => {
   const agency = await createAgency();
@@ -23,11 +18,10 @@ test('a new agency', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Save settings' }).click();
 
   await page.getByRole('button', { name: 'Invite your carers' }).click();
-  await page.getByLabel('Full name').fill('Wilhelmina Featherstonehaugh-Cholmondeley');
+  await page.getByLabel('Full name').fill(LONG_NAME);
   await page.getByLabel('E-mail address').fill(agency.manager.email);
   await page.getByRole('button', { name: 'Create invitation' }).click();
-  await expect(page.getByText('Priya Shah already has this e-mail address.')).toBeVisible();
-  await phone.capture('staff-form');
+  await captureWhenVisible(phone, 'Priya Shah already has this e-mail address.', 'staff-form');
 
   await page.getByLabel('E-mail address').fill(`wilhelmina.${agency.manager.email}`);
   await page.getByRole('button', { name: 'Create invitation' }).click();
@@ -35,21 +29,17 @@ test('a new agency', async ({ openPhone }) => {
   await phone.capture('staff-invited');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByText('2 of 4')).toBeVisible();
-  await phone.capture('checklist');
+  await captureWhenVisible(phone, '2 of 4', 'checklist');
 
-  await page.getByRole('button', { name: 'Clients', exact: true }).click();
-  await expect(page.getByText('No clients yet')).toBeVisible();
-  await phone.capture('clients-empty');
+  await pressButton(phone, 'Clients');
+  await captureWhenVisible(phone, 'No clients yet', 'clients-empty');
 
   await page.getByRole('button', { name: 'Add client' }).click();
-  await expect(page.getByText('No pin yet')).toBeVisible();
-  await phone.capture('client-form-empty');
+  await captureWhenVisible(phone, 'No pin yet', 'client-form-empty');
 
   await page.getByLabel('Full name').fill('Margaret Ellis');
   await page.getByLabel('Address with postcode').fill('14 Alder Grove');
-  await expect(page.getByText('No postcode or town found')).toBeVisible();
-  await phone.capture('client-form-unknown');
+  await captureWhenVisible(phone, 'No postcode or town found', 'client-form-unknown');
 
   await page.getByLabel('Address with postcode').fill('14 Alder Grove, Leeds');
   await expect(page.getByText('Only found Leeds, England')).toBeVisible();
@@ -60,8 +50,7 @@ test('a new agency', async ({ openPhone }) => {
   await page.mouse.down();
   await page.mouse.move(120, 380, { steps: 5 });
   await page.mouse.up();
-  await expect(page.getByText('Pin placed by hand')).toBeVisible();
-  await phone.capture('client-form-placed');
+  await captureWhenVisible(phone, 'Pin placed by hand', 'client-form-placed');
 
   await phone.setControls({ connection: 'offline' });
   await expect(page.getByRole('button', { name: 'Save client' })).toBeDisabled();
@@ -75,10 +64,9 @@ test('the clients and staff of a running agency', async ({ openPhone }) => {
   await phone.signIn(demo.manager.email);
   await page.getByRole('tab', { name: 'Admin' }).click();
 
-  await expect(page.getByText('1 client needs a map pin')).toBeVisible();
-  await phone.capture('menu');
+  await captureWhenVisible(phone, '1 client needs a map pin', 'menu');
 
-  await page.getByRole('button', { name: 'Staff', exact: true }).click();
+  await pressButton(phone, 'Staff');
   await expect(page.getByRole('button', { name: /^Chloe Bennett/ })).toBeVisible();
   await phone.capture('staff-list');
 
@@ -86,14 +74,20 @@ test('the clients and staff of a running agency', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: 'Send a message' })).toBeVisible();
   await phone.capture('staff');
 
+  await phone.goToRoute(`/staff/${demo.staff.tom.id}/edit`);
+  await captureWhenVisible(phone, 'Save changes', 'staff-edit');
+  await page.getByLabel('Full name').fill('Thomas Reid');
+  await pressButton(phone, 'Back');
+  await captureWhenVisible(phone, 'Discard your changes?', 'discard');
+  await pressButton(phone, 'Discard');
+
   await page.getByRole('button', { name: 'Sign out a lost phone' }).click();
   await phone.capture('staff-lost-phone');
   await page.getByRole('button', { name: 'Go back' }).click();
 
   await page.getByRole('button', { name: 'Deactivate account' }).click();
-  await expect(page.getByText(/future visits will need a carer/)).toBeVisible();
-  await phone.capture('staff-deactivate');
-  await page.getByRole('button', { name: 'Deactivate', exact: true }).click();
+  await captureWhenVisible(phone, /future visits will need a carer/, 'staff-deactivate');
+  await pressButton(phone, 'Deactivate');
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.capture('staff-deactivated');
 
@@ -102,8 +96,7 @@ test('the clients and staff of a running agency', async ({ openPhone }) => {
   await phone.capture('clients');
 
   await page.getByRole('searchbox').fill('zed');
-  await expect(page.getByText('Nobody found')).toBeVisible();
-  await phone.capture('clients-no-match');
+  await captureWhenVisible(phone, 'Nobody found', 'clients-no-match');
 
   await page.getByRole('searchbox').fill('hirst');
   await page.getByRole('button', { name: /^Stanley Hirst/ }).click();
@@ -137,14 +130,12 @@ test('the clients and staff of a running agency', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Save mine' }).click();
 
   await page.getByRole('button', { name: 'Archive client' }).click();
-  await expect(page.getByText(/future visits will be cancelled/)).toBeVisible();
-  await phone.capture('client-archive');
-  await page.getByRole('button', { name: 'Archive', exact: true }).click();
+  await captureWhenVisible(phone, /future visits will be cancelled/, 'client-archive');
+  await pressButton(phone, 'Archive');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByText(/^Archived\./).scrollIntoViewIfNeeded();
   await phone.capture('client-archived');
 
   await phone.goToRoute('/clients/unknown');
-  await expect(page.getByText('This record no longer exists')).toBeVisible();
-  await phone.capture('client-missing');
+  await captureWhenVisible(phone, 'This record no longer exists', 'client-missing');
 });

@@ -7,6 +7,7 @@ import type { SpreadsheetFile } from '@/functions/src/imports/spreadsheet/readSh
 import { PREVIEW_IMPORT, SAVE_IMPORT_CHUNK } from '@/src/domain/imports/importCallables';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureWhenVisible, pressButton } from './support/steps';
 
 const CLIENTS_FILE = buildCsvFile([
   'Oakwood clients, January',
@@ -44,44 +45,36 @@ test('importing staff', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(agency.manager.email);
   await page.getByRole('tab', { name: 'Admin' }).click();
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
-  await expect(page.getByText('How it works')).toBeVisible();
-  await phone.capture('menu');
+  await pressButton(phone, 'Import');
+  await captureWhenVisible(phone, 'How it works', 'menu');
 
   await page.getByRole('button', { name: /Step 1/ }).click();
-  await expect(page.getByText('Columns you need')).toBeVisible();
-  await phone.capture('choose-file');
+  await captureWhenVisible(phone, 'Columns you need', 'choose-file');
 
   phone.allowConsoleMessage(/status of 400/);
   const previewRequest = interceptCall(page, PREVIEW_IMPORT.name);
   await chooseFile(page, 'Rota January.csv', VISITS_FILE);
-  await expect(page.getByText('Checking every row…')).toBeVisible();
-  await phone.capture('checking');
+  await captureWhenVisible(phone, 'Checking every row…', 'checking');
   await (await previewRequest).continue();
-  await expect(page.getByText(/^No column in this file/)).toBeVisible();
-  await phone.capture('refused');
+  await captureWhenVisible(phone, /^No column in this file/, 'refused');
 
   await chooseFile(page, 'Staff list.csv', staffFile);
-  await expect(page.getByText('Nothing is saved yet')).toBeVisible();
-  await phone.capture('staff-preview');
+  await captureWhenVisible(phone, 'Nothing is saved yet', 'staff-preview');
 
   const firstChunkRequest = interceptCall(page, SAVE_IMPORT_CHUNK.name);
   await page.getByRole('button', { name: 'Add 40 people' }).click();
   const firstChunkRoute = await firstChunkRequest;
   const secondChunkRequest = interceptCall(page, SAVE_IMPORT_CHUNK.name);
   await firstChunkRoute.continue();
-  await expect(page.getByText('50%')).toBeVisible();
-  await phone.capture('saving');
+  await captureWhenVisible(phone, '50%', 'saving');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByText('Stop importing?')).toBeVisible();
-  await phone.capture('stop');
+  await captureWhenVisible(phone, 'Stop importing?', 'stop');
   await page.getByRole('button', { name: 'Stay here' }).click();
 
   phone.allowConsoleMessage(/ERR_FAILED/);
   await (await secondChunkRequest).abort();
-  await expect(page.getByText('Paused')).toBeVisible();
-  await phone.capture('paused');
+  await captureWhenVisible(phone, 'Paused', 'paused');
 
   await page.getByRole('button', { name: 'Carry on' }).click();
   await expect(page.getByRole('heading', { name: '40 people added' })).toBeVisible();
@@ -109,8 +102,7 @@ test('importing clients and their visits', async ({ openPhone }) => {
   await phone.goToRoute('/import/clients');
 
   await chooseFile(page, 'Clients January.csv', CLIENTS_FILE);
-  await expect(page.getByText('This number is too short')).toBeVisible();
-  await phone.capture('clients-errors');
+  await captureWhenVisible(phone, 'This number is too short', 'clients-errors');
   await page.getByRole('tab', { name: 'To add, 2' }).click();
   await phone.capture('clients-preview');
 
@@ -124,6 +116,5 @@ test('importing clients and their visits', async ({ openPhone }) => {
   await phone.capture('visits-preview');
 
   await page.getByRole('button', { name: 'Add 3 recurring visits' }).click();
-  await expect(page.getByText(/19 visits a week/)).toBeVisible();
-  await phone.capture('visits-result');
+  await captureWhenVisible(phone, /19 visits a week/, 'visits-result');
 });

@@ -7,6 +7,13 @@ import { addAlert, addLatestPosition, addRejectedEnd } from '@/dev/fixtures/safe
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 
 import { expect, test } from '../e2e/support/fixture';
+import {
+  captureRoutes,
+  captureWhenVisible,
+  LONG_NAME,
+  pressButton,
+  scrollToTop,
+} from './support/steps';
 
 function addSos(demo: DemoAgency) {
   const createdAt = subMinutes(new Date(), 1);
@@ -30,8 +37,7 @@ test('the Live board and its map', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(demo.staff.priya.email);
 
-  await expect(page.getByText(/Peter Nowak/)).toBeVisible();
-  await phone.capture('board');
+  await captureWhenVisible(phone, /Peter Nowak/, 'board');
 
   await page.getByRole('button', { name: /^Tom Reid/ }).click();
   await expect(page.getByRole('button', { name: 'Call Tom' })).toBeEnabled();
@@ -39,12 +45,10 @@ test('the Live board and its map', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('tab', { name: /^Late/ }).click();
-  await expect(page.getByText(/Farida Begum/)).toBeVisible();
-  await phone.capture('board-late');
+  await captureWhenVisible(phone, /Farida Begum/, 'board-late');
 
   await page.getByRole('tab', { name: /^Completed/ }).click();
-  await expect(page.getByText(/Dennis Clarke/)).toBeVisible();
-  await phone.capture('board-completed');
+  await captureWhenVisible(phone, /Dennis Clarke/, 'board-completed');
 
   await page.getByRole('button', { name: 'Map pin: 2 carers' }).click();
   await phone.capture('cluster-sheet');
@@ -54,8 +58,7 @@ test('the Live board and its map', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Full-screen map' }).click();
-  await expect(page.getByText('6 carers on shift')).toBeVisible();
-  await phone.capture('map');
+  await captureWhenVisible(phone, '6 carers on shift', 'map');
 });
 
 test('alerts from the banner to their resolution', async ({ openPhone }) => {
@@ -66,16 +69,14 @@ test('alerts from the banner to their resolution', async ({ openPhone }) => {
   await phone.setControls({ notificationPermission: 'denied' });
   await phone.signIn(demo.staff.priya.email);
 
-  await expect(page.getByText(/Rita Costa/)).toBeVisible();
-  await phone.capture('board-sos');
+  await captureWhenVisible(phone, /Rita Costa/, 'board-sos');
 
   await phone.goToRoute('/alerts');
   await expect(page.getByRole('button', { name: 'Call Liam' })).toBeEnabled();
   await phone.capture('inbox');
 
   await page.getByText('Lone-worker SOS').click();
-  await expect(page.getByText('Sent from')).toBeVisible();
-  await phone.capture('alert-sos');
+  await captureWhenVisible(phone, 'Sent from', 'alert-sos');
 
   await page.getByRole('button', { name: 'Acknowledge' }).click();
   await page.getByRole('button', { name: 'Resolve' }).click();
@@ -93,8 +94,7 @@ test('alerts from the banner to their resolution', async ({ openPhone }) => {
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByText("Can't start visit").click();
-  await expect(page.getByText('Move the pin to the carer')).toBeVisible();
-  await phone.capture('alert-remedies');
+  await captureWhenVisible(phone, 'Move the pin to the carer', 'alert-remedies');
 
   await page.getByText('Move the pin to the carer').click();
   await phone.capture('move-pin');
@@ -103,15 +103,14 @@ test('alerts from the banner to their resolution', async ({ openPhone }) => {
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('radio', { name: 'Resolved' }).click();
-  await expect(page.getByText(/A dog was loose/)).toBeVisible();
-  await phone.capture('inbox-resolved');
+  await captureWhenVisible(phone, /A dog was loose/, 'inbox-resolved');
 });
 
 test('visit records and their remedies', async ({ openPhone }) => {
   const demo = await seedDemoCopy();
   const cancelledVisit = await demo.addVisit({
     carerId: demo.staff.amy.id,
-    clientId: (await demo.addClient({ name: 'Wilhelmina Featherstonehaugh-Cholmondeley' })).id,
+    clientId: (await demo.addClient({ name: LONG_NAME })).id,
     scheduledStart: subHours(demo.now, 4),
     status: 'cancelled',
     cancellationReason: 'Family visiting',
@@ -129,7 +128,7 @@ test('visit records and their remedies', async ({ openPhone }) => {
   await page.getByRole('button', { name: /Ivy Lawson Today/ }).click();
   await page.getByRole('button', { name: 'Close a forgotten visit' }).click();
   await phone.capture('close-sheet');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await pressButton(phone, 'Close');
   await goBack();
 
   await phone.goToRoute(
@@ -139,14 +138,12 @@ test('visit records and their remedies', async ({ openPhone }) => {
   await expect(yesterdayRow).toBeVisible();
   await phone.capture('records-filtered');
   await yesterdayRow.click();
-  await expect(page.getByText('Carer’s note')).toBeVisible();
-  await phone.capture('record-completed');
-  await page.getByRole('heading', { name: 'Logs' }).evaluate((heading) => heading.scrollIntoView());
+  await captureWhenVisible(phone, 'Carer’s note', 'record-completed');
+  await scrollToTop(page.getByRole('heading', { name: 'Logs' }));
   await phone.capture('record-logs');
 
   await phone.goToRoute(`/visit-records/${cancelledVisit.id}`);
-  await expect(page.getByText('Updates not accepted')).toBeVisible();
-  await phone.capture('record-rejected');
+  await captureWhenVisible(phone, 'Updates not accepted', 'record-rejected');
 
   await phone.goToRoute('/live');
   await page.getByRole('tab', { name: /^Missed/ }).click();
@@ -158,11 +155,11 @@ test('visit records and their remedies', async ({ openPhone }) => {
 
   await page.getByRole('button', { name: 'Record attendance' }).click();
   await phone.capture('attendance-sheet');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await pressButton(phone, 'Close');
 
   await page.getByRole('button', { name: 'Rebook for now' }).click();
   await phone.capture('rebook-sheet');
-  await page.getByRole('button', { name: 'Carer', exact: true }).click();
+  await pressButton(phone, 'Carer');
   await page.getByRole('radio', { name: /Amy Khan/ }).click();
   await page.getByRole('button', { name: 'Rebook visit' }).click();
   await page.getByRole('button', { name: 'New visit' }).click();
@@ -176,19 +173,15 @@ test('a new agency', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(agency.manager.email);
 
-  await expect(page.getByText('No visits in progress')).toBeVisible();
-  await phone.capture('board-empty');
+  await captureWhenVisible(phone, 'No visits in progress', 'board-empty');
 
-  for (const [route, text, name] of [
+  await captureRoutes(phone, [
     ['/alerts', 'No open alerts', 'inbox-empty'],
     ['/live-map', 'Nobody is on the map', 'map-empty'],
     ['/visit-records', 'No visits yet', 'records-empty'],
+    [`/visit-records?carerId=${agency.manager.id}`, 'No visits match', 'records-no-match'],
     ['/alerts/unknown', 'This record no longer exists', 'alert-missing'],
-  ] as const) {
-    await phone.goToRoute(route);
-    await expect(page.getByText(text)).toBeVisible();
-    await phone.capture(name);
-  }
+  ]);
 
   await phone.setControls({ connection: 'offline' });
   await phone.goToRoute('/alerts/uncached');

@@ -12,26 +12,25 @@ import {
 import { MESSAGES, RECENT_MESSAGE_COUNT } from '@/src/domain/messages/message';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureWhenVisible, LONG_NAME, pressButton } from './support/steps';
 
 test('a carer’s messages', async ({ openPhone }) => {
   const { staff } = await seedDemoCopy();
   const phone = await openPhone();
   const { page } = phone;
   const composer = page.getByRole('textbox', { name: 'Message' });
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await phone.signIn(staff.amy.email);
 
   await page.getByRole('tab', { name: 'Messages, 1 new' }).click();
-  await expect(page.getByText('You: Thanks Tom, will do.')).toBeVisible();
-  await phone.capture('list');
+  await captureWhenVisible(phone, 'You: Thanks Tom, will do.', 'list');
 
   await page.getByRole('button', { name: /^Management/ }).click();
   await composer.fill('Thanks, I’ve got it on my list.');
-  await pressButton('Send');
+  await pressButton(phone, 'Send');
   await expect(page.getByText(/· Sent$/)).toBeVisible();
   await phone.setControls({ connection: 'offline' });
   await composer.fill('Roadworks on Street Lane, I may be 5 minutes late for Harold.');
-  await pressButton('Send');
+  await pressButton(phone, 'Send');
   await expect(page.getByText('Queued – will send when online').last()).toBeVisible();
   await phone.capture('thread');
 
@@ -39,14 +38,12 @@ test('a carer’s messages', async ({ openPhone }) => {
   await composer.fill('A very long handover. '.repeat(92));
   await phone.capture('too-long');
 
-  await pressButton('Back');
-  await pressButton('New message');
-  await expect(page.getByText('Grace Moyo')).toBeVisible();
-  await phone.capture('picker');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'New message');
+  await captureWhenVisible(phone, 'Grace Moyo', 'picker');
 
   await page.getByText('Grace Moyo').click();
-  await expect(page.getByText('Write the first message')).toBeVisible();
-  await phone.capture('new-thread');
+  await captureWhenVisible(phone, 'Write the first message', 'new-thread');
 
   const conversationId = getDirectConversationId(staff.amy.id, staff.grace.id);
   const action = buildAction(
@@ -61,20 +58,18 @@ test('a carer’s messages', async ({ openPhone }) => {
       rejectedActions: [{ action: rejectedAction, reason: 'not_allowed' }],
     });
   }, action);
-  await expect(page.getByText('Not sent')).toBeVisible();
-  await phone.capture('rejected');
-  await pressButton('Send again');
+  await captureWhenVisible(phone, 'Not sent', 'rejected');
+  await pressButton(phone, 'Send again');
   await expect(page.getByText(/· Sent$/)).toBeVisible();
 
   await phone.goToRoute(`/conversations/${getManagementConversationId(staff.grace.id)}`);
-  await expect(page.getByText('You’re not in this conversation')).toBeVisible();
-  await phone.capture('not-a-participant');
+  await captureWhenVisible(phone, 'You’re not in this conversation', 'not-a-participant');
 });
 
 test('a manager’s messages', async ({ openPhone }) => {
   const agency = await createAgency();
   const [carer, formerCarer] = await Promise.all([
-    agency.addStaff({ displayName: 'Wilhelmina Featherstonehaugh-Cholmondeley' }),
+    agency.addStaff({ displayName: LONG_NAME }),
     agency.addStaff({ displayName: 'Nina Patel', active: false }),
   ]);
   const phone = await openPhone();
@@ -82,14 +77,13 @@ test('a manager’s messages', async ({ openPhone }) => {
   await phone.signIn(agency.manager.email);
 
   await page.getByRole('tab', { name: 'Messages' }).click();
-  await expect(page.getByText('No messages yet')).toBeVisible();
-  await phone.capture('manager-empty');
+  await captureWhenVisible(phone, 'No messages yet', 'manager-empty');
 
   await page.getByRole('button', { name: 'Write a message' }).click();
   await expect(page.getByText(carer.displayName)).toBeVisible();
   await phone.capture('manager-picker');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(phone, 'Back');
   await addMessage(agency, {
     conversationId: getManagementConversationId(carer.id),
     senderId: carer.id,
@@ -105,8 +99,7 @@ test('a manager’s messages', async ({ openPhone }) => {
   await phone.capture('manager-list');
 
   await formerCarerRow.click();
-  await expect(page.getByText(/written/)).toBeVisible();
-  await phone.capture('former-colleague');
+  await captureWhenVisible(phone, /written/, 'former-colleague');
 
   const conversationId = getManagementConversationId(carer.id);
   await writeEntities(
@@ -120,7 +113,7 @@ test('a manager’s messages', async ({ openPhone }) => {
       }),
     ),
   );
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(phone, 'Back');
   await page.getByRole('button', { name: new RegExp(`^${carer.displayName},`) }).click();
   await expect(page.getByText(`Reminder ${RECENT_MESSAGE_COUNT}`, { exact: true })).toBeVisible();
   const thread = page.getByLabel('Conversation');

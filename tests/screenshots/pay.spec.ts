@@ -10,6 +10,7 @@ import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureRoutes, captureWhenVisible, LONG_NAME } from './support/steps';
 
 test('timesheets', async ({ openPhone }) => {
   const demo = await seedDemoCopy();
@@ -17,8 +18,7 @@ test('timesheets', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(demo.manager.email);
   await phone.goToRoute('/timesheets');
-  await expect(page.getByText('3 visits need checking first')).toBeVisible();
-  await phone.capture('timesheets');
+  await captureWhenVisible(phone, '3 visits need checking first', 'timesheets');
 
   await page.getByRole('button', { name: 'Change dates' }).click();
   await page.getByRole('radio', { name: 'Dates' }).click();
@@ -34,8 +34,7 @@ test('timesheets', async ({ openPhone }) => {
   await expect(firstVisit).toBeVisible();
   await phone.capture('carer');
   await firstVisit.click();
-  await expect(page.getByText('Estimated travel')).toBeVisible();
-  await phone.capture('visit');
+  await captureWhenVisible(phone, 'Estimated travel', 'visit');
 });
 
 test('review', async ({ openPhone }) => {
@@ -44,13 +43,11 @@ test('review', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(demo.manager.email);
   await phone.goToRoute('/timesheets/review');
-  await expect(page.getByText(/^Visiting Edith/)).toBeVisible();
-  await phone.capture('review');
+  await captureWhenVisible(phone, /^Visiting Edith/, 'review');
 
   await page.getByRole('button', { name: 'Add pay' }).click();
   await page.getByRole('button', { name: 'Save adjustment' }).click();
-  await expect(page.getByText('Give a reason')).toBeVisible();
-  await phone.capture('adjustment');
+  await captureWhenVisible(phone, 'Give a reason', 'adjustment');
 });
 
 test('payroll export', async ({ openPhone }) => {
@@ -60,15 +57,13 @@ test('payroll export', async ({ openPhone }) => {
   await phone.signIn(demo.manager.email);
   await phone.goToRoute('/timesheets');
   await page.getByRole('button', { name: 'Export for payroll' }).click();
-  await expect(page.getByText(/lines ready/)).toBeVisible();
-  await phone.capture('export-sheet');
+  await captureWhenVisible(phone, /lines ready/, 'export-sheet');
 
   const request = { kind: 'payroll', id: randomUUID(), period: getWeekPeriod(demo.today) } as const;
   const pendingCount = await countPendingEntries(demo.database, request);
   await startExport(demo.getContext(), request, Math.ceil(pendingCount / 2));
   await phone.goToRoute('/timesheets/exports');
-  await expect(page.getByText('Unfinished')).toBeVisible();
-  await phone.capture('exports');
+  await captureWhenVisible(phone, 'Unfinished', 'exports');
 
   const capture = Promise.withResolvers<undefined>();
   await page.route('**/continuePayExport', (route) => capture.promise.then(() => route.continue()));
@@ -76,15 +71,12 @@ test('payroll export', async ({ openPhone }) => {
   await expect(page.getByRole('progressbar', { name: 'Exporting' })).toBeVisible();
   await phone.capture('export-progress');
   capture.resolve(undefined);
-  await expect(page.getByText('Ready to share')).toBeVisible();
-  await phone.capture('export');
+  await captureWhenVisible(phone, 'Ready to share', 'export');
 
   await phone.goToRoute('/timesheets/rates');
-  await expect(page.getByText('£13.50')).toBeVisible();
-  await phone.capture('rates');
+  await captureWhenVisible(phone, '£13.50', 'rates');
   await page.getByText('£13.50').click();
-  await expect(page.getByText('Change this rate')).toBeVisible();
-  await phone.capture('rate-form');
+  await captureWhenVisible(phone, 'Change this rate', 'rate-form');
 });
 
 test('invoicing', async ({ openPhone }) => {
@@ -93,49 +85,51 @@ test('invoicing', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(demo.manager.email);
   await phone.goToRoute('/invoicing');
-  await expect(page.getByText(/visits invoiced/)).toBeVisible();
-  await phone.capture('invoicing');
+  await captureWhenVisible(phone, /visits invoiced/, 'invoicing');
 
   await page.getByRole('button', { name: 'Export for Xero' }).click();
-  await expect(page.getByText(/lines ready/)).toBeVisible();
-  await phone.capture('invoice-form');
+  await captureWhenVisible(phone, /lines ready/, 'invoice-form');
   await page.getByRole('button', { name: 'Create invoices' }).click();
-  await expect(page.getByText('Ready to share')).toBeVisible();
-  await phone.capture('invoice-export');
+  await captureWhenVisible(phone, 'Ready to share', 'invoice-export');
+
+  await phone.goToRoute('/invoicing/exports');
+  await captureWhenVisible(phone, '· You', 'invoice-exports');
 
   await phone.goToRoute('/invoicing/rates');
-  await expect(page.getByText('Actual time')).toBeVisible();
-  await phone.capture('charges');
+  await captureWhenVisible(phone, 'Actual time', 'charges');
   await page.getByRole('button', { name: 'Add a charge' }).click();
-  await expect(page.getByText('Charge on')).toBeVisible();
-  await phone.capture('charge-form');
+  await captureWhenVisible(phone, 'Charge on', 'charge-form');
 });
 
 test('a new agency', async ({ openPhone }) => {
   const agency = await createAgency();
   const phone = await openPhone();
-  const { page } = phone;
   await phone.signIn(agency.manager.email);
-  const emptyScreens = [
+  await captureRoutes(phone, [
     ['/timesheets', 'No hours on these dates', 'empty-timesheets'],
     ['/timesheets/review', 'Nothing left to check', 'empty-review'],
     ['/timesheets/rates', 'No pay rates yet', 'empty-rates'],
     ['/timesheets/exports', 'No exports yet', 'empty-exports'],
-  ] as const;
-  for (const [route, text, name] of emptyScreens) {
-    await phone.goToRoute(route);
-    await expect(page.getByText(text)).toBeVisible();
-    await phone.capture(name);
-  }
+    ['/invoicing', 'No visits on these dates', 'empty-invoicing'],
+    ['/invoicing/rates', /^No charges/, 'empty-charges'],
+    ['/invoicing/exports', 'No exports yet', 'empty-invoice-exports'],
+    ['/invoicing/exports/new', 'Nothing new to export', 'empty-invoice-form'],
+    ['/my-hours', 'No hours on these dates', 'empty-my-hours'],
+  ]);
+});
 
-  const client = await agency.addClient({ name: 'Wilhelmina Featherstonehaugh-Cholmondeley' });
+test('a client without a charge', async ({ openPhone }) => {
+  const agency = await createAgency();
+  const client = await agency.addClient({ name: LONG_NAME });
   const date = toLocalDate(new Date(), agency.organisation.timeZone);
   await writeEntities(agency.database.getCollection(TIMESHEET_LINES), [
     buildLine({ clientId: client.id, date }),
   ]);
+  const phone = await openPhone();
+  await phone.signIn(agency.manager.email);
+
   await phone.goToRoute('/invoicing');
-  await expect(page.getByText('No charge set')).toBeVisible();
-  await phone.capture('invoicing-no-charge');
+  await captureWhenVisible(phone, 'No charge set', 'invoicing-no-charge');
 });
 
 test('my hours', async ({ openPhone }) => {
@@ -150,6 +144,5 @@ test('my hours', async ({ openPhone }) => {
 
   await phone.setControls({ connection: 'offline' });
   await page.getByRole('button', { name: 'Previous week' }).click();
-  await expect(page.getByText('This needs a connection')).toBeVisible();
-  await phone.capture('my-hours-offline');
+  await captureWhenVisible(phone, 'This needs a connection', 'my-hours-offline');
 });

@@ -5,22 +5,16 @@ import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { CLIENTS } from '@/src/domain/clients/client';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureRoutes, captureWhenVisible, pressButton } from './support/steps';
 
 function pressSystemButton(page: Page, name: string): Promise<void> {
   return page.getByTestId('system-dialog').getByRole('button', { name }).click();
 }
 
-test('the notice and the lock', async ({ openPhone }) => {
+test('the lock', async ({ openPhone }) => {
   const { carer } = await createVisitScenario({ status: 'in_progress' });
   const phone = await openPhone();
   const { page } = phone;
-  await page.getByRole('button', { name: 'How we use your data' }).click();
-  await expect(page.getByText('In short')).toBeVisible();
-  await phone.capture('your-data');
-  await page.getByText(/aren’t deleted automatically/).scrollIntoViewIfNeeded();
-  await phone.capture('your-data-end');
-  await page.getByRole('button', { name: 'Back' }).click();
-
   await phone.signIn(carer.email);
   await page.getByRole('button', { name: 'Raise alert' }).click();
   await expect(page.getByText('What happened?')).toBeVisible();
@@ -33,17 +27,15 @@ test('the notice and the lock', async ({ openPhone }) => {
   await phone.capture('lock-failed');
 
   await phone.setControls({ hasPasscode: false });
-  await expect(page.getByText('This phone needs a passcode')).toBeVisible();
-  await phone.capture('lock-no-passcode');
+  await captureWhenVisible(phone, 'This phone needs a passcode', 'lock-no-passcode');
 
   await phone.setControls({ hasPasscode: true });
   await pressSystemButton(page, 'Cancel');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByText(/Unlock to sign out/)).toBeVisible();
-  await phone.capture('lock-sign-out-refused');
+  await captureWhenVisible(phone, /Unlock to sign out/, 'lock-sign-out-refused');
 
-  await page.getByRole('button', { name: 'SOS', exact: true }).click();
+  await pressButton(phone, 'SOS');
   await expect(page.getByRole('button', { name: 'Call 999' })).toBeVisible();
   await phone.capture('lock-sos');
 });
@@ -71,8 +63,7 @@ test('rendering errors', async ({ openPhone }) => {
   await phone.capture('error-screen');
 
   await phone.simulateBackground(6);
-  await expect(page.getByText('Homeround stopped working')).toBeVisible();
-  await phone.capture('error-root');
+  await captureWhenVisible(phone, 'Homeround stopped working', 'error-root');
 });
 
 test('export, erasure and the audit log', async ({ openPhone }) => {
@@ -84,8 +75,7 @@ test('export, erasure and the audit log', async ({ openPhone }) => {
   await phone.signIn(demo.manager.email);
   await page.getByRole('tab', { name: 'Admin' }).click();
   await page.getByRole('button', { name: 'Privacy' }).click();
-  await expect(page.getByText('Answer a request')).toBeVisible();
-  await phone.capture('menu');
+  await captureWhenVisible(phone, 'Answer a request', 'menu');
 
   await page.getByRole('button', { name: /Export a client/ }).click();
   await expect(page.getByRole('button', { name: /Margaret Ellis/ })).toBeVisible();
@@ -103,12 +93,15 @@ test('export, erasure and the audit log', async ({ openPhone }) => {
   await phone.capture('export-interrupted');
   await page.unroute('**/readDataExportPage');
   await page.getByRole('button', { name: 'Carry on' }).click();
-  await expect(page.getByText('Ready to share')).toBeVisible();
-  await phone.capture('export-ready');
+  await captureWhenVisible(phone, 'Ready to share', 'export-ready');
+
+  await captureRoutes(phone, [
+    ['/privacy/staff', 'Chloe Bennett', 'export-staff-list'],
+    [`/privacy/staff/${demo.staff.amy.id}`, 'Prepare export', 'export-staff'],
+  ]);
 
   await phone.goToRoute(`/privacy/erase/${uninvoicedClient.id}`);
-  await expect(page.getByText(/invoiced yet/)).toBeVisible();
-  await phone.capture('erase-uninvoiced');
+  await captureWhenVisible(phone, /invoiced yet/, 'erase-uninvoiced');
 
   await phone.goToRoute('/privacy/erase');
   await expect(page.getByRole('button', { name: /Winifred Shaw/ })).toBeVisible();
@@ -127,15 +120,12 @@ test('export, erasure and the audit log', async ({ openPhone }) => {
   await phone.capture('erase-interrupted');
   await page.unroute('**/eraseClient');
   await page.getByRole('button', { name: 'Carry on' }).click();
-  await expect(page.getByText('Client erased')).toBeVisible();
-  await phone.capture('erase-done');
+  await captureWhenVisible(phone, 'Client erased', 'erase-done');
 
   await phone.goToRoute('/audit-log');
-  await expect(page.getByText('Edited a client')).toBeVisible();
-  await phone.capture('audit-log');
+  await captureWhenVisible(phone, 'Edited a client', 'audit-log');
   await phone.goToRoute(
     `/audit-log?category=settings&date=${demo.today}&actorId=${demo.manager.id}&clientId=${demo.clients.margaret.id}`,
   );
-  await expect(page.getByText('No changes match')).toBeVisible();
-  await phone.capture('audit-log-no-match');
+  await captureWhenVisible(phone, 'No changes match', 'audit-log-no-match');
 });

@@ -8,8 +8,9 @@ import { addClientRecords, buildCarePlan } from '@/dev/fixtures/careRecords';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { CARE_PLANS } from '@/src/domain/clients/carePlan';
 
-import { expect, test } from '../e2e/support/fixture';
+import { test } from '../e2e/support/fixture';
 import type { Phone } from '../e2e/support/phone';
+import { captureRoutes, captureWhenVisible, LONG_NAME, pressButton } from './support/steps';
 
 let demo: DemoAgency;
 
@@ -17,46 +18,37 @@ test.beforeAll(async () => {
   demo = await seedDemoCopy();
 });
 
-function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
 function chooseOption({ page }: Phone, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
-}
-
-async function captureWithText(phone: Phone, name: string, text: string | RegExp): Promise<void> {
-  await expect(phone.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await phone.capture(name);
 }
 
 test('a carer reads the documents and the map', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.signIn(demo.staff.amy.email);
   await pressButton(phone, 'Open visit');
-  await captureWithText(phone, 'visit-notice', 'Care plan updated');
+  await captureWhenVisible(phone, 'Care plan updated', 'visit-notice');
   await pressButton(phone, 'Read');
-  await captureWithText(phone, 'care-plan', 'About Peggy');
+  await captureWhenVisible(phone, 'About Peggy', 'care-plan');
 
   await phone.goToRoute(`/visits/${NEXT_VISIT_ID}/assessments`);
-  await captureWithText(phone, 'assessments', 'Home safety');
+  await captureWhenVisible(phone, 'Home safety', 'assessments');
   await pressButton(phone, /Falls risk/);
-  await captureWithText(phone, 'assessment', 'What to do');
+  await captureWhenVisible(phone, 'What to do', 'assessment');
 
   await phone.setControls({ position: 'away' });
   await phone.goToRoute(`/visits/${NEXT_VISIT_ID}/map`);
-  await captureWithText(phone, 'map', 'Leave by');
+  await captureWhenVisible(phone, 'Leave by', 'map');
   await phone.setControls({ position: 'denied' });
-  await captureWithText(phone, 'map-denied', 'Your location is off');
+  await captureWhenVisible(phone, 'Your location is off', 'map-denied');
   await phone.setControls({ position: 'atDoor' });
-  await captureWithText(phone, 'map-arrived', 'You’ve arrived');
+  await captureWhenVisible(phone, 'You’ve arrived', 'map-arrived');
   await phone.setControls({ position: 'away', connection: 'offline' });
   await pressButton(phone, 'Recentre map');
-  await captureWithText(phone, 'map-offline', 'in a straight line');
+  await captureWhenVisible(phone, 'in a straight line', 'map-offline');
   await pressButton(phone, 'Back');
   await phone.setControls({ position: 'noFix' });
   await phone.goToRoute(`/visits/${NEXT_VISIT_ID}/map`);
-  await captureWithText(phone, 'map-last-route', 'Last known route');
+  await captureWhenVisible(phone, 'Last known route', 'map-last-route');
 });
 
 test('a carer records logs', async ({ openPhone }) => {
@@ -67,25 +59,25 @@ test('a carer records logs', async ({ openPhone }) => {
   await pressButton(phone, 'Logs');
 
   await chooseOption(phone, '6');
-  await captureWithText(phone, 'log-pain', 'Left hip');
+  await captureWhenVisible(phone, 'Left hip', 'log-pain');
   await phone.page.getByLabel('Pain score').fill('12');
-  await captureWithText(phone, 'log-range-error', 'Pain must be');
+  await captureWhenVisible(phone, 'Pain must be', 'log-range-error');
   await chooseOption(phone, 'Weight');
-  await captureWithText(phone, 'log-weight', 'Entered in error');
+  await captureWhenVisible(phone, 'Entered in error', 'log-weight');
   await chooseOption(phone, 'Fluids');
-  await captureWithText(phone, 'log-fluids', 'ml today');
+  await captureWhenVisible(phone, 'ml today', 'log-fluids');
   await chooseOption(phone, 'Note');
-  await captureWithText(phone, 'log-note', 'What should others know?');
+  await captureWhenVisible(phone, 'What should others know?', 'log-note');
 
   await phone.setControls({ connection: 'offline' });
   await chooseOption(phone, 'Temp');
   await phone.page.getByLabel('Temperature in °C').fill('38,4');
   await pressButton(phone, 'Save log');
-  await captureWithText(phone, 'log-concern', 'Tell a manager?');
+  await captureWhenVisible(phone, 'Tell a manager?', 'log-concern');
   await pressButton(phone, 'Not now');
-  await captureWithText(phone, 'log-queued', 'Queued');
+  await captureWhenVisible(phone, 'Queued', 'log-queued');
   await pressButton(phone, /^Options for Temperature 38.4/);
-  await captureWithText(phone, 'log-correction', 'Was this a mistake?');
+  await captureWhenVisible(phone, 'Was this a mistake?', 'log-correction');
 });
 
 test('a manager edits the documents and reads the logs', async ({ openPhone }) => {
@@ -95,9 +87,9 @@ test('a manager edits the documents and reads the logs', async ({ openPhone }) =
   await phone.signIn(demo.staff.priya.email);
 
   await phone.goToRoute(`/clients/${clientId}/care-plan`);
-  await captureWithText(phone, 'manager-care-plan', 'About Peggy');
+  await captureWhenVisible(phone, 'About Peggy', 'manager-care-plan');
   await pressButton(phone, 'Edit care plan');
-  await captureWithText(phone, 'editor', 'Give headings');
+  await captureWhenVisible(phone, 'Give headings', 'editor');
   await phone.page.getByLabel('Care plan text').fill(`${body}\n\nEvenings\nClose the curtains.`);
   await addClientRecords(demo, CARE_PLANS, [
     buildCarePlan({
@@ -107,35 +99,35 @@ test('a manager edits the documents and reads the logs', async ({ openPhone }) =
       updatedBy: demo.staff.helen.id,
     }),
   ]);
-  await captureWithText(phone, 'editor-conflict', 'while you were writing');
+  await captureWhenVisible(phone, 'while you were writing', 'editor-conflict');
   await pressButton(phone, 'Review');
-  await captureWithText(phone, 'editor-newer-version', 'Removed');
+  await captureWhenVisible(phone, 'Removed', 'editor-newer-version');
   await pressButton(phone, 'Continue with my draft');
   await pressButton(phone, 'Preview');
-  await captureWithText(phone, 'editor-preview', 'As carers will see it');
+  await captureWhenVisible(phone, 'As carers will see it', 'editor-preview');
 
   await phone.goToRoute(`/clients/${clientId}/care-plan/versions`);
-  await captureWithText(phone, 'versions', 'Version 1');
+  await captureWhenVisible(phone, 'Version 1', 'versions');
   await pressButton(phone, /Version 4/);
-  await captureWithText(phone, 'version', 'Removed');
+  await captureWhenVisible(phone, 'Removed', 'version');
 
   await phone.goToRoute(`/clients/${clientId}/logs`);
-  await captureWithText(phone, 'manager-logs', 'Last 7 days');
+  await captureWhenVisible(phone, 'Last 7 days', 'manager-logs');
 
   await phone.goToRoute(`/clients/${clientId}/assessments`);
-  await captureWithText(phone, 'manager-assessments', 'Home safety');
+  await captureWhenVisible(phone, 'Home safety', 'manager-assessments');
   await pressButton(phone, /Home safety/);
-  await captureWithText(phone, 'manager-assessment', 'Stopcock');
+  await captureWhenVisible(phone, 'Stopcock', 'manager-assessment');
   await pressButton(phone, 'Edit assessment');
   await phone.page.getByLabel('Title').clear();
   await pressButton(phone, 'Save assessment');
-  await captureWithText(phone, 'assessment-form', 'Enter a title');
+  await captureWhenVisible(phone, 'Enter a title', 'assessment-form');
 });
 
 test('a client without records', async ({ openPhone }) => {
   const { agency, client } = await createVisitScenario(
     {},
-    { name: 'Wilhelmina Featherstonehaugh-Cholmondeley', pinPrecision: 'town' },
+    { name: LONG_NAME, pinPrecision: 'town' },
   );
   const visit = await agency.addVisit({
     carerId: agency.manager.id,
@@ -146,16 +138,17 @@ test('a client without records', async ({ openPhone }) => {
   await phone.signIn(agency.manager.email);
   await phone.setControls({ position: 'away' });
 
-  for (const [route, name, text] of [
-    [`/visits/${visit.id}/care-plan`, 'care-plan-empty', 'No care plan yet'],
-    [`/visits/${visit.id}/assessments`, 'assessments-empty', 'No assessments yet'],
-    [`/visits/${visit.id}/logs`, 'log-read-only', 'No pain scores yet'],
-    [`/visits/${visit.id}/map`, 'map-town-pin', 'Leave by'],
-    [`/clients/${client.id}/care-plan`, 'manager-care-plan-empty', 'Write care plan'],
-    [`/clients/${client.id}/care-plan/edit`, 'editor-empty', 'Give headings'],
-    [`/clients/${client.id}/assessments`, 'manager-assessments-empty', 'No assessments yet'],
-  ] as const) {
-    await phone.goToRoute(route);
-    await captureWithText(phone, name, text);
-  }
+  await captureRoutes(phone, [
+    [`/visits/${visit.id}/care-plan`, 'No care plan yet', 'care-plan-empty'],
+    [`/visits/${visit.id}/assessments`, 'No assessments yet', 'assessments-empty'],
+    [`/visits/${visit.id}/logs`, 'No pain scores yet', 'log-read-only'],
+    [`/visits/${visit.id}/map`, 'Leave by', 'map-town-pin'],
+    [`/clients/${client.id}/care-plan`, 'Write care plan', 'manager-care-plan-empty'],
+    [`/clients/${client.id}/care-plan/edit`, 'Give headings', 'editor-empty'],
+    [`/clients/${client.id}/assessments`, 'No assessments yet', 'manager-assessments-empty'],
+    [`/clients/${client.id}/assessments/new`, 'Findings and actions', 'assessment-form-empty'],
+    [`/clients/${client.id}/care-plan/versions`, 'No versions yet', 'versions-empty'],
+    [`/clients/${client.id}/logs`, /^No .* yet/, 'manager-logs-empty'],
+    [`/visits/${visit.id}/assessments/unknown`, 'no longer available', 'assessment-missing'],
+  ]);
 });

@@ -4,6 +4,7 @@ import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureWhenVisible, pressButton } from './support/steps';
 
 async function updateAlerts({ database }: Agency, changes: Partial<Alert>): Promise<void> {
   const alerts = await database.getCollection(ALERTS).get();
@@ -16,22 +17,18 @@ test('a shift, and trouble at the door', async ({ openPhone }) => {
   const { page } = phone;
   await phone.setControls({ notificationPermission: 'undetermined', position: 'away' });
   await phone.signIn(demo.staff.amy.email);
-  await expect(page.getByText('Peter Nowak')).toBeVisible();
-  await phone.capture('off-shift');
+  await captureWhenVisible(phone, 'Peter Nowak', 'off-shift');
 
   await page.getByRole('button', { name: 'Allow' }).click();
   await page.getByRole('button', { name: 'Start shift' }).click();
-  await expect(page.getByText('On shift · sharing your location')).toBeVisible();
-  await phone.capture('on-shift');
+  await captureWhenVisible(phone, 'On shift · sharing your location', 'on-shift');
 
   await phone.setControls({ notificationPermission: 'denied', position: 'denied' });
-  await expect(page.getByText('On shift · location is off')).toBeVisible();
-  await phone.capture('permissions-denied');
+  await captureWhenVisible(phone, 'On shift · location is off', 'permissions-denied');
 
   await phone.setControls({ notificationPermission: 'granted', position: 'away' });
   await page.getByRole('button', { name: 'Open visit' }).click();
-  await expect(page.getByText(/^You are 420 m away/)).toBeVisible();
-  await phone.capture('visit');
+  await captureWhenVisible(phone, /^You are 420 m away/, 'visit');
 
   await page.getByRole('button', { name: "I can't start this visit" }).click();
   await page.getByRole('radio', { name: 'The map pin is wrong' }).click();
@@ -45,8 +42,7 @@ test('a shift, and trouble at the door', async ({ openPhone }) => {
   await phone.capture('no-answer');
 
   await page.getByRole('button', { name: 'Send alert' }).click();
-  await expect(page.getByText('Sent to your managers')).toBeVisible();
-  await phone.capture('no-answer-sent');
+  await captureWhenVisible(phone, 'Sent to your managers', 'no-answer-sent');
 });
 
 test('an alert during a visit', async ({ openPhone }) => {
@@ -57,8 +53,7 @@ test('an alert during a visit', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Continue visit' }).click();
   await page.getByRole('button', { name: 'Raise alert' }).click();
   await page.getByRole('button', { name: 'Send alert' }).click();
-  await expect(page.getByText('Say what happened')).toBeVisible();
-  await phone.capture('sheet-errors');
+  await captureWhenVisible(phone, 'Say what happened', 'sheet-errors');
 
   await page.getByRole('radio', { name: 'Fall' }).click();
   await page
@@ -69,8 +64,7 @@ test('an alert during a visit', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Send alert' }).click();
   await expect(page.getByText('Sent to your managers')).toBeVisible();
   await page.evaluate(() => window.preview.device.clock.setOffsetMs(61_000));
-  await expect(page.getByText('No one has seen this yet')).toBeVisible();
-  await phone.capture('unanswered');
+  await captureWhenVisible(phone, 'No one has seen this yet', 'unanswered');
 
   const { id: managerId } = agency.manager;
   await updateAlerts(agency, {
@@ -81,12 +75,10 @@ test('an alert during a visit', async ({ openPhone }) => {
     resolvedAt: new Date(),
     resolutionNote: 'GP is visiting at 14:00. Her daughter has been told.',
   });
-  await expect(page.getByText('This alert is resolved')).toBeVisible();
-  await phone.capture('resolved');
+  await captureWhenVisible(phone, 'This alert is resolved', 'resolved');
 
   await phone.goToRoute('/my-alerts/unknown');
-  await expect(page.getByText('This alert is not on this phone')).toBeVisible();
-  await phone.capture('unavailable');
+  await captureWhenVisible(phone, 'This alert is not on this phone', 'unavailable');
 });
 
 test('an SOS with no signal', async ({ openPhone }) => {
@@ -105,11 +97,10 @@ test('an SOS with no signal', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await phone.setControls({ connection: 'offline' });
-  await page.getByRole('button', { name: 'SOS', exact: true }).click();
-  await expect(page.getByText(/^Trying again in/)).toBeVisible();
-  await phone.capture('sos-queued');
+  await pressButton(phone, 'SOS');
+  await captureWhenVisible(phone, /^Trying again in/, 'sos-queued');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(phone, 'Back');
   await phone.capture('today-with-sos');
 
   await page.getByRole('button', { name: /^Lone-worker SOS/ }).click();
@@ -120,8 +111,7 @@ test('an SOS with no signal', async ({ openPhone }) => {
     ackBy: agency.manager.id,
     ackAt: new Date(),
   });
-  await expect(page.getByText('Priya Shah has seen this')).toBeVisible();
-  await phone.capture('sos-acknowledged');
+  await captureWhenVisible(phone, 'Priya Shah has seen this', 'sos-acknowledged');
 });
 
 test('an alert off shift that is neither stored nor accepted', async ({ openPhone }) => {
@@ -130,8 +120,7 @@ test('an alert off shift that is neither stored nor accepted', async ({ openPhon
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(carer.email);
-  await expect(page.getByText('No visits today')).toBeVisible();
-  await phone.capture('today-empty');
+  await captureWhenVisible(phone, 'No visits today', 'today-empty');
 
   await phone.setControls({ connection: 'offline' });
   await page.evaluate(() => {
@@ -145,11 +134,9 @@ test('an alert off shift that is neither stored nor accepted', async ({ openPhon
   await phone.capture('sheet-off-shift');
 
   await page.getByRole('button', { name: 'Send alert' }).click();
-  await expect(page.getByText('Keep Homeround open')).toBeVisible();
-  await phone.capture('storage-full');
+  await captureWhenVisible(phone, 'Keep Homeround open', 'storage-full');
 
   phone.allowConsoleMessage(/403|permission-denied/);
   await phone.setControls({ connection: 'online' });
-  await expect(page.getByText('This alert was not sent')).toBeVisible();
-  await phone.capture('failed');
+  await captureWhenVisible(phone, 'This alert was not sent', 'failed');
 });

@@ -4,6 +4,7 @@ import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 
 import { expect, test } from '../e2e/support/fixture';
+import { captureWhenVisible, LONG_NAME } from './support/steps';
 
 test('a visit from Today to its end', async ({ openPhone }) => {
   const demo = await seedDemoCopy();
@@ -17,8 +18,7 @@ test('a visit from Today to its end', async ({ openPhone }) => {
   await phone.capture('today');
 
   await page.getByRole('button', { name: 'Open visit' }).click();
-  await expect(page.getByText('You are 420 m away (limit 150 m)')).toBeVisible();
-  await phone.capture('outside-geofence');
+  await captureWhenVisible(phone, 'You are 420 m away (limit 150 m)', 'outside-geofence');
 
   await phone.setControls({ position: 'denied' });
   await page.getByRole('button', { name: 'Switch on' }).click();
@@ -26,16 +26,14 @@ test('a visit from Today to its end', async ({ openPhone }) => {
   await phone.capture('location-denied');
 
   await phone.setControls({ position: 'atDoor' });
-  await expect(page.getByText('You are at the address')).toBeVisible();
-  await phone.capture('at-door');
+  await captureWhenVisible(phone, 'You are at the address', 'at-door');
 
   await page.getByRole('button', { name: 'Start visit' }).click();
   await page.getByRole('checkbox', { name: 'Help with wash and dressing' }).click();
   await page.getByRole('checkbox', { name: 'Prepare breakfast' }).click();
   await page.getByRole('button', { name: 'Options for Short walk in the garden' }).click();
   await page.getByRole('button', { name: 'Mark as not done' }).click();
-  await expect(page.getByText('Choose or type a reason')).toBeVisible();
-  await phone.capture('task-sheet');
+  await captureWhenVisible(phone, 'Choose or type a reason', 'task-sheet');
 
   await page.getByRole('radio', { name: 'Client declined' }).click();
   await page.getByRole('button', { name: 'Mark as not done' }).click();
@@ -58,19 +56,16 @@ test('a visit from Today to its end', async ({ openPhone }) => {
 test('a day without visits', async ({ openPhone }) => {
   const { carer, visit } = await createVisitScenario(
     { scheduledStart: addHours(new Date(), 20) },
-    { name: 'Wilhelmina Featherstonehaugh-Cholmondeley' },
+    { name: LONG_NAME },
   );
   const phone = await openPhone();
   await phone.signIn(carer.email);
 
-  await expect(phone.page.getByText(/with Wilhelmina/)).toBeVisible();
-  await phone.capture('today-empty');
+  await captureWhenVisible(phone, /with Wilhelmina/, 'today-empty');
 
   await phone.goToRoute(`/visits/${visit.id}`);
-  await expect(phone.page.getByText("Not today's visit")).toBeVisible();
-  await phone.capture('tomorrow');
+  await captureWhenVisible(phone, "Not today's visit", 'tomorrow');
 
   await phone.goToRoute('/visits/unknown');
-  await expect(phone.page.getByText('This visit is not on your rota')).toBeVisible();
-  await phone.capture('unavailable');
+  await captureWhenVisible(phone, 'This visit is not on your rota', 'unavailable');
 });
