@@ -23,6 +23,7 @@ import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import type { OrgContext } from '../shared/context';
 import type { OrgDatabase } from '../shared/database';
 import { requireEntity } from '../shared/snapshots';
+import { readPreviousVisit } from '../visits/readPreviousVisit';
 
 /** Creates the timesheet line of a completed visit, and its review if it needs one. Idempotent. */
 export async function writeTimesheetLine(
@@ -83,8 +84,13 @@ async function readPaidTravel(
   const { previousVisitId, arrivedAt } = visit;
   if (!previousVisitId || !arrivedAt) return NO_TRAVEL;
 
-  const previousVisit = (await database.getCollection(VISITS).doc(previousVisitId).get()).data();
-  if (!previousVisit || !isValidPreviousVisit(previousVisit, visit, arrivedAt)) return NO_TRAVEL;
+  const reportedVisit = (await database.getCollection(VISITS).doc(previousVisitId).get()).data();
+  // An offline phone can report a visit whose start is later rejected.
+  const previousVisit =
+    reportedVisit && isValidPreviousVisit(reportedVisit, visit, arrivedAt)
+      ? reportedVisit
+      : await readPreviousVisit(database, visit, arrivedAt);
+  if (!previousVisit) return NO_TRAVEL;
 
   const clients = database.getCollection(CLIENTS);
   const [origin, destination] = await Promise.all([

@@ -1,17 +1,13 @@
-import { subDays } from 'date-fns';
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { STAFF } from '@/src/domain/staff/staff';
 import { toInstant } from '@/src/domain/time/zonedTime';
 import { getArrivalError, getDepartureError } from '@/src/domain/visit-records/attendanceTimes';
 import { getAttendanceRestriction } from '@/src/domain/visit-records/remedyRestrictions';
 import { RECORD_ATTENDANCE } from '@/src/domain/visit-records/visitRemedies';
-import { findPreviousVisit } from '@/src/domain/visits/previousVisit';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
 import { createManagerCallable } from '../shared/callable';
-import type { OrgDatabase } from '../shared/database';
-import { getEntities, requireEntity } from '../shared/snapshots';
+import { requireEntity } from '../shared/snapshots';
+import { readPreviousVisit } from '../visits/readPreviousVisit';
 import { assertNoFieldError, assertNoRestriction, hasFieldValues } from './remedyGuards';
 import { writeRemedy } from './writeRemedy';
 
@@ -40,12 +36,7 @@ export const recordAttendance = createManagerCallable(RECORD_ATTENDANCE, (input,
       getDepartureError(visit, { start: arrivedAt, end: departedAt }, now),
     );
 
-    const previousVisit = await readPreviousVisit(
-      transaction,
-      database,
-      { ...visit, ...attendance },
-      arrivedAt,
-    );
+    const previousVisit = await readPreviousVisit(database, { ...visit, ...attendance }, arrivedAt);
     await writeRemedy(transaction, context, {
       visit,
       changedFields: { ...attendance, previousVisitId: previousVisit?.id ?? null },
@@ -55,18 +46,3 @@ export const recordAttendance = createManagerCallable(RECORD_ATTENDANCE, (input,
     });
   });
 });
-
-async function readPreviousVisit(
-  transaction: Transaction,
-  database: OrgDatabase,
-  visit: Visit,
-  arrivedAt: Date,
-): Promise<Visit | undefined> {
-  const query = database
-    .getCollection(VISITS)
-    .where('carerId', '==', visit.carerId)
-    // The day before is included for an overnight visit.
-    .where('scheduledStart', '>=', subDays(visit.dayStart, 1))
-    .where('scheduledStart', '<', visit.dayEnd);
-  return findPreviousVisit(getEntities(await transaction.get(query)), visit, arrivedAt);
-}
