@@ -102,6 +102,17 @@ describe('Alerts', () => {
     expect(screen.getByRole('button', { name: 'Text manager' })).toBeOnTheScreen();
   });
 
+  it('keeps a warning about an unsent alert on the visit', async () => {
+    const { phone } = await openVisit('in_progress');
+    await act(() => phone.setAirplaneMode(true));
+    await sendFallAlert();
+    await screen.findByText('Queued – will send when online');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Offline · your alert hasn’t arrived yet')).toBeOnTheScreen();
+  });
+
   it('sends the reason and the position of a visit that cannot be started', async () => {
     const { agency, visit } = await openVisit('scheduled');
 
@@ -217,6 +228,16 @@ describe('Today', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText('On shift · sharing your location')).toBeOnTheScreen();
+  });
+
+  it('does not claim to share the location while offline', async () => {
+    const phone = await openCarerPhone();
+    await renderApp(phone);
+    await pressButton('Start shift');
+
+    await act(() => phone.setAirplaneMode(true));
+
+    expect(await screen.findByText('On shift · can’t send your location')).toBeOnTheScreen();
   });
 
   it('does not end a shift while its SOS is unacknowledged', async () => {

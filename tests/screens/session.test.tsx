@@ -90,7 +90,7 @@ describe('the sync notice', () => {
     expect(await screen.findByText('Offline · 1 update saved on this phone')).toBeOnTheScreen();
   });
 
-  it('says that a visit started offline was cancelled', async () => {
+  it('names a visit that was started offline and cancelled', async () => {
     const { agency, client, visit, phone } = await queueNoteOffline();
     await phone.getSession().sync.dispatchAction(buildStartRequest(visit, client));
     await agency.database.getCollection(VISITS).doc(visit.id).update({ status: 'cancelled' });
@@ -99,6 +99,7 @@ describe('the sync notice', () => {
     await renderApp(phone);
 
     expect(await screen.findByText('This visit was cancelled')).toBeOnTheScreen();
+    expect(screen.getByText(/^Margaret Ellis · Today/)).toBeOnTheScreen();
   });
 
   it('warns when the clock is over five minutes out', async () => {

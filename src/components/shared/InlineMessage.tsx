@@ -16,6 +16,8 @@ import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { Touchable } from './Touchable';
 
 interface InlineMessageProps {
+  /** Names what `message` is about. */
+  title?: string;
   message: string;
   tone?: Tone;
   icon?: IconName;
@@ -23,6 +25,7 @@ interface InlineMessageProps {
 }
 
 export function InlineMessage({
+  title,
   message,
   tone = 'neutral',
   icon = getToneIcon(tone),
@@ -35,19 +38,26 @@ export function InlineMessage({
     <Container style={[styles.container, { backgroundColor: tones[tone].tint }]}>
       <Row style={styles.message}>
         <Icon name={icon} size="small" tone={tone} />
-        <Text
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
-          variant="message"
-          tone={tone}
-        >
-          {message}
-        </Text>
+        <Column style={styles.text}>
+          {title !== undefined && (
+            <Text variant="message" tone={tone} style={styles.strongText}>
+              {title}
+            </Text>
+          )}
+          <Text
+            role={tone === 'danger' ? 'alert' : undefined}
+            aria-live="polite"
+            variant="message"
+            tone={tone}
+          >
+            {message}
+          </Text>
+        </Column>
         {tone === 'danger' && <ErrorAnnouncement message={message} />}
       </Row>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="message" tone={tone} align="right" style={styles.actionLabel}>
+          <Text variant="message" tone={tone} align="right" style={styles.strongText}>
             {action.label}
           </Text>
         </Touchable>
@@ -59,11 +69,12 @@ export function InlineMessage({
 const styles = StyleSheet.create({
   container: { paddingHorizontal: 14, borderRadius: radius.input },
   message: { flexGrow: 1, flexShrink: 1, gap: 10, paddingVertical: 11 },
+  text: { flexShrink: 1 },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingLeft: 10,
   },
-  actionLabel: { fontFamily: fontFamilies.extraBold },
+  strongText: { fontFamily: fontFamilies.extraBold },
 });

@@ -1,17 +1,12 @@
-import { compact } from 'es-toolkit/array/compact';
-
 import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { describeAction } from '@/src/domain/sync/describeAction';
-import { getActionVisitId, type PendingAction } from '@/src/domain/sync/pendingAction';
+import type { PendingAction } from '@/src/domain/sync/pendingAction';
 import { REJECTION_MESSAGES, type RejectionReason } from '@/src/domain/sync/rejection';
-import { formatRelativeDateTime } from '@/src/domain/time/format';
-import { useNow } from '@/src/hooks/useNow';
-import { useTimeZone } from '@/src/hooks/useProfile';
-import { useRecord } from '@/src/hooks/useRecords';
 
 import { IconCircle } from '../shared/IconCircle';
 import { ListItem } from '../shared/ListItem';
+import { useActionSubject } from './useActionSubject';
 
 interface ActionListItemProps {
   action: PendingAction;
@@ -21,9 +16,7 @@ interface ActionListItemProps {
 
 /** An unsent or rejected action, with its client, time and typed text. */
 export function ActionListItem({ action, reason }: ActionListItemProps) {
-  const visit = useRecord('visits', getActionVisitId(action));
-  const client = useRecord('clients', visit?.clientId);
-  const time = formatRelativeDateTime(action.createdAt, useNow(60_000), useTimeZone());
+  const subject = useActionSubject(action);
   const { title, detail } = describeAction(action);
 
   return (
@@ -43,7 +36,7 @@ export function ActionListItem({ action, reason }: ActionListItemProps) {
               {REJECTION_MESSAGES[reason]}
             </Text>
           )}
-          <Text variant="meta">{compact([client?.name, time]).join(' · ')}</Text>
+          <Text variant="meta">{subject}</Text>
           {detail !== null && (
             <Text variant="meta" color="text" selectable>
               {detail}

@@ -6,12 +6,13 @@ import { ListItem } from '@/src/components/shared/ListItem';
 import { formatCount } from '@/src/domain/text/format';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useProfile } from '@/src/hooks/useProfile';
-import { useUnsentUpdates } from '@/src/hooks/useSyncState';
+import { useSyncState, useUnsentUpdates } from '@/src/hooks/useSyncState';
 
 export function AccountLinks() {
   const externalApps = useExternalApps();
   const { onCallPhone } = useProfile().organisation;
   const unsentCount = useUnsentUpdates().length;
+  const rejectedCount = useSyncState((state) => state.rejectedActions.length);
 
   return (
     <ListCard>
@@ -22,13 +23,14 @@ export function AccountLinks() {
         onPress={() => router.push('/my-hours')}
       />
       <ListItem
-        leading={<IconCircle icon="arrows-rotate" tone={unsentCount > 0 ? 'warning' : 'info'} />}
-        title="Sync"
-        subtitle={
-          unsentCount > 0
-            ? `${formatCount(unsentCount, 'update')} waiting to send`
-            : 'Everything is sent'
+        leading={
+          <IconCircle
+            icon="arrows-rotate"
+            tone={unsentCount + rejectedCount > 0 ? 'warning' : 'info'}
+          />
         }
+        title="Sync"
+        subtitle={describeSyncStatus(unsentCount, rejectedCount)}
         onPress={() => router.push('/sync')}
       />
       <ListItem
@@ -45,4 +47,10 @@ export function AccountLinks() {
       />
     </ListCard>
   );
+}
+
+function describeSyncStatus(unsentCount: number, rejectedCount: number): string {
+  if (unsentCount > 0) return `${formatCount(unsentCount, 'update')} waiting to send`;
+  if (rejectedCount > 0) return `${formatCount(rejectedCount, 'update')} not accepted`;
+  return 'Everything is sent';
 }

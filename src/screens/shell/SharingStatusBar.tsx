@@ -1,8 +1,7 @@
 import type { LabeledAction } from '@/src/components/shared/Button';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
-import { useLocationUpdateStatus } from '@/src/hooks/useDuty';
 
-import { SHARING_LABELS } from './sharingLabels';
+import { useSharingStatus } from './useSharingStatus';
 
 interface SharingStatusBarProps {
   dutyLabel: string;
@@ -11,13 +10,12 @@ interface SharingStatusBarProps {
 
 /** Tells an on-duty user whether their position is being shared. */
 export function SharingStatusBar({ dutyLabel, action }: SharingStatusBarProps) {
-  const updateStatus = useLocationUpdateStatus();
-  const isLimited = updateStatus !== 'running' && updateStatus !== 'stopped';
+  const { label, tone } = useSharingStatus();
   return (
     <InlineMessage
-      tone={isLimited ? 'warning' : 'success'}
+      tone={tone}
       icon="location-dot"
-      message={`${dutyLabel} · ${SHARING_LABELS[updateStatus]}`}
+      message={`${dutyLabel} · ${label}`}
       action={action}
     />
   );

@@ -10,17 +10,16 @@ import { Text } from '@/src/design-system/Text';
 import { FIXED_CONTROL_MAX_FONT_SCALE, radius, spacing } from '@/src/design-system/tokens';
 import { formatDuration } from '@/src/domain/time/format';
 import { getElapsedMinutes, type Visit } from '@/src/domain/visits/visit';
-import { useLocationUpdateStatus } from '@/src/hooks/useDuty';
 import { useNow } from '@/src/hooks/useNow';
 import { useRecord } from '@/src/hooks/useRecords';
 
-import { SHARING_LABELS } from './sharingLabels';
+import { useSharingStatus } from './useSharingStatus';
 
 /** Leads back to the visit from any tab but Today. SOS stays in the title bar. */
 export function VisitInProgressBar({ visit }: { visit: Visit }) {
   const clientName = useRecord('clients', visit.clientId)?.name ?? 'Visit';
   const elapsedTime = formatDuration(getElapsedMinutes(visit, useNow()));
-  const sharingLabel = upperFirst(SHARING_LABELS[useLocationUpdateStatus()]);
+  const sharingLabel = upperFirst(useSharingStatus().label);
 
   return (
     <Touchable

@@ -1,0 +1,44 @@
+import { isClockWrong } from '@/src/domain/sync/clockOffset';
+import { REJECTION_MESSAGES, type RejectedAction } from '@/src/domain/sync/rejection';
+import { useSyncState } from '@/src/hooks/useSyncState';
+
+import { InlineMessage } from '../shared/InlineMessage';
+import { useActionSubject } from './useActionSubject';
+import { VIEW_SYNC_ACTION } from './viewSyncAction';
+
+/** Reports the most serious of a rejected update, a damaged update and a wrong clock. */
+export function ProblemNotice() {
+  const rejection = useSyncState((state) => state.rejectedActions[0]);
+  const hasUnreadableAction = useSyncState((state) => state.unreadableActionCount > 0);
+  const hasWrongClock = useSyncState((state) => isClockWrong(state.clockOffsetMs));
+
+  if (rejection) return <RejectionNotice {...rejection} />;
+  if (hasUnreadableAction) {
+    return (
+      <InlineMessage tone="danger" message="A saved update is damaged" action={VIEW_SYNC_ACTION} />
+    );
+  }
+  if (hasWrongClock) {
+    return (
+      <InlineMessage
+        tone="warning"
+        icon="clock"
+        message="This phone’s clock is wrong"
+        action={VIEW_SYNC_ACTION}
+      />
+    );
+  }
+  return null;
+}
+
+/** The title names the visit, because this notice also appears on the screens of other visits. */
+function RejectionNotice({ action, reason }: RejectedAction) {
+  return (
+    <InlineMessage
+      tone="danger"
+      title={useActionSubject(action)}
+      message={REJECTION_MESSAGES[reason]}
+      action={VIEW_SYNC_ACTION}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const VIEW_SYNC_ACTION = { label: 'View', onPress: () => router.push('/sync') };
