@@ -19,6 +19,7 @@ import {
   deriveClientFields,
   type Client,
 } from './client';
+import { normalisePostcode } from './formatClient';
 
 export const MAX_CONTACT_COUNT = 10;
 export const MAX_WARNING_COUNT = 20;
@@ -45,7 +46,10 @@ const warningDetailsSchema = clientWarningSchema
 export const clientDetailsSchema = z.object({
   id: idSchema,
   name: createRequiredTextSchema(80, 'Enter their full name'),
-  address: createRequiredTextSchema(MAX_ADDRESS_LENGTH, 'Enter their address and postcode'),
+  address: createRequiredTextSchema(
+    MAX_ADDRESS_LENGTH,
+    'Enter their address and postcode',
+  ).transform(normalisePostcode),
   geofenceMeters: createIntegerSchema(50, 1000, GEOFENCE_MESSAGE).default(DEFAULT_GEOFENCE_METERS),
   preferredName: createOptionalTextSchema(80),
   dateOfBirth: defaultToNull(localDateSchema),

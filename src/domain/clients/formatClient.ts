@@ -5,10 +5,19 @@ import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { LocalDate } from '../schema/fields';
 import type { Client, ClientWarning } from './client';
 
+const TRAILING_POSTCODE_PATTERN = /\b([a-z]{1,2}\d[a-z\d]?)\s*(\d[a-z]{2})$/i;
+
 /** Splits `address` at its first comma or line break. */
 export function splitAddress(address: string): { street: string; locality: string } {
   const [street = '', ...otherLines] = address.split(/\s*[,\n]\s*/);
   return { street, locality: otherLines.join(', ') };
+}
+
+/** Rewrites the postcode that ends `address` in its standard form: "ls82pq" gives "LS8 2PQ". */
+export function normalisePostcode(address: string): string {
+  return address.replace(TRAILING_POSTCODE_PATTERN, (_, outcode: string, incode: string) =>
+    `${outcode} ${incode}`.toUpperCase(),
+  );
 }
 
 /** Puts a no-break space in the postcode of `address`, so that it stays on one line. */

@@ -12,6 +12,14 @@ describe('clientDetailsSchema', () => {
     expect(clientDetailsSchema.parse(REQUIRED_FIELDS).geofenceMeters).toBe(150);
   });
 
+  it.each([
+    ['14 Alder Grove, Leeds ls82pq', '14 Alder Grove, Leeds LS8 2PQ'],
+    ['1 Moor Road,sw1a  1aa ', '1 Moor Road,SW1A 1AA'],
+    ['Flat n1 2nd floor, Otley', 'Flat n1 2nd floor, Otley'],
+  ])('stores the address "%s" as "%s"', (address, expected) => {
+    expect(clientDetailsSchema.parse({ ...REQUIRED_FIELDS, address }).address).toBe(expected);
+  });
+
   it('reads a typed geofence', () => {
     const details = clientDetailsSchema.parse({ ...REQUIRED_FIELDS, geofenceMeters: ' 400 ' });
 
