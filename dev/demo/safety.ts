@@ -99,12 +99,15 @@ function buildPositions({ staff, clients, now }: DemoAgency): LatestPosition[] {
   );
 }
 
-function buildUnresolvedAlert({ staff, clients, now }: DemoAgency, visit: Visit): Alert | null {
+function buildUnresolvedAlert(
+  { organisation, staff, clients, now }: DemoAgency,
+  visit: Visit,
+): Alert | null {
   const subject = { visitId: visit.id, clientId: visit.clientId, raisedBy: visit.carerId };
 
   if (visit.status === 'missed') {
     return {
-      ...createServerAlert('visit_missed', visit, visit.scheduledEnd),
+      ...createServerAlert('visit_missed', visit, visit.scheduledEnd, organisation.timeZone),
       status: 'acknowledged',
       ackBy: staff.helen.id,
       ackAt: addMinutes(visit.scheduledEnd, 3),

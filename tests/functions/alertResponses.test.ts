@@ -172,6 +172,23 @@ describe('moveClientPin', () => {
     expect(await readAlert(agency, alert.id)).toMatchObject({ status: 'resolved' });
   });
 
+  it('moves the pin after another remedy has resolved the alert', async () => {
+    const { alert, readClient } = await addWrongPinAlert({ status: 'resolved' });
+
+    await manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
+
+    expect(await readClient()).toMatchObject({ lat: 60, lng: -1.2 });
+  });
+
+  it('keeps the resolutionNote of a resolved alert', async () => {
+    const resolutionNote = 'Attendance was recorded';
+    const { alert } = await addWrongPinAlert({ status: 'resolved', resolutionNote });
+
+    await manager.callFunction(MOVE_CLIENT_PIN, { alertId: alert.id });
+
+    expect(await readAlert(agency, alert.id)).toMatchObject({ resolutionNote });
+  });
+
   it('refuses an inaccurate position', async () => {
     const { alert } = await addWrongPinAlert({ position: { ...DOOR_POSITION, accuracyM: 400 } });
 

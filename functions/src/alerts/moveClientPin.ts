@@ -17,9 +17,6 @@ export const moveClientPin = createManagerCallable(MOVE_CLIENT_PIN, ({ alertId }
 
   return database.firestore.runTransaction(async (transaction) => {
     const alert = requireEntity(await transaction.get(database.getCollection(ALERTS).doc(alertId)));
-    const isRepeatedRequest = alert.resolutionNote === RESOLUTION_NOTE;
-    if (isRepeatedRequest) return;
-
     const restriction = getPinMoveRestriction(alert);
     if (restriction || !alert.position || !alert.clientId) {
       throw createRefusal('failed-precondition', `Alert ${alertId} cannot move a client's pin`, {
@@ -30,6 +27,10 @@ export const moveClientPin = createManagerCallable(MOVE_CLIENT_PIN, ({ alertId }
     const clientRef = database.getCollection(CLIENTS).doc(alert.clientId);
     const client = requireEntity(await transaction.get(clientRef));
     const { lat, lng } = alert.position;
+    const isRepeatedRequest =
+      client.lat === lat && client.lng === lng && alert.status === 'resolved';
+    if (isRepeatedRequest) return;
+
     transaction.update(clientRef, {
       lat,
       lng,
@@ -37,7 +38,7 @@ export const moveClientPin = createManagerCallable(MOVE_CLIENT_PIN, ({ alertId }
       ...deriveClientFields({ name: client.name, lat }),
       ...getNextRevision(client, managerId),
     });
-    writeResolution(transaction, context, alert, RESOLUTION_NOTE);
+    if (alert.status !== 'resolved') writeResolution(transaction, context, alert, RESOLUTION_NOTE);
     writeAuditEvent(transaction, context, {
       category: 'clients',
       summary: 'Moved a client’s map pin',

@@ -14,7 +14,11 @@ import { writeAlertIfAbsent } from './writeAlertIfAbsent';
 /** A carer has one visit in progress, so this exceeds the staff of the largest agency. */
 const MAX_VISITS_IN_PROGRESS = 1000;
 
-export async function raiseOverdueAlerts({ database, now }: OrgContext): Promise<void> {
+export async function raiseOverdueAlerts({
+  database,
+  organisation,
+  now,
+}: OrgContext): Promise<void> {
   const candidates = await database
     .getCollection(VISITS)
     .where('status', '==', 'in_progress')
@@ -32,7 +36,7 @@ export async function raiseOverdueAlerts({ database, now }: OrgContext): Promise
       await writeAlertIfAbsent(
         transaction,
         database,
-        createServerAlert('carer_overdue', visit, now),
+        createServerAlert('carer_overdue', visit, now, organisation.timeZone),
       );
     });
   });

@@ -9,7 +9,10 @@ import { writeAlertIfAbsent } from './writeAlertIfAbsent';
  * Reads the visit again in a transaction, so a start that arrived after the query is never
  * overwritten. `revision` is unchanged, because this is not an edit that a form conflicts with.
  */
-export function updateVisitStatus({ database, now }: OrgContext, visitId: string): Promise<void> {
+export function updateVisitStatus(
+  { database, organisation, now }: OrgContext,
+  visitId: string,
+): Promise<void> {
   const visitRef = database.getCollection(VISITS).doc(visitId);
 
   return database.firestore.runTransaction(async (transaction) => {
@@ -22,7 +25,7 @@ export function updateVisitStatus({ database, now }: OrgContext, visitId: string
       await writeAlertIfAbsent(
         transaction,
         database,
-        createServerAlert('visit_missed', visit, now),
+        createServerAlert('visit_missed', visit, now, organisation.timeZone),
       );
     }
     transaction.update(visitRef, { status });

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 
+import { CANNOT_START_REASON_LABELS, type Alert } from '@/src/domain/alerts/alert';
 import { toLocalDate, toLocalTime } from '@/src/domain/time/zonedTime';
 import { getExpectedDeparture } from '@/src/domain/visit-records/attendanceTimes';
 import { RECORD_ATTENDANCE } from '@/src/domain/visit-records/visitRemedies';
@@ -19,18 +20,21 @@ import { DateTimeRow } from './DateTimeRow';
 
 interface RecordAttendanceSheetProps {
   visit: Visit;
-  initialArrival?: Date;
+  /** Prefills the arrival and the reason. */
+  cannotStartAlert?: Alert;
   onClose: () => void;
 }
 
 export function RecordAttendanceSheet({
   visit,
-  initialArrival = visit.scheduledStart,
+  cannotStartAlert,
   onClose,
 }: RecordAttendanceSheetProps) {
   const timeZone = useTimeZone();
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(RECORD_ATTENDANCE);
+  const reportedReason = cannotStartAlert?.cannotStartReason;
+  const initialArrival = cannotStartAlert?.createdAt ?? visit.scheduledStart;
   const initialDeparture = getExpectedDeparture(visit, initialArrival);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: createSchemaResolver(RECORD_ATTENDANCE.inputSchema),
@@ -41,7 +45,7 @@ export function RecordAttendanceSheet({
       arrivalTime: toLocalTime(initialArrival, timeZone),
       departureDate: toLocalDate(initialDeparture, timeZone),
       departureTime: toLocalTime(initialDeparture, timeZone),
-      reason: '',
+      reason: reportedReason ? CANNOT_START_REASON_LABELS[reportedReason] : '',
     },
   });
 

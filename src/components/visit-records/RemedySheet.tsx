@@ -1,3 +1,4 @@
+import type { Alert } from '@/src/domain/alerts/alert';
 import type { Remedy } from '@/src/domain/visit-records/recordActions';
 import type { Visit } from '@/src/domain/visits/visit';
 
@@ -9,17 +10,16 @@ import { RecordAttendanceSheet } from './RecordAttendanceSheet';
 interface RemedySheetProps {
   remedy: Remedy;
   visit: Visit;
-  /** When the carer reported being at the door, if they did. */
-  reportedArrival?: Date;
+  cannotStartAlert?: Alert;
   onClose: () => void;
 }
 
-export function RemedySheet({ remedy, reportedArrival, ...sheetProps }: RemedySheetProps) {
+export function RemedySheet({ remedy, cannotStartAlert, ...sheetProps }: RemedySheetProps) {
   switch (remedy) {
     case 'rebook':
       return <RebookVisitSheet {...sheetProps} />;
     case 'recordAttendance':
-      return <RecordAttendanceSheet initialArrival={reportedArrival} {...sheetProps} />;
+      return <RecordAttendanceSheet cannotStartAlert={cannotStartAlert} {...sheetProps} />;
     case 'close':
       return <CloseVisitSheet {...sheetProps} />;
     case 'cancel':

@@ -1,3 +1,5 @@
+import { formatShortDay, formatTimeRange } from '../time/format';
+import { toLocalDate } from '../time/zonedTime';
 import { getElapsedMinutes, getPlannedMinutes, type Visit } from '../visits/visit';
 import { alertSchema, type Alert } from './alert';
 
@@ -16,7 +18,10 @@ export function createServerAlert(
   category: 'visit_missed' | 'carer_overdue',
   visit: Visit,
   now: Date,
+  timeZone: string,
 ): Alert {
+  const day = formatShortDay(toLocalDate(visit.scheduledStart, timeZone));
+  const times = formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone);
   return alertSchema.parse({
     id: `${category}-${visit.id}`,
     category,
@@ -24,7 +29,7 @@ export function createServerAlert(
     clientId: visit.clientId,
     carerId: visit.carerId,
     raisedBy: null,
-    description: '',
+    description: `Planned for ${day}, ${times}.`,
     cannotStartReason: null,
     position: null,
     batteryPercent: null,

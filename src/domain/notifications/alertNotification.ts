@@ -28,7 +28,9 @@ function getNotificationText(category: AlertCategory, carerName: string | null):
     case 'visit_missed':
       return {
         title: 'A visit was missed',
-        body: carerName ? `${carerName} did not start it.` : 'No carer was assigned to it.',
+        body: carerName
+          ? `${carerName} did not check in, or has no signal.`
+          : 'No carer was assigned to it.',
       };
     case 'carer_overdue':
       return { title: `${name} is overdue`, body: 'Their visit has not ended. Check on them.' };

@@ -18,13 +18,11 @@ const MAX_PIN_POSITION_AGE_MINUTES = 2;
 
 export function getPinMoveRestriction({
   category,
-  status,
   position,
   createdAt,
   receivedAt,
 }: Alert): string | null {
   if (category !== 'cannot_start') return 'This alert is not about starting a visit';
-  if (status === 'resolved') return 'This alert has already been resolved';
   if (!position) return 'The carer’s phone sent no position';
   if (position.accuracyM > MAX_FIX_ACCURACY_METERS) {
     return `The carer’s position is only accurate to ${formatMeters(position.accuracyM)}`;

@@ -4,6 +4,7 @@ import { ListCard } from '@/src/components/shared/ListCard';
 import { RemedySheet } from '@/src/components/visit-records/RemedySheet';
 import type { Alert } from '@/src/domain/alerts/alert';
 import type { Client } from '@/src/domain/clients/client';
+import { getDistanceMeters } from '@/src/domain/geo/coordinates';
 import type { Remedy } from '@/src/domain/visit-records/recordActions';
 import {
   getAttendanceRestriction,
@@ -26,6 +27,10 @@ export function AlertRemedies({ alert, visit, client, now }: AlertRemediesProps)
   const [remedy, setRemedy] = useState<Remedy | null>(null);
   const isCannotStart = alert.category === 'cannot_start';
   const isAboutStart = isCannotStart || alert.category === 'visit_missed';
+  const isPinStillWrong =
+    alert.cannotStartReason === 'pin_wrong' &&
+    alert.position !== null &&
+    getDistanceMeters(client, alert.position) > client.geofenceMeters;
 
   return (
     <>
@@ -61,11 +66,16 @@ export function AlertRemedies({ alert, visit, client, now }: AlertRemediesProps)
           )}
         </ListCard>
       )}
+      {alert.status === 'resolved' && isPinStillWrong && (
+        <ListCard>
+          <MovePinListItem alert={alert} client={client} />
+        </ListCard>
+      )}
       {remedy && (
         <RemedySheet
           remedy={remedy}
           visit={visit}
-          reportedArrival={isCannotStart ? alert.createdAt : undefined}
+          cannotStartAlert={isCannotStart ? alert : undefined}
           onClose={() => setRemedy(null)}
         />
       )}

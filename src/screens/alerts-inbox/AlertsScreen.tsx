@@ -9,9 +9,10 @@ import { Screen } from '@/src/components/shared/Screen';
 import { SegmentedControl } from '@/src/components/shared/SegmentedControl';
 import { useSession } from '@/src/context/SessionContext';
 import { ALERT_STATUS_LABELS, alertSchema, type Alert } from '@/src/domain/alerts/alert';
+import { MAX_ALERT_COUNT, useAlertCount } from '@/src/hooks/useAlertCount';
 import { useNow } from '@/src/hooks/useNow';
-import { MAX_OPEN_ALERT_COUNT, useOpenAlertCount } from '@/src/hooks/useOpenAlertCount';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
+import { useIsOnline } from '@/src/hooks/useSyncState';
 import { useUnresolvedSosAlerts } from '@/src/hooks/useUnresolvedSosAlerts';
 import { buildAlertsQuery } from '@/src/services/firestore/queries/alerts';
 
@@ -37,12 +38,21 @@ const EMPTY_STATES: Record<Alert['status'], ComponentProps<typeof EmptyState>> =
   },
 };
 
+const OFFLINE_STATE: ComponentProps<typeof EmptyState> = {
+  icon: 'cloud',
+  tone: 'warning',
+  title: 'Alerts can’t reach you',
+  message: 'Any that are raised now will appear when you are back online.',
+};
+
 export function AlertsScreen() {
   const { database } = useSession();
   const now = useNow();
   const [status, setStatus] = useState<Alert['status']>('open');
   const [alertToResolve, setAlertToResolve] = useState<Alert | null>(null);
-  const openCount = useOpenAlertCount();
+  const isOnline = useIsOnline();
+  const openCount = useAlertCount('open');
+  const acknowledgedCount = useAlertCount('acknowledged');
   const sosQuery = useUnresolvedSosAlerts();
   const alertsQuery = usePagedQuery(buildAlertsQuery(database, status));
 
@@ -58,7 +68,7 @@ export function AlertsScreen() {
     value,
     label:
       value === 'open' && openCount > 0
-        ? `Open (${formatOpenCount(openCount)})`
+        ? `Open (${formatAlertCount(openCount)})`
         : ALERT_STATUS_LABELS[value],
   }));
 
@@ -67,7 +77,9 @@ export function AlertsScreen() {
       isTabRoot
       isScrollable={false}
       title="Alerts"
-      subtitle={sosQuery.data && formatSubtitle(openCount)}
+      subtitle={
+        isOnline && sosQuery.data ? formatSubtitle(openCount, acknowledgedCount) : undefined
+      }
     >
       <SegmentedControl aria-label="Status" options={options} value={status} onChange={setStatus} />
       <SosBanner sosAlerts={otherSosAlerts} now={now} />
@@ -77,7 +89,7 @@ export function AlertsScreen() {
           key={listedSosAlerts[0]?.id}
           alerts={alerts}
           now={now}
-          emptyState={<EmptyState {...EMPTY_STATES[status]} />}
+          emptyState={<EmptyState {...(isOnline ? EMPTY_STATES[status] : OFFLINE_STATE)} />}
           isLoadingMore={alertsQuery.isLoadingMore}
           onEndReached={alertsQuery.loadMore}
           onResolve={setAlertToResolve}
@@ -92,11 +104,15 @@ export function AlertsScreen() {
   );
 }
 
-function formatOpenCount(openCount: number): string {
-  return openCount < MAX_OPEN_ALERT_COUNT ? String(openCount) : `${openCount - 1}+`;
+function formatAlertCount(count: number): string {
+  return count < MAX_ALERT_COUNT ? String(count) : `${count - 1}+`;
 }
 
-function formatSubtitle(openCount: number): string {
-  if (openCount === 0) return 'Nothing needs a response';
-  return `${formatOpenCount(openCount)} ${openCount === 1 ? 'needs' : 'need'} a response`;
+function formatSubtitle(openCount: number, acknowledgedCount: number): string {
+  if (openCount > 0) {
+    return `${formatAlertCount(openCount)} ${openCount === 1 ? 'needs' : 'need'} a response`;
+  }
+  if (acknowledgedCount > 0)
+    return `${formatAlertCount(acknowledgedCount)} acknowledged, still to resolve`;
+  return 'Nothing needs a response';
 }

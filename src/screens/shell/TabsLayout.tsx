@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar, type TabDefinition } from '@/src/components/navigation/TabBar';
-import { useOpenAlertCount } from '@/src/hooks/useOpenAlertCount';
+import { useAlertCount } from '@/src/hooks/useAlertCount';
 import { useIsManager } from '@/src/hooks/useProfile';
 import { useUnreadMessageCount } from '@/src/hooks/useUnreadMessageCount';
 
@@ -11,7 +11,7 @@ import { TabAccessory } from './TabAccessory';
 export function TabsLayout() {
   const isManager = useIsManager();
   const unreadMessageCount = useUnreadMessageCount();
-  const openAlertCount = useOpenAlertCount();
+  const openAlertCount = useAlertCount('open');
 
   const messagesTab = {
     name: 'messages',

@@ -13,7 +13,6 @@ describe('getPinMoveRestriction', () => {
   it.each<[string | null, Partial<Alert>]>([
     [null, {}],
     ['This alert is not about starting a visit', { category: 'sos' }],
-    ['This alert has already been resolved', { status: 'resolved' }],
     ['The carer’s phone sent no position', { position: null }],
     [
       'The carer’s position is only accurate to 101 m',
