@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes, subHours, subMinutes } from 'date-fns';
 import { range } from 'es-toolkit';
 
-import { writeEntities } from '@/dev/fixtures/agency';
+import { createAgency, writeEntities } from '@/dev/fixtures/agency';
 import { buildAlert } from '@/dev/fixtures/safetyBuilders';
 import {
   addAlert,
@@ -35,6 +35,14 @@ describe('Live board', () => {
     expect(await screen.findByRole('button', { name: /Margaret Ellis/ })).toHaveTextContent(
       /Amy Khan.*min late/,
     );
+  });
+
+  it('leads the manager of a new agency to the set-up checklist', async () => {
+    await launchAppAs((await createAgency()).manager);
+
+    await pressButton('Start setting up');
+
+    expect(await screen.findByText('Set up your agency')).toBeOnTheScreen();
   });
 
   it('counts a visit as late when the clock passes the threshold', async () => {
@@ -119,6 +127,24 @@ describe('Alerts inbox', () => {
     await pressControl('radio', 'Acknowledged');
 
     expect(await screen.findByText('Acknowledged by Priya Shah')).toBeOnTheScreen();
+  });
+
+  it('counts the acknowledged alerts when none is open', async () => {
+    const { agency, carer } = await createVisitScenario();
+    await addAlert(agency, { raisedBy: carer.id, status: 'acknowledged' });
+
+    await launchAppAs(agency.manager, '/alerts');
+
+    expect(await screen.findByText('1 acknowledged, still to resolve')).toBeOnTheScreen();
+  });
+
+  it('does not report an empty inbox while offline', async () => {
+    const phone = await launchAppAs((await createAgency()).manager, '/alerts');
+    await screen.findByText('No open alerts');
+
+    phone.setAirplaneMode(true);
+
+    expect(await screen.findByText('Alerts can’t reach you')).toBeOnTheScreen();
   });
 
   it('resolves an alert with a note', async () => {

@@ -1,17 +1,13 @@
 import { router } from 'expo-router';
 
+import { MissingPinCountNotice } from '@/src/components/clients/MissingPinCountNotice';
 import { Avatar } from '@/src/components/shared/Avatar';
-import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { MenuGrid } from '@/src/components/shared/MenuGrid';
 import { MenuTile } from '@/src/components/shared/MenuTile';
 import { Screen } from '@/src/components/shared/Screen';
 import { Touchable } from '@/src/components/shared/Touchable';
-import { useSession } from '@/src/context/SessionContext';
 import { spacing } from '@/src/design-system/tokens';
-import { formatCount } from '@/src/domain/text/format';
-import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useProfile } from '@/src/hooks/useProfile';
-import { buildClientListQuery } from '@/src/services/firestore/queries/admin';
 
 import { SetupChecklist } from './SetupChecklist';
 
@@ -46,28 +42,12 @@ export function AdminScreen() {
       }
     >
       <SetupChecklist />
-      <MissingPinNotice />
+      <MissingPinCountNotice />
       <MenuGrid>
         {TILES.map(({ route, ...appearance }) => (
           <MenuTile key={route} {...appearance} onPress={() => router.push(route)} />
         ))}
       </MenuGrid>
     </Screen>
-  );
-}
-
-function MissingPinNotice() {
-  const { database } = useSession();
-  const { data: clients, hasMore } = usePagedQuery(buildClientListQuery(database, 'needs_pin'));
-  if (!clients?.length) return null;
-
-  const subject = formatCount(clients.length, 'client needs', 'clients need');
-  return (
-    <InlineMessage
-      tone="warning"
-      icon="location-dot"
-      message={`${hasMore ? 'At least ' : ''}${subject} a map pin`}
-      action={{ label: 'Review', onPress: () => router.push('/clients?filter=needs_pin') }}
-    />
   );
 }

@@ -18,9 +18,8 @@ import {
   toMph,
 } from '@/src/domain/organisation/settings';
 import { VISITS } from '@/src/domain/visits/visit';
+import { useHasRecords } from '@/src/hooks/useHasRecords';
 import { useProfile } from '@/src/hooks/useProfile';
-
-import { useHasRecords } from './useHasRecords';
 
 export function SettingsScreen() {
   const { organisation } = useProfile();

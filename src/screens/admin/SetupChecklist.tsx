@@ -9,10 +9,9 @@ import { Column } from '@/src/design-system/layout';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { CLIENTS } from '@/src/domain/clients/client';
 import { VISITS } from '@/src/domain/visits/visit';
+import { useHasRecords } from '@/src/hooks/useHasRecords';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useRecords } from '@/src/hooks/useRecords';
-
-import { useHasRecords } from './useHasRecords';
 
 interface SetupStep {
   title: string;

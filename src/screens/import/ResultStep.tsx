@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { MissingPinCountNotice } from '@/src/components/clients/MissingPinCountNotice';
 import { Button, type LabeledAction } from '@/src/components/shared/Button';
 import { Card } from '@/src/components/shared/Card';
 import { CardList } from '@/src/components/shared/CardList';
@@ -39,6 +40,7 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
   const { screenTitle, formatRecordCount } = IMPORT_APPEARANCES[kind];
   const invalidRows = selectRows(preview, 'invalid');
   const skippedCount = preview.rows.length - invalidRows.length - savedRecords.length;
+  const hasMissingPins = savedRecords.some(isPinNeeded);
 
   const summary = (
     <>
@@ -57,10 +59,13 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
         <InlineMessage icon="forward" message={`${formatCount(skippedCount, 'row')} skipped`} />
       )}
       {invalidRows.length > 0 && (
-        <InlineMessage
-          tone="warning"
-          message={`${formatCount(invalidRows.length, 'row')} left out. Fix the file and import it again: nothing is added twice.`}
-        />
+        <>
+          {hasMissingPins && <MissingPinCountNotice />}{' '}
+          <InlineMessage
+            tone="warning"
+            message={`${formatCount(invalidRows.length, 'row')} left out. Fix the file and import it again: nothing is added twice.`}
+          />
+        </>
       )}
     </>
   );
@@ -72,7 +77,7 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
       isScrollable={false}
       footer={<Button {...NEXT_ACTIONS[kind]} />}
     >
-      {savedRecords.some(isPinNeeded) ? (
+      {hasMissingPins && invalidRows.length === 0 ? (
         <MissingPinList header={summary} />
       ) : (
         <CardList

@@ -1,46 +1,20 @@
 import { compact } from 'es-toolkit/array/compact';
 import { unionBy } from 'es-toolkit/array/unionBy';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { CardList } from '@/src/components/shared/CardList';
-import { EmptyState } from '@/src/components/shared/EmptyState';
 import { useSession } from '@/src/context/SessionContext';
 import type { ActiveCarer } from '@/src/domain/live-board/activeCarers';
 import type { BoardTab, UnfinishedVisits } from '@/src/domain/live-board/boardVisits';
 import type { Visit } from '@/src/domain/visits/visit';
-import { LATE_THRESHOLD_MINUTES } from '@/src/domain/visits/visitStatus';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { buildCompletedVisitsQuery } from '@/src/services/firestore/queries/liveBoard';
 
+import { BoardEmptyState } from './BoardEmptyState';
 import { BoardVisitItem } from './BoardVisitItem';
 import { CarerListItem } from './CarerListItem';
 import { useDayStart } from './useDayStart';
-
-const EMPTY_STATES: Record<BoardTab, ComponentProps<typeof EmptyState>> = {
-  in_progress: {
-    icon: 'house',
-    title: 'No visits in progress',
-    message: 'A visit appears here when its carer starts it.',
-  },
-  late: {
-    icon: 'clock',
-    tone: 'success',
-    title: 'Nobody is late',
-    message: `A visit is late if it has not started ${LATE_THRESHOLD_MINUTES} minutes after its planned time.`,
-  },
-  missed: {
-    icon: 'calendar-check',
-    tone: 'success',
-    title: 'No missed visits today',
-    message: 'A visit is missed if it has not started by its planned end.',
-  },
-  completed: {
-    icon: 'flag-checkered',
-    title: 'None completed yet',
-    message: 'Today’s visits appear here as carers end them.',
-  },
-};
 
 interface BoardListProps {
   tab: BoardTab;
@@ -90,11 +64,7 @@ export function BoardList({
       getKey={(visit) => visit.id}
       renderItem={renderVisit}
       emptyState={
-        visits ? (
-          <EmptyState {...EMPTY_STATES[tab]} />
-        ) : (
-          <QueryPlaceholder queries={[completedQuery]} />
-        )
+        visits ? <BoardEmptyState tab={tab} /> : <QueryPlaceholder queries={[completedQuery]} />
       }
       isLoadingMore={completedQuery.isLoadingMore}
       onEndReached={completedQuery.loadMore}

@@ -1,7 +1,8 @@
 import { useSession } from '@/src/context/SessionContext';
 import type { CollectionDefinition } from '@/src/domain/schema/collection';
-import { useLiveQuery } from '@/src/hooks/useLiveQuery';
 import { buildExistenceQuery } from '@/src/services/firestore/queries/admin';
+
+import { useLiveQuery } from './useLiveQuery';
 
 /** Returns whether `collection` holds any document, or undefined until the server answers. */
 export function useHasRecords<Entity>(
