@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 
 export interface SosTrigger {
   startCountdown: () => void;
@@ -6,3 +6,7 @@ export interface SosTrigger {
 
 /** Null while SOS is unavailable, that is, outside a visit or a shift. */
 export const SosContext = createContext<SosTrigger | null>(null);
+
+export function useHasSosButton(): boolean {
+  return use(SosContext) !== null;
+}

@@ -24,10 +24,12 @@ interface MultipleChoice<Value> {
 
 type ChoiceChipsProps<Value extends OptionValue> = FieldProps & {
   options: readonly Option<Value>[];
+  /** Stretches the chips to fill rows of up to four. */
+  isGrid?: boolean;
 } & (SingleChoice<Value> | MultipleChoice<Value>);
 
 export function ChoiceChips<Value extends OptionValue>(props: ChoiceChipsProps<Value>) {
-  const { label, isLabelHidden, hint, error, options, isMultiple } = props;
+  const { label, isLabelHidden, hint, error, options, isMultiple, isGrid } = props;
   const styles = useStyles();
 
   function selectValue(value: Value) {
@@ -50,7 +52,7 @@ export function ChoiceChips<Value extends OptionValue>(props: ChoiceChipsProps<V
               role={isMultiple ? 'checkbox' : 'radio'}
               aria-checked={isSelected}
               onPress={() => selectValue(option.value)}
-              style={[styles.chip, isSelected && styles.selected]}
+              style={[styles.chip, isGrid && styles.gridChip, isSelected && styles.selected]}
             >
               <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
                 {option.label}
@@ -78,5 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  gridChip: { flexGrow: 1, minWidth: '21%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useHasSosButton } from '@/src/context/SosContext';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { formatPeriod, formatPeriodWithYear, type Period } from '@/src/domain/pay/period';
 
@@ -30,8 +31,12 @@ export function PeriodScreen({
 }: PeriodScreenProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isLargeText = useIsLargeText();
+  const hasSosButton = useHasSosButton();
   const isStacked =
-    useWindowDimensions().width < MIN_INLINE_WINDOW_WIDTH || isLargeText || hasLongTitle;
+    useWindowDimensions().width < MIN_INLINE_WINDOW_WIDTH ||
+    isLargeText ||
+    hasLongTitle ||
+    hasSosButton;
   const buttonName = `Change dates, ${formatPeriod(period)}`;
   const openSheet = () => setIsSheetOpen(true);
 

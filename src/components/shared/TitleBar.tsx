@@ -1,7 +1,7 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SosContext } from '@/src/context/SosContext';
+import { useHasSosButton } from '@/src/context/SosContext';
 import { FittedText } from '@/src/design-system/FittedText';
 import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { Column, Row } from '@/src/design-system/layout';
@@ -33,7 +33,7 @@ export function TitleBar({
   leading,
   actions,
 }: TitleBarProps) {
-  const hasSosButton = use(SosContext) !== null;
+  const hasSosButton = useHasSosButton();
   const isNarrow = useIsNarrowLayout();
   const isSubtitleStacked =
     (hasSosButton && Boolean(actions)) || (isNarrow && maxTitleLineCount === 1);

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { use } from 'react';
 
 import { Button } from '@/src/components/shared/Button';
 import { IconButton } from '@/src/components/shared/IconButton';
-import { SosContext } from '@/src/context/SosContext';
+import { useHasSosButton } from '@/src/context/SosContext';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 
 const ACTION = { label: 'My visits', onPress: () => router.push('/today') };
@@ -11,7 +10,7 @@ const ACTION = { label: 'My visits', onPress: () => router.push('/today') };
 /** Shrinks to an icon when large text or the SOS button would leave no room for the title. */
 export function MyVisitsButton() {
   const isLargeText = useIsLargeText();
-  const hasSosButton = use(SosContext) !== null;
+  const hasSosButton = useHasSosButton();
   if (isLargeText || hasSosButton) return <IconButton icon="house-user" {...ACTION} />;
   return <Button isCompact variant="secondary" {...ACTION} />;
 }

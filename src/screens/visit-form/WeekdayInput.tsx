@@ -23,6 +23,7 @@ export function WeekdayInput({ value, onChange, error }: WeekdayInputProps) {
   return (
     <ChoiceChips
       isMultiple
+      isGrid
       label="Days"
       options={[...WEEKDAY_OPTIONS, { value: EVERY_DAY, label: 'Every day' }]}
       value={isEveryDay ? [...value, EVERY_DAY] : value}

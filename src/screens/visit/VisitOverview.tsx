@@ -1,11 +1,9 @@
-import { use } from 'react';
-
 import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
 import { Screen } from '@/src/components/shared/Screen';
 import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
-import { SosContext } from '@/src/context/SosContext';
+import { useHasSosButton } from '@/src/context/SosContext';
 import { Row } from '@/src/design-system/layout';
 import { formatRelativeDay, formatTimeRange } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
@@ -25,9 +23,10 @@ import { VisitLinks } from './VisitLinks';
 export function VisitOverview({ visit, client }: VisitWithClient) {
   const timeZone = useTimeZone();
   const now = useNow();
-  const hasSosButton = use(SosContext) !== null;
+  const hasSosButton = useHasSosButton();
   const isStatusInHeader = !useIsNarrowLayout() && !hasSosButton;
-  const statusChip = <VisitStatusChip status={getVisitStatus(visit, now)} />;
+  const status = getVisitStatus(visit, now);
+  const statusChip = <VisitStatusChip status={status} />;
   const day = formatRelativeDay(
     toLocalDate(visit.scheduledStart, timeZone),
     toLocalDate(now, timeZone),
@@ -40,13 +39,13 @@ export function VisitOverview({ visit, client }: VisitWithClient) {
       headerActions={isStatusInHeader && statusChip}
       footer={visit.status !== 'completed' && <StartVisitFooter visit={visit} client={client} />}
     >
-      {!isStatusInHeader && <Row>{statusChip}</Row>}
+      {!isStatusInHeader && status !== 'scheduled' && <Row>{statusChip}</Row>}
       <AttendanceCard visit={visit} />
       <ClientSummaryCard visit={visit} client={client} />
       <VisitLinks visit={visit} />
+      <HandoverNotes clientId={client.id} />
       <TaskList visit={visit} />
       <RaiseAlertButton visit={visit} />
-      <HandoverNotes clientId={client.id} />
       <ClientContacts client={client} />
     </Screen>
   );
