@@ -60,6 +60,7 @@ export function AlertSheet({
           action={{ label: 'Send SOS', onPress: sos.startCountdown }}
         />
       )}
+      <EmergencyAdvice />
       <ChoiceTiles
         isLabelHidden
         label="What is the alert about?"
@@ -75,7 +76,6 @@ export function AlertSheet({
         label="What happened?"
         hint={visit ? undefined : 'If it is about a client, say who.'}
       />
-      <EmergencyAdvice />
     </ModalSheet>
   );
 }

@@ -7,6 +7,7 @@ import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
 import { radius, sizes, spacing } from '@/src/design-system/tokens';
 import { useIsLargeText } from '@/src/design-system/useIsLargeText';
+import { formatNumber } from '@/src/domain/text/format';
 
 import type { Option, OptionValue } from './option';
 import { TAB_LIST_PROPS } from './tabListProps';
@@ -59,7 +60,7 @@ export function CountTabs<Value extends OptionValue>({
             ]}
           >
             <Text variant="title" color={color} tone={isSelected ? undefined : option.tone}>
-              {option.count.toLocaleString('en-GB')}
+              {formatNumber(option.count)}
             </Text>
             <Text variant="microStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {option.label}
