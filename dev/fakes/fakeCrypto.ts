@@ -11,7 +11,8 @@ function encodeBase64(bytes: Iterable<number>): string {
 }
 
 function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const binary = atob(base64);
+  return new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
 }
 
 async function createCipher(base64Key: string): Promise<Cipher> {

@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
-import { addClientRecords, buildLog } from '@/dev/fixtures/careRecords';
+import { addClientRecords, buildAssessment } from '@/dev/fixtures/careRecords';
 import type { Phone } from '@/dev/fixtures/phone';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { waitUntil } from '@/dev/fixtures/waitUntil';
-import { OBSERVATION_LOGS } from '@/src/domain/logs/observationLog';
+import { ASSESSMENTS } from '@/src/domain/clients/assessment';
 
 import {
   completeVisit,
@@ -93,16 +93,16 @@ describe('an unreadable cache row', () => {
   it('is fetched again although newer records are cached', async () => {
     const scenario = await createVisitScenario();
     const clientId = scenario.client.id;
-    const older = buildLog({ clientId, text: 'Older', recordedAt: addDays(new Date(), -1) });
-    await addClientRecords(scenario.agency, OBSERVATION_LOGS, [older, buildLog({ clientId })]);
+    const older = buildAssessment({ clientId, title: 'Older', updatedAt: addDays(new Date(), -1) });
+    await addClientRecords(scenario.agency, ASSESSMENTS, [older, buildAssessment({ clientId })]);
     const phone = await openCarerPhone(scenario);
     await waitUntil(async () => (await findKey(phone, older.id)) !== undefined);
-    await corruptRow(phone, `observationLogs/${older.id}`);
+    await corruptRow(phone, `assessments/${older.id}`);
 
     await phone.restart();
 
     await expect
-      .poll(() => phone.getSyncState().records.observationLogs[older.id]?.text)
+      .poll(() => phone.getSyncState().records.assessments[older.id]?.title)
       .toBe('Older');
   });
 });

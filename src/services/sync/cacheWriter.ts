@@ -1,29 +1,13 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
 import { partition } from 'es-toolkit/array/partition';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Mutex } from 'es-toolkit/promise/mutex';
 
-import { TABLE_NAMES, type Records, type TableName } from '@/src/domain/sync/records';
 import type { Clock } from '@/src/platform/clock';
 
 import { runExclusive } from '../runExclusive';
 import type { EncryptedStore, Row } from '../storage/encryptedStore';
-import { getRecordKey, METADATA_KEY, type CacheMetadata } from './cacheRows';
+import { METADATA_KEY, toCacheRows, type CacheMetadata, type CacheRow } from './cacheRows';
 import type { SyncStore } from './syncStore';
-
-/** Tables that a carer can work a day without. */
-const EVICTABLE_TABLES: readonly TableName[] = [
-  'assessments',
-  'handoverNotes',
-  'messages',
-  'notifications',
-  'observationLogs',
-];
-const ESSENTIAL_VISIT_HOURS = 24;
-
-interface CacheRow extends Row<unknown> {
-  isEvictable: boolean;
-}
 
 export interface CacheWriter {
   /** Stores what has changed. Rows that do not fit are tried again on the next flush. */
@@ -36,16 +20,14 @@ export interface CacheWriter {
   stop(): Promise<void>;
 }
 
-/** Keeps storage equal to the server state in `store`. `storedRecords` is what storage holds now. */
+/** Keeps storage equal to the server state in `store`. `storedRows` is what storage holds now. */
 export function startCacheWriter(
   store: SyncStore,
   storage: EncryptedStore,
   clock: Clock,
-  storedRecords: Records,
+  storedRows: readonly Row<unknown>[],
 ): CacheWriter {
-  const storedValues = new Map(
-    toCacheRows(storedRecords, clock.getNow()).map((row) => [row.key, row.value]),
-  );
+  const storedValues = new Map(storedRows.map((row) => [row.key, row.value]));
   const mutex = new Mutex();
   let isDirty = true;
   let isStopped = false;
@@ -117,21 +99,4 @@ export function startCacheWriter(
       return flush();
     },
   };
-}
-
-function toCacheRows(records: Records, now: Date): CacheRow[] {
-  function isDistantVisit(id: string): boolean {
-    const visit = records.visits[id];
-    if (!visit || visit.status === 'in_progress') return false;
-    return Math.abs(differenceInHours(visit.scheduledStart, now)) > ESSENTIAL_VISIT_HOURS;
-  }
-
-  return TABLE_NAMES.flatMap((tableName) =>
-    Object.entries<unknown>(records[tableName]).map(([id, value]) => ({
-      key: getRecordKey(tableName, id),
-      value,
-      isEvictable:
-        tableName === 'visits' ? isDistantVisit(id) : EVICTABLE_TABLES.includes(tableName),
-    })),
-  );
 }

@@ -42,7 +42,7 @@ export async function openLocalState(
     nextAlertRetryAt: null,
   }));
 
-  const cacheWriter = startCacheWriter(store, storage, services.clock, cache.records);
+  const cacheWriter = startCacheWriter(store, storage, services.clock, cache.rows);
   await cacheWriter.flush();
 
   // Unreadable rows stay until the server answers, so that an offline launch cannot hide the gap.

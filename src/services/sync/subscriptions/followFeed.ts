@@ -48,6 +48,7 @@ export function followFeed<Name extends TableName>(
   }
 
   function applyResult(records: RecordOf<Name>[]): void {
+    if (records.length === 0) return;
     const surplus = mergeNewestFirst(records).slice(maxCount);
     updateTable(
       store,
