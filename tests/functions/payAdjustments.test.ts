@@ -35,6 +35,15 @@ describe('addTimesheetAdjustment', () => {
     await expect(addAdjustment(deduction)).rejects.toThrow('"workedMinutes":-15');
   });
 
+  it('refuses to credit the client for time that was not charged', async () => {
+    const visitId = (await completeVisit(45)).id;
+    await addAdjustment({ visitId, workedMinutes: 20, isChargeable: false });
+
+    const deduction = addAdjustment({ visitId, direction: 'deduct', workedMinutes: 50 });
+
+    await expect(deduction).rejects.toThrow('chargeableMinutes would be -5');
+  });
+
   it('refuses a future date', async () => {
     await expect(addAdjustment({ date: '2099-01-01' })).rejects.toThrow('is in the future');
   });

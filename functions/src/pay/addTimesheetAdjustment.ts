@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ADD_TIMESHEET_ADJUSTMENT } from '@/src/domain/pay/payCallables';
 import {
   getPlannedMinutesChange,
+  sumChargeableMinutes,
   TIMESHEET_ADJUSTMENTS,
   timesheetAdjustmentSchema,
   toSignedQuantities,
@@ -61,6 +62,8 @@ export const addTimesheetAdjustment = createManagerCallable(
       const clientId = visit?.clientId ?? null;
       const isChargeable =
         input.isChargeable && clientId !== null && quantities.workedMinutes !== 0;
+      if (visit && isChargeable) assertNoNegativeCharge(visit.entries, quantities.workedMinutes);
+
       const adjustment = timesheetAdjustmentSchema.parse({
         ...quantities,
         id,
@@ -131,6 +134,16 @@ function assertNoNegativeTotal(quantities: readonly Quantities[]): void {
       userMessage: 'That deducts more than this visit has on the timesheet.',
     },
   );
+}
+
+function assertNoNegativeCharge(entries: readonly TimesheetEntry[], workedMinutes: number): void {
+  const chargeableMinutes = sumChargeableMinutes(entries) + workedMinutes;
+  if (workedMinutes > 0 || chargeableMinutes >= 0) return;
+
+  throw createRefusal('failed-precondition', `chargeableMinutes would be ${chargeableMinutes}`, {
+    userMessage:
+      'That deducts more than the client is charged for. Turn off “Apply to the client’s invoice”.',
+  });
 }
 
 function assertNotFutureDate({ organisation, now }: OrgContext, date: string): void {

@@ -10,7 +10,13 @@ import {
   localDateSchema,
 } from '../schema/fields';
 import { createIntegerSchema } from '../schema/integer';
-import { timesheetEntrySchema, type Quantities, type TimesheetEntry } from './timesheetEntry';
+import {
+  sumTotals,
+  timesheetEntrySchema,
+  type Quantities,
+  type TimesheetEntry,
+  type Totals,
+} from './timesheetEntry';
 import { reviewKeySchema } from './timesheetReview';
 
 /** A signed correction to a carer's quantities. It is the only pay document that holds a typed reason. */
@@ -85,9 +91,19 @@ export function toSignedQuantities({
   };
 }
 
+export function sumAdjustments(adjustments: readonly TimesheetEntry[]): Totals {
+  return sumTotals(adjustments.map((adjustment) => ({ ...adjustment, visitCount: 0 })));
+}
+
+/** Returns the care time among `entries` that their client is charged for. */
+export function sumChargeableMinutes(entries: readonly TimesheetEntry[]): number {
+  return sumBy(entries, (entry) => (entry.isChargeable ? entry.workedMinutes : 0));
+}
+
 /**
  * Returns the `plannedMinutes` of an adjustment by `workedMinutes` to the `entries` of one visit. On
- * planned time, a visit is charged in full while any care time remains, and not at all otherwise.
+ * planned time, a visit is charged in full while any chargeable care time remains, and not at all
+ * otherwise.
  */
 export function getPlannedMinutesChange(
   entries: readonly TimesheetEntry[],
@@ -95,6 +111,6 @@ export function getPlannedMinutesChange(
   visitPlannedMinutes: number,
 ): number {
   if (workedMinutes === 0) return 0;
-  const hasCareTime = sumBy(entries, (entry) => entry.workedMinutes) + workedMinutes > 0;
+  const hasCareTime = sumChargeableMinutes(entries) + workedMinutes > 0;
   return (hasCareTime ? visitPlannedMinutes : 0) - sumBy(entries, (entry) => entry.plannedMinutes);
 }

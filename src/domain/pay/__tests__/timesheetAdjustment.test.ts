@@ -49,6 +49,19 @@ describe('getPlannedMinutesChange', () => {
     expect(getPlannedMinutesChange([line], -200, 45)).toBe(-45);
   });
 
+  it('does not charge a waived visit again when it is shortened', () => {
+    const deduction = { ...line, workedMinutes: -200, plannedMinutes: -45 };
+    const repayment = { ...line, plannedMinutes: 0, isChargeable: false };
+
+    expect(getPlannedMinutesChange([line, deduction, repayment], -5, 45)).toBe(0);
+  });
+
+  it('removes the planned time of a visit that keeps only unchargeable time', () => {
+    const extraPay = { ...line, workedMinutes: 10, plannedMinutes: 0, isChargeable: false };
+
+    expect(getPlannedMinutesChange([line, extraPay], -200, 45)).toBe(-45);
+  });
+
   it('adds the planned time of a visit that has no line', () => {
     expect(getPlannedMinutesChange([], 40, 45)).toBe(45);
   });
