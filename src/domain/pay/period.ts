@@ -55,6 +55,10 @@ export function extendPeriodStart(period: Period, dates: readonly LocalDate[]): 
   return { ...period, startDate };
 }
 
+export function isInPeriod(date: LocalDate, { startDate, endDate }: Period): boolean {
+  return startDate <= date && date <= endDate;
+}
+
 export function isSamePeriod(left: Period, right: Period): boolean {
   return left.startDate === right.startDate && left.endDate === right.endDate;
 }

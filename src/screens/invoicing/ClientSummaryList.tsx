@@ -14,6 +14,7 @@ import { ListItem } from '@/src/components/shared/ListItem';
 import { useSession } from '@/src/context/SessionContext';
 import { Text } from '@/src/design-system/Text';
 import type { Client } from '@/src/domain/clients/client';
+import type { ClientSummary } from '@/src/domain/pay/clientSummary';
 import { formatHours } from '@/src/domain/pay/formatPay';
 import { formatMoney } from '@/src/domain/pay/money';
 import type { Period } from '@/src/domain/pay/period';
@@ -22,7 +23,7 @@ import { hasWork } from '@/src/domain/pay/timesheetEntry';
 import { formatCount } from '@/src/domain/text/format';
 import { useFetchedData } from '@/src/hooks/useFetchedData';
 import { fetchInvoicingTotals } from '@/src/services/firestore/queries/payTotals';
-import { fetchClientSummaries, type ClientSummary } from '@/src/services/pay/summaryPages';
+import { fetchClientSummaries } from '@/src/services/pay/summaryPages';
 
 import { InvoicingSummaryCard } from './InvoicingSummaryCard';
 

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   documentId,
   getDocsFromServer,
@@ -9,15 +8,21 @@ import {
 } from 'firebase/firestore';
 
 import { CLIENTS, type Client } from '@/src/domain/clients/client';
-import { calculateChargePence, getChargedMinutes } from '@/src/domain/pay/amounts';
+import {
+  buildClientSummary,
+  type ClientSummary,
+  type ClientTotals,
+} from '@/src/domain/pay/clientSummary';
 import type { Period } from '@/src/domain/pay/period';
 import { splitPeriodByRate, type ChargeRate } from '@/src/domain/pay/rates';
-import { hasWork, type Totals } from '@/src/domain/pay/timesheetEntry';
+import { sumAdjustments, type TimesheetAdjustment } from '@/src/domain/pay/timesheetAdjustment';
+import { hasWork, sumTotals, type Totals } from '@/src/domain/pay/timesheetEntry';
 
 import type { Database } from '../firestore/database';
-import { fetchTotals, fetchTotalsByEntryKind } from '../firestore/queries/payTotals';
+import { buildPeopleAdjustmentsQuery } from '../firestore/queries/pay';
+import { fetchLineTotals } from '../firestore/queries/payTotals';
 
-/** Each person costs at least two aggregate queries. */
+/** Each person costs at least one aggregate query. */
 const PEOPLE_PER_PAGE = 15;
 
 /** `items` omits people with no work in the period, so it can be empty before the last page. */
@@ -32,15 +37,6 @@ export interface CarerSummary {
   totals: Totals;
 }
 
-export interface ClientSummary {
-  client: Client;
-  visitCount: number;
-  /** Planned minutes stand in for the visits that have no rate. */
-  chargedMinutes: number;
-  /** Null if any visit has no rate. */
-  amountPence: number | null;
-}
-
 export async function fetchCarerSummaries(
   database: Database,
   period: Period,
@@ -48,12 +44,20 @@ export async function fetchCarerSummaries(
   startIndex: number,
 ): Promise<SummaryPage<CarerSummary, number>> {
   const endIndex = startIndex + PEOPLE_PER_PAGE;
-  const summaries = await Promise.all(
-    staffIds.slice(startIndex, endIndex).map(async (staffId) => ({
-      staffId,
-      totals: await fetchTotals(database, period, { staffId }),
-    })),
-  );
+  const pageIds = staffIds.slice(startIndex, endIndex);
+  const [adjustments, lineSummaries] = await Promise.all([
+    fetchAdjustments(database, period, 'staffId', pageIds),
+    Promise.all(
+      pageIds.map(async (staffId) => ({
+        staffId,
+        totals: await fetchLineTotals(database, period, { staffId }),
+      })),
+    ),
+  ]);
+  const summaries = lineSummaries.map(({ staffId, totals }) => {
+    const ownAdjustments = adjustments.filter((adjustment) => adjustment.staffId === staffId);
+    return { staffId, totals: sumTotals([totals, sumAdjustments(ownAdjustments)]) };
+  });
   return {
     items: summaries.filter((summary) => hasWork(summary.totals)),
     nextCursor: endIndex < staffIds.length ? endIndex : null,
@@ -77,42 +81,44 @@ export async function fetchClientSummaries(
     ),
   );
   const clients = snapshot.docs.map((document) => document.data());
-  const summaries = await Promise.all(
-    clients.map((client) => fetchClientSummary(database, period, rates, client)),
-  );
+  const clientIds = clients.map((client) => client.id);
+  const [adjustments, clientTotals] = await Promise.all([
+    fetchAdjustments(database, period, 'clientId', clientIds),
+    Promise.all(clients.map((client) => fetchClientTotals(database, period, rates, client))),
+  ]);
+  const summaries = clientTotals.map((totals) => buildClientSummary(totals, adjustments));
   return {
     items: summaries.filter((summary) => summary.visitCount > 0 || summary.chargedMinutes !== 0),
     nextCursor: clients[PEOPLE_PER_PAGE - 1] ?? null,
   };
 }
 
-/** Rounds the same groups of entries as the lines of an invoice do, so the two amounts agree. */
-async function fetchClientSummary(
+async function fetchClientTotals(
   database: Database,
   period: Period,
   rates: readonly ChargeRate[],
   client: Client,
-): Promise<ClientSummary> {
+): Promise<ClientTotals> {
   const fieldValues = { clientId: client.id, isChargeable: true };
-  const linesByRate = await Promise.all(
-    splitPeriodByRate(rates, client.id, period).map(async ({ period: ratePeriod, rate }) =>
-      (await fetchTotalsByEntryKind(database, ratePeriod, fieldValues))
-        .filter(hasWork)
-        .map((totals) => ({
-          rate,
-          visitCount: totals.visitCount,
-          minutes: getChargedMinutes(totals, rate?.basis ?? 'planned'),
-        })),
-    ),
+  const ratePeriods = await Promise.all(
+    splitPeriodByRate(rates, client.id, period).map(async (ratePeriod) => ({
+      ...ratePeriod,
+      lineTotals: await fetchLineTotals(database, ratePeriod.period, fieldValues),
+    })),
   );
-  const lines = linesByRate.flat();
-  const amountPence = sumBy(lines, ({ minutes, rate }) =>
-    calculateChargePence(minutes, rate?.pencePerHour ?? 0),
+  return { client, ratePeriods };
+}
+
+/** Adjustments are rare, so one query for a page's documents replaces an aggregate for each person. */
+async function fetchAdjustments(
+  database: Database,
+  period: Period,
+  field: 'staffId' | 'clientId',
+  personIds: readonly string[],
+): Promise<TimesheetAdjustment[]> {
+  if (personIds.length === 0) return [];
+  const snapshot = await getDocsFromServer(
+    buildPeopleAdjustmentsQuery(database, period, field, personIds),
   );
-  return {
-    client,
-    visitCount: sumBy(lines, (line) => line.visitCount),
-    chargedMinutes: sumBy(lines, (line) => line.minutes),
-    amountPence: lines.every((line) => line.rate) ? amountPence : null,
-  };
+  return snapshot.docs.map((document) => document.data());
 }

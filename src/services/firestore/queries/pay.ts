@@ -57,6 +57,20 @@ export function buildCarerAdjustmentsQuery(
   );
 }
 
+/** Selects the adjustments in `period` of the 1 to 30 carers or clients in `personIds`. */
+export function buildPeopleAdjustmentsQuery(
+  database: Database,
+  period: Period,
+  field: 'staffId' | 'clientId',
+  personIds: readonly string[],
+): Query<TimesheetAdjustment> {
+  return query(
+    buildEntriesQuery(database, TIMESHEET_ADJUSTMENTS, period, {}),
+    where(field, 'in', personIds),
+    orderBy('date', 'desc'),
+  );
+}
+
 /** Oldest first. The caller must page it. */
 export function buildOpenReviewsQuery(
   database: Database,

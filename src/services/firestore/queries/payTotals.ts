@@ -38,25 +38,25 @@ export interface PendingSummary {
   earliestDate: LocalDate | null;
 }
 
-/** Returns the totals of the lines, followed by the totals of the adjustments. */
-export async function fetchTotalsByEntryKind(
-  database: Database,
-  period: Period,
-  fieldValues: Partial<TimesheetEntry>,
-): Promise<Totals[]> {
-  const [lineTotals, adjustmentTotals] = await Promise.all([
-    aggregateEntries(buildEntriesQuery(database, TIMESHEET_LINES, period, fieldValues)),
-    aggregateEntries(buildEntriesQuery(database, TIMESHEET_ADJUSTMENTS, period, fieldValues)),
-  ]);
-  return [lineTotals, { ...adjustmentTotals, visitCount: 0 }];
-}
-
-export async function fetchTotals(
+/** Returns the totals of the timesheet lines, without the adjustments. */
+export function fetchLineTotals(
   database: Database,
   period: Period,
   fieldValues: Partial<TimesheetEntry>,
 ): Promise<Totals> {
-  return sumTotals(await fetchTotalsByEntryKind(database, period, fieldValues));
+  return aggregateEntries(buildEntriesQuery(database, TIMESHEET_LINES, period, fieldValues));
+}
+
+async function fetchTotals(
+  database: Database,
+  period: Period,
+  fieldValues: Partial<TimesheetEntry>,
+): Promise<Totals> {
+  const [lineTotals, adjustmentTotals] = await Promise.all([
+    fetchLineTotals(database, period, fieldValues),
+    aggregateEntries(buildEntriesQuery(database, TIMESHEET_ADJUSTMENTS, period, fieldValues)),
+  ]);
+  return sumTotals([lineTotals, { ...adjustmentTotals, visitCount: 0 }]);
 }
 
 /** Returns the totals of each bar of the chart. Without `staffId` they cover every carer. */
