@@ -49,8 +49,9 @@ async function unlinkDocuments<Entity>(
   const query = collection.where('clientId', '==', clientId).select().limit(BATCH_SIZE);
   for (let page = await query.get(); !page.empty; page = await query.get()) {
     const batch = collection.firestore.batch();
-    for (const document of page.docs)
+    for (const document of page.docs) {
       batch.update(document.ref, { ...changedFields, clientId: null });
+    }
     await batch.commit();
   }
 }

@@ -1,4 +1,4 @@
-import { chunk, compact, countBy, difference, sortBy, uniq } from 'es-toolkit';
+import { chunk, compact, countBy, difference, uniq } from 'es-toolkit';
 import type { CollectionReference } from 'firebase-admin/firestore';
 
 import { CLIENTS } from '@/src/domain/clients/client';
@@ -6,7 +6,7 @@ import { splitAddress } from '@/src/domain/clients/formatClient';
 import type { ExportRow } from '@/src/domain/pay/exportRows';
 import { ERASED_CLIENT_NAME, type ExportNames, type NamedPerson } from '@/src/domain/pay/payExport';
 import { STAFF } from '@/src/domain/staff/staff';
-import { normaliseText } from '@/src/domain/text/search';
+import { sortByName } from '@/src/domain/text/search';
 
 import { MAX_IN_FILTER_SIZE, type OrgDatabase } from '../shared/database';
 import { getEntities } from '../shared/snapshots';
@@ -46,7 +46,7 @@ export async function extendExportNames(
   return { staff, clients };
 }
 
-async function addPeople<Person extends { id: string; sortName: string }>(
+async function addPeople<Person extends { sortName: string }>(
   knownPeople: readonly NamedPerson[],
   ids: readonly string[],
   { collection, getName, getQualifier, missingName }: NameSource<Person>,
@@ -55,16 +55,15 @@ async function addPeople<Person extends { id: string; sortName: string }>(
     uniq(ids),
     knownPeople.map((person) => person.id),
   );
-  const people = await readMatching(collection, 'id', newIds);
-  const namesakes = await readMatching(
-    collection,
-    'sortName',
-    uniq(people.map((person) => person.sortName)),
-  );
-  const countsBySortName = countBy(namesakes, (person): string => person.sortName);
+  if (newIds.length === 0) return [...knownPeople];
 
-  const newPeople = newIds.map((id) => {
-    const person = people.find((candidate) => candidate.id === id);
+  const snapshots = await collection.firestore.getAll(...newIds.map((id) => collection.doc(id)));
+  // `getAll` applies each reference's converter, although its type does not say so.
+  const people = snapshots.map((snapshot) => snapshot.data() as Person | undefined);
+  const countsBySortName = await countBySortName(collection, compact(people));
+
+  const newPeople = newIds.map((id, index) => {
+    const person = people[index];
     if (!person) return { id, name: missingName };
     const hasNamesake = (countsBySortName[person.sortName] ?? 0) > 1;
     return {
@@ -72,18 +71,19 @@ async function addPeople<Person extends { id: string; sortName: string }>(
       name: hasNamesake ? `${getName(person)} (${getQualifier(person)})` : getName(person),
     };
   });
-  return sortBy([...knownPeople, ...newPeople], [(person) => normaliseText(person.name)]);
+  return sortByName([...knownPeople, ...newPeople], (person) => person.name);
 }
 
-async function readMatching<Entity>(
-  collection: CollectionReference<Entity>,
-  field: string,
-  values: string[],
-): Promise<Entity[]> {
+/** Counts the documents of `collection` that have the `sortName` of each of `people`. */
+async function countBySortName<Person extends { sortName: string }>(
+  collection: CollectionReference<Person>,
+  people: readonly Person[],
+): Promise<Record<string, number>> {
+  const sortNames = uniq(people.map((person) => person.sortName));
   const snapshots = await Promise.all(
-    chunk(values, MAX_IN_FILTER_SIZE).map((filterValues) =>
-      collection.where(field, 'in', filterValues).get(),
+    chunk(sortNames, MAX_IN_FILTER_SIZE).map((filterValues) =>
+      collection.where('sortName', 'in', filterValues).get(),
     ),
   );
-  return snapshots.flatMap(getEntities);
+  return countBy(snapshots.flatMap(getEntities), (person): string => person.sortName);
 }

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type {
+  CollectionReference,
   DocumentReference,
   DocumentSnapshot,
   Query,
@@ -17,20 +18,22 @@ import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 
 import type { OrgDatabase } from '../shared/database';
 
+function getEntryCollections(database: OrgDatabase): CollectionReference<ExportedEntry>[] {
+  return [TIMESHEET_LINES, TIMESHEET_ADJUSTMENTS].map((definition) =>
+    database.getCollection<ExportedEntry>(definition),
+  );
+}
+
 /** There is no lower bound on `date`, so an entry that missed its own period's export is included. */
-function buildPendingQueries(
-  database: OrgDatabase,
+function buildPendingQuery(
+  collection: CollectionReference<ExportedEntry>,
   { kind, period }: ExportRequest,
-): Query<ExportedEntry>[] {
-  return [TIMESHEET_LINES, TIMESHEET_ADJUSTMENTS].map((definition) => {
-    let query = database
-      .getCollection<ExportedEntry>(definition)
-      .where('date', '<=', period.endDate);
-    for (const [field, value] of Object.entries(PENDING_ENTRY_FIELDS[kind])) {
-      query = query.where(field, '==', value);
-    }
-    return query.orderBy('date');
-  });
+): Query<ExportedEntry> {
+  let query = collection.where('date', '<=', period.endDate);
+  for (const [field, value] of Object.entries(PENDING_ENTRY_FIELDS[kind])) {
+    query = query.where(field, '==', value);
+  }
+  return query.orderBy('date');
 }
 
 export async function countPendingEntries(
@@ -38,7 +41,9 @@ export async function countPendingEntries(
   request: ExportRequest,
 ): Promise<number> {
   const snapshots = await Promise.all(
-    buildPendingQueries(database, request).map((query) => query.count().get()),
+    getEntryCollections(database).map((collection) =>
+      buildPendingQuery(collection, request).count().get(),
+    ),
   );
   return sumBy(snapshots, (snapshot) => snapshot.data().count);
 }
@@ -59,10 +64,13 @@ export async function readPendingChunk(
   maxCount: number,
 ): Promise<PendingChunk> {
   const refs: DocumentReference<ExportedEntry>[] = [];
-  for (const query of buildPendingQueries(database, request)) {
+  for (const collection of getEntryCollections(database)) {
     if (refs.length === maxCount) break;
-    const snapshot = await query.limit(maxCount - refs.length).get();
-    refs.push(...snapshot.docs.map((document) => document.ref));
+    const snapshot = await buildPendingQuery(collection, request)
+      .select()
+      .limit(maxCount - refs.length)
+      .get();
+    refs.push(...snapshot.docs.map((document) => collection.doc(document.id)));
   }
 
   const snapshots = refs.length > 0 ? await transaction.getAll(...refs) : [];

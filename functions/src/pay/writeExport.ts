@@ -1,11 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import {
-  INVOICE_SETTINGS,
-  INVOICE_SETTINGS_ID,
-  type InvoiceSettings,
-} from '@/src/domain/pay/invoiceSettings';
-import {
   EXPORT_CHUNK_SIZE,
   EXPORT_COLLECTIONS,
   EXPORT_NAMES_ID,
@@ -22,6 +17,7 @@ import type { OrgDatabase } from '../shared/database';
 import { createRefusal } from '../shared/refusal';
 import { requireEntity } from '../shared/snapshots';
 import { extendExportNames } from './exportNames';
+import { advanceInvoiceNumber, assertUnusedInvoiceNumber } from './invoiceNumbers';
 import { countPendingEntries, readPendingChunk } from './pendingEntries';
 import { priceEntries } from './priceEntries';
 
@@ -39,8 +35,9 @@ export function startExport(
     if (storedExport) return storedExport;
 
     await assertNoUnfinishedExport(transaction, database, request.kind);
-    if (request.kind === 'invoice')
-      await assertUnusedNumber(transaction, database, request.settings);
+    if (request.kind === 'invoice') {
+      await assertUnusedInvoiceNumber(transaction, database, request.settings);
+    }
 
     const emptyExport = {
       ...request,
@@ -122,11 +119,7 @@ async function writeNextChunk(
   transaction.set(getExportRef(database, payExport), nextExport);
 
   if (nextExport.kind === 'invoice' && nextExport.isComplete) {
-    const { settings } = nextExport;
-    transaction.set(getSettingsRef(database), {
-      ...settings,
-      nextNumber: settings.nextNumber + names.clients.length,
-    });
+    advanceInvoiceNumber(transaction, database, nextExport.settings, names.clients.length);
   }
   return nextExport;
 }
@@ -149,28 +142,6 @@ async function assertNoUnfinishedExport(
   });
 }
 
-async function assertUnusedNumber(
-  transaction: Transaction,
-  database: OrgDatabase,
-  { numberPrefix, nextNumber }: InvoiceSettings,
-): Promise<void> {
-  const stored = (await transaction.get(getSettingsRef(database))).data();
-  if (stored?.numberPrefix !== numberPrefix || nextNumber >= stored.nextNumber) return;
-
-  throw createRefusal(
-    'failed-precondition',
-    `nextNumber must be at least ${stored.nextNumber}, received ${nextNumber}`,
-    {
-      userMessage: `That invoice number has been used. Start from ${stored.nextNumber} or higher.`,
-      field: 'settings.nextNumber',
-    },
-  );
-}
-
 function getExportRef(database: OrgDatabase, { kind, id }: ExportKey) {
   return database.getCollection(EXPORT_COLLECTIONS[kind].records).doc(id);
-}
-
-function getSettingsRef(database: OrgDatabase) {
-  return database.getCollection(INVOICE_SETTINGS).doc(INVOICE_SETTINGS_ID);
 }

@@ -1,12 +1,9 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
-import * as z from 'zod';
-
 import type { ExportFile } from './exportFile';
-import { countVisits, invoiceRowSchema, payrollRowSchema } from './exportRows';
+import { countVisits, invoiceRowSchema, parseRows, payrollRowSchema } from './exportRows';
 import { listInvoiceFiles } from './invoiceFiles';
 import { buildInvoices, sumInvoicePence } from './invoices';
 import type { ExportNames, PayExport } from './payExport';
-import { countUnpricedRows, listPayrollFiles } from './payrollFiles';
+import { countUnpricedRows, listPayrollFiles, sumAmounts } from './payrollFiles';
 
 interface StoredContent {
   names: ExportNames;
@@ -29,7 +26,7 @@ export function buildExportContent(
   { names, chunksJson, reasonsByAdjustmentId }: StoredContent,
 ): ExportContent {
   if (payExport.kind === 'invoice') {
-    const rows = parseRows(chunksJson, invoiceRowSchema);
+    const rows = chunksJson.flatMap((rowsJson) => parseRows(rowsJson, invoiceRowSchema));
     const invoices = buildInvoices(rows, names.clients, payExport.settings);
     return {
       visitCount: countVisits(rows),
@@ -40,19 +37,12 @@ export function buildExportContent(
     };
   }
 
-  const rows = parseRows(chunksJson, payrollRowSchema);
-  const unpricedRowCount = countUnpricedRows(rows);
+  const rows = chunksJson.flatMap((rowsJson) => parseRows(rowsJson, payrollRowSchema));
   return {
     visitCount: countVisits(rows),
     recipientCount: names.staff.length,
-    totalPence:
-      unpricedRowCount < rows.length ? sumBy(rows, (row) => row.pay?.totalPence ?? 0) : null,
-    unpricedRowCount,
+    totalPence: sumAmounts(rows)?.totalPence ?? null,
+    unpricedRowCount: countUnpricedRows(rows),
     files: listPayrollFiles(payExport, { rows, names, reasonsByAdjustmentId }),
   };
-}
-
-function parseRows<Row>(chunksJson: readonly string[], rowSchema: z.ZodType<Row>): Row[] {
-  const chunkSchema = z.array(rowSchema);
-  return chunksJson.flatMap((rowsJson) => chunkSchema.parse(JSON.parse(rowsJson)));
 }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import Papa from 'papaparse';
 
 import type { Period } from './period';
@@ -19,7 +20,11 @@ export interface ExportFile {
 
 /** Prefixes an apostrophe to each cell that a spreadsheet would evaluate. */
 export function buildCsv(rows: CsvRow[]): string {
-  return Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+  // Most cells of a large file repeat, so each distinct value is escaped once.
+  const escapeCell = memoize((cell: CsvRow[number]) =>
+    Papa.unparse([[cell]], { escapeFormulae: FORMULA_PATTERN }),
+  );
+  return rows.map((row) => row.map(escapeCell).join(',')).join('\r\n');
 }
 
 export function buildSpreadsheetCsv(rows: CsvRow[]): string {

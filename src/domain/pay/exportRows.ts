@@ -93,3 +93,8 @@ export function sortRows<Row extends ExportRow>(rows: readonly Row[]): Row[] {
 export function countVisits(rows: readonly ExportRow[]): number {
   return rows.filter((row) => row.kind === 'visit').length;
 }
+
+/** Parses the `rowsJson` of one export chunk. */
+export function parseRows<Row>(rowsJson: string, rowSchema: z.ZodType<Row>): Row[] {
+  return z.array(rowSchema).parse(JSON.parse(rowsJson));
+}

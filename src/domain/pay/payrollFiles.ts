@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array/compact';
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { memoize } from 'es-toolkit/function/memoize';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { METERS_PER_MILE, TRAVEL_MODE_LABELS } from '../geo/travel';
@@ -8,12 +9,17 @@ import { buildSpreadsheetCsv, formatFileName, type CsvRow, type ExportFile } fro
 import { countVisits, ROW_KIND_LABELS, sortRows, type PayrollRow } from './exportRows';
 import { formatDecimalPounds } from './money';
 import type { ExportNames, PayExport } from './payExport';
-import { sumQuantities } from './timesheetEntry';
+import { sumQuantities, type Quantities } from './timesheetEntry';
 
 interface PayrollContent {
   rows: PayrollRow[];
   names: ExportNames;
   reasonsByAdjustmentId: Record<string, string>;
+}
+
+interface Amounts {
+  wagesPence: number;
+  totalPence: number;
 }
 
 const QUANTITY_COLUMNS = ['Care minutes', 'Travel minutes', 'Miles'];
@@ -40,6 +46,9 @@ const CARER_COLUMNS = [
   ...AMOUNT_COLUMNS,
   'Lines without a rate',
 ];
+
+/** A large month has half a million amounts, but only a few thousand different ones. */
+const formatPounds = memoize(formatDecimalPounds);
 
 export function listPayrollFiles(
   payExport: Pick<PayExport, 'id' | 'period'>,
@@ -74,8 +83,8 @@ function buildCarerRows(content: PayrollContent): CsvRow[] {
   return groupByCarer(content).map(({ name, rows }) => [
     name,
     countVisits(rows),
-    ...buildQuantityCells(rows),
-    ...buildAmountCells(rows),
+    ...buildQuantityCells(sumQuantities(rows)),
+    ...buildAmountCells(sumAmounts(rows)),
     countUnpricedRows(rows),
   ]);
 }
@@ -93,29 +102,35 @@ function buildVisitRows(content: PayrollContent): CsvRow[] {
       row.arrivalTime,
       row.departureTime,
       TRAVEL_MODE_LABELS[row.travelMode],
-      ...buildQuantityCells([row]),
+      ...buildQuantityCells(row),
       ...buildRateCells(row),
-      ...buildAmountCells([row]),
+      ...buildAmountCells(row.pay),
       content.reasonsByAdjustmentId[row.id] ?? '',
     ]),
   );
 }
 
-function buildQuantityCells(rows: readonly PayrollRow[]): CsvRow {
-  const { workedMinutes, travelMinutes, travelMeters } = sumQuantities(rows);
+function buildQuantityCells({ workedMinutes, travelMinutes, travelMeters }: Quantities): CsvRow {
   return [workedMinutes, travelMinutes, (travelMeters / METERS_PER_MILE).toFixed(2)];
 }
 
 function buildRateCells({ pay }: PayrollRow): CsvRow {
   if (!pay) return ['', '', ''];
-  return [pay.carePencePerHour, pay.travelPencePerHour, pay.pencePerMile].map(formatDecimalPounds);
+  return [pay.carePencePerHour, pay.travelPencePerHour, pay.pencePerMile].map(formatPounds);
 }
 
-function buildAmountCells(rows: readonly PayrollRow[]): CsvRow {
-  const amounts = compact(rows.map((row) => row.pay));
-  if (amounts.length === 0) return ['', '', ''];
+function buildAmountCells(amounts: Amounts | null): CsvRow {
+  if (!amounts) return ['', '', ''];
+  const { wagesPence, totalPence } = amounts;
+  return [wagesPence, totalPence - wagesPence, totalPence].map(formatPounds);
+}
 
-  const wagesPence = sumBy(amounts, (pay) => pay.wagesPence);
-  const totalPence = sumBy(amounts, (pay) => pay.totalPence);
-  return [wagesPence, totalPence - wagesPence, totalPence].map(formatDecimalPounds);
+/** Returns null if none of `rows` has a rate. */
+export function sumAmounts(rows: readonly PayrollRow[]): Amounts | null {
+  const amounts = compact(rows.map((row) => row.pay));
+  if (amounts.length === 0) return null;
+  return {
+    wagesPence: sumBy(amounts, (pay) => pay.wagesPence),
+    totalPence: sumBy(amounts, (pay) => pay.totalPence),
+  };
 }

@@ -1,5 +1,10 @@
 import { formatMiles } from '@/src/domain/geo/formatDistance';
-import { invoiceRowSchema, payrollRowSchema, ROW_KIND_LABELS } from '@/src/domain/pay/exportRows';
+import {
+  invoiceRowSchema,
+  parseRows,
+  payrollRowSchema,
+  ROW_KIND_LABELS,
+} from '@/src/domain/pay/exportRows';
 import { formatQuantityChanges, getReviewLabels } from '@/src/domain/pay/formatPay';
 import { formatMoney } from '@/src/domain/pay/money';
 import { EXPORT_COLLECTIONS } from '@/src/domain/pay/payExport';
@@ -40,8 +45,7 @@ export function listClientPaySources({ database, subjectId }: SubjectContext): D
       query: buildGroupQuery(database, EXPORT_COLLECTIONS.invoice.chunks),
       pageSize: PAGE_SIZES.payExportChunk,
       toRecords({ rowsJson }) {
-        const rows = invoiceRowSchema.array().parse(JSON.parse(rowsJson));
-        return rows
+        return parseRows(rowsJson, invoiceRowSchema)
           .filter((row) => row.clientId === subjectId)
           .map((row) => ({
             Date: `${row.date} ${row.arrivalTime}`.trim(),
@@ -121,8 +125,7 @@ export function listStaffPaySources({
       query: buildGroupQuery(database, EXPORT_COLLECTIONS.payroll.chunks),
       pageSize: PAGE_SIZES.payExportChunk,
       toRecords({ rowsJson }) {
-        const rows = payrollRowSchema.array().parse(JSON.parse(rowsJson));
-        return rows
+        return parseRows(rowsJson, payrollRowSchema)
           .filter((row) => row.staffId === subjectId)
           .map(({ date, arrivalTime, kind, pay }) => ({
             Date: `${date} ${arrivalTime}`.trim(),
