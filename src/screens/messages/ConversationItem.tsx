@@ -57,7 +57,7 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
       <Row gap="md" style={styles.row}>
         <ConversationAvatar colleague={colleague} />
         <Column flex={1}>
-          <Row wrap style={styles.heading}>
+          <Row gap="xs" align="baseline" wrap>
             <Column style={isLargeText ? styles.fullWidthTitle : styles.title}>
               <FittedText variant="bodyStrong" numberOfLines={2}>
                 {title}
@@ -83,7 +83,6 @@ export function ConversationItem({ summary, now }: { summary: ConversationSummar
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  heading: { columnGap: spacing.sm },
   title: { flex: 1 },
   fullWidthTitle: { width: '100%' },
 });
