@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { getMaxSegmentLength } from './lineBreaks';
+import { addEmailBreakHints, getMaxSegmentLength } from './lineBreaks';
 import { Text, type TextProps } from './Text';
 import { typography } from './tokens';
 import { useMaxFontScale } from './useMaxFontScale';
@@ -15,8 +15,9 @@ interface FittedTextProps extends Omit<TextProps, 'children' | 'style' | 'onLayo
 }
 
 /**
- * A `Text` for a name, which shrinks rather than wrap inside a word. `adjustsFontSizeToFit` limits
- * only the line count. The parent must set the width: use it in a `Column`, or pass `flex`.
+ * A `Text` for a name or an e-mail address, which shrinks rather than wrap inside a word.
+ * `adjustsFontSizeToFit` limits only the line count. The parent must set the width: use it in a
+ * `Column`, or pass `flex`.
  */
 export function FittedText({ variant = 'body', children, ...textProps }: FittedTextProps) {
   const [width, setWidth] = useState(Infinity);
@@ -33,7 +34,7 @@ export function FittedText({ variant = 'body', children, ...textProps }: FittedT
       style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
       {...textProps}
     >
-      {children}
+      {addEmailBreakHints(children)}
     </Text>
   );
 }

@@ -1,8 +1,6 @@
-import { Children } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useForegroundColor, type ForegroundProps } from './foregroundColor';
-import { addLineBreakHints } from './lineBreaks';
 import { typography, type TextVariant } from './tokens';
 import { useMaxFontScale } from './useMaxFontScale';
 
@@ -22,7 +20,6 @@ export function Text({
   flex,
   style,
   'aria-live': ariaLive,
-  children,
   ...textProps
 }: TextProps) {
   const textColor = useForegroundColor({ color, tone });
@@ -39,11 +36,7 @@ export function Text({
         style,
       ]}
       {...textProps}
-    >
-      {Children.map(children, (child) =>
-        typeof child === 'string' ? addLineBreakHints(child) : child,
-      )}
-    </NativeText>
+    />
   );
 }
 

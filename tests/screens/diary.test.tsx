@@ -7,7 +7,6 @@ import { buildAvailability } from '@/dev/fixtures/rotaBuilders';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { writeRotaNotifications } from '@/functions/src/visits/rotaNotifications';
-import { addLineBreakHints } from '@/src/design-system/lineBreaks';
 import { AVAILABILITY, type Availability } from '@/src/domain/availability/availability';
 import {
   addLocalDays,
@@ -96,7 +95,7 @@ describe('Availability', () => {
     await pickValue('End', '13:00');
     await pressButton('Save availability');
 
-    expect(await screen.findByText(addLineBreakHints('Available 09:00–13:00'))).toBeOnTheScreen();
+    expect(await screen.findByText('Available 09:00–13:00')).toBeOnTheScreen();
     await waitFor(async () =>
       expect(await readEntries(agency)).toMatchObject([{ date: nextTuesday }]),
     );
@@ -106,7 +105,7 @@ describe('Availability', () => {
     await pressButton('Delete');
 
     await screen.findByRole('heading', { name: formatLocalDate(nextTuesday, 'EEEE d') });
-    expect(screen.queryByText(addLineBreakHints('Available 09:00–13:00'))).not.toBeOnTheScreen();
+    expect(screen.queryByText('Available 09:00–13:00')).not.toBeOnTheScreen();
     await waitFor(async () => expect(await readEntries(agency)).toEqual([]));
   });
 

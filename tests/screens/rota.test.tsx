@@ -7,7 +7,6 @@ import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
 import { getEntities } from '@/functions/src/shared/snapshots';
-import { addLineBreakHints } from '@/src/design-system/lineBreaks';
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 import { formatShortDay } from '@/src/domain/time/format';
 import { addLocalDays, toInstant, toLocalDate } from '@/src/domain/time/zonedTime';
@@ -147,9 +146,7 @@ describe('Visit form', () => {
 
     await pickValue('Start', '15:30');
 
-    expect(
-      await screen.findByText(addLineBreakHints('Tom is with Margaret Ellis 15:00–15:45')),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Tom is with Margaret Ellis 15:00–15:45')).toBeOnTheScreen();
   });
 
   it('asks for a day when a weekly visit has none', async () => {

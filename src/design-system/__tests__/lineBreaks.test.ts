@@ -1,24 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
-import { addLineBreakHints, getMaxSegmentLength } from '../lineBreaks';
+import { addEmailBreakHints, getMaxSegmentLength } from '../lineBreaks';
 
-describe('addLineBreakHints', () => {
-  it('inserts a word joiner after the dash of a time range', () => {
-    expect(addLineBreakHints('Today, 10:00–10:45')).toBe('Today, 10:00–\u206010:45');
-  });
-
-  it('does not change a dash between words', () => {
-    expect(addLineBreakHints('Queued – will send')).toBe('Queued – will send');
-  });
-
+describe('addEmailBreakHints', () => {
   it('inserts a zero-width space before each separator of an e-mail address', () => {
-    expect(addLineBreakHints('amy.khan@example.com')).toBe(
+    expect(addEmailBreakHints('amy.khan@example.com')).toBe(
       'amy\u200B.khan\u200B@example\u200B.com',
     );
   });
 
   it('does not change the dots outside an e-mail address', () => {
-    expect(addLineBreakHints('38.4 sent to gp@surgery.')).toBe('38.4 sent to gp\u200B@surgery.');
+    expect(addEmailBreakHints('38.4 sent to gp@surgery.')).toBe('38.4 sent to gp\u200B@surgery.');
   });
 });
 
