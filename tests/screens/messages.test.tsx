@@ -13,7 +13,7 @@ import {
 } from '@/src/domain/messages/conversation';
 import { MESSAGES, READ_RECEIPTS, RECENT_MESSAGE_COUNT } from '@/src/domain/messages/message';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
+import { launchAppAs, openPhone, restartApp } from '../support/renderApp';
 import { enterText, pressButton } from '../support/userSteps';
 
 async function createScenario() {
@@ -133,9 +133,7 @@ describe('Thread', () => {
     const { phone, route } = await openThread();
     await enterText('Message', 'About Friday');
 
-    await screen.unmount();
-    await phone.restart();
-    await renderApp(phone, route);
+    await restartApp(phone, route);
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('About Friday');
   });

@@ -14,7 +14,7 @@ import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
 import type { VisitStatus } from '@/src/domain/visits/visit';
 import { SosProvider } from '@/src/screens/sos/SosProvider';
 
-import { COMPONENTS, launchAppAs, openPhone, renderApp } from '../support/renderApp';
+import { COMPONENTS, launchAppAs, openPhone, renderApp, restartApp } from '../support/renderApp';
 import { fillRoutePattern, listRoutePatterns } from '../support/routes';
 import { enterText, pressButton, pressControl } from '../support/userSteps';
 
@@ -84,9 +84,7 @@ describe('Alerts', () => {
     await pressButton('Raise alert');
     await enterText('What happened?', DESCRIPTION);
 
-    await screen.unmount();
-    await phone.restart();
-    await renderApp(phone, `/visits/${visit.id}`);
+    await restartApp(phone, `/visits/${visit.id}`);
     await pressButton('Raise alert');
 
     expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { afterEach } from '@jest/globals';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
@@ -54,4 +54,11 @@ export async function launchAppAs(staff: Staff, route = '/'): Promise<Phone> {
   const phone = await openPhone(staff);
   await renderApp(phone, route);
   return phone;
+}
+
+/** Kills the app's process and launches it again at `route`. */
+export async function restartApp(phone: Phone, route: string): Promise<void> {
+  await screen.unmount();
+  await phone.restart();
+  await renderApp(phone, route);
 }

@@ -1,3 +1,4 @@
+import { expect } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PICKER_TEST_ID } from './TestDateTimePicker';
@@ -25,4 +26,8 @@ export async function confirmSignOut(): Promise<void> {
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
   await pressButton('Sign out');
+}
+
+export async function expectText(text: string | RegExp): Promise<void> {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
