@@ -1,17 +1,24 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-/** Packages that publish JSX, Flow or ES modules, which Jest cannot load untransformed. */
-const TRANSFORMED_PACKAGE_PREFIXES = [
-  'jose',
+/** Prefixes of the packages that need Expo's Babel preset. */
+const BABEL_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',
   'expo',
   '@expo',
   'standard-navigation',
+];
+
+/** With a cold cache, Babel takes about a minute on these for each preset. */
+const ESBUILD_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'gifted-charts-core',
+  'jose',
+  'react-native-gifted-charts',
+  'react-native-reanimated',
+  'react-native-worklets',
 ];
 
 // `watchPlugins` and `passWithNoTests` are global options, which Jest rejects in a project.
@@ -29,7 +36,14 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, screenTestP
       '<rootDir>/tests/screens/setup/nativeModuleMocks.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/screens/setup/testingLibrary.ts'],
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.[jt]sx?$`]:
+        '<rootDir>/tests/screens/setup/esbuildTransformer.js',
+      ...preset.transform,
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGE_PREFIXES, ...ESBUILD_PACKAGES].join('|')})`,
+    ],
   };
 }
 

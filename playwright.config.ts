@@ -16,7 +16,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   reporter: 'list',
   timeout: 180_000,
-  // An assertion or an action can wait for the cold start of several functions in the emulator.
+  // An assertion or an action can wait for the function calls that the emulator has queued.
   expect: { timeout: 30_000 },
   use: {
     actionTimeout: 30_000,

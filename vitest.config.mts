@@ -1,20 +1,27 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const ADAPTER_TESTS = 'src/platform/native/__tests__/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    // The default on two cores is one worker. More than two make the emulator start extra processes.
+    // The default on two cores is one worker.
     maxWorkers: 2,
-    // Each of these has hundreds of modules, which every test file would otherwise load one by one.
-    deps: {
-      optimizer: {
-        ssr: { enabled: true, include: ['date-fns', 'es-toolkit', 'zod'] },
-      },
-    },
+    // Test files share their modules, because loading them takes longer than most files' tests.
+    isolate: false,
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['**/__tests__/*.test.ts'] },
+        test: {
+          name: 'unit',
+          include: ['**/__tests__/*.test.ts'],
+          exclude: [...defaultExclude, ADAPTER_TESTS],
+        },
+      },
+      {
+        extends: true,
+        // These mock native modules.
+        test: { name: 'adapters', include: [ADAPTER_TESTS], isolate: true },
       },
       {
         extends: true,

@@ -8,16 +8,17 @@ import {
   areEmulatorsListening,
   buildFunctions,
   startEmulators,
+  type EmulatorOptions,
 } from '@/dev/servers/emulatorServer';
 import { isExpoListening, startExpoForTests } from '@/dev/servers/expoServer';
 import { assertEmulatorPrerequisites } from '@/dev/servers/prerequisites';
 import { superviseProcesses, type Supervisor } from '@/dev/servers/supervisor';
 
-async function ensureEmulators(supervisor: Supervisor): Promise<void> {
+async function ensureEmulators(supervisor: Supervisor, options: EmulatorOptions): Promise<void> {
   if (await areEmulatorsListening()) return;
   assertEmulatorPrerequisites();
   buildFunctions();
-  await startEmulators(supervisor);
+  await startEmulators(supervisor, options);
 }
 
 async function ensureExpo(supervisor: Supervisor): Promise<void> {
@@ -27,13 +28,15 @@ async function ensureExpo(supervisor: Supervisor): Promise<void> {
 
 void superviseProcesses(async (supervisor) => {
   const { values, positionals } = parseArgs({
-    options: { expo: { type: 'boolean' } },
+    options: { expo: { type: 'boolean' }, benchmark: { type: 'boolean' } },
     allowPositionals: true,
   });
   const [command, ...args] = positionals;
-  if (!command) throw new Error('Usage: run-with-servers.ts [--expo] -- <command> [argument...]');
+  if (!command)
+    throw new Error('Usage: run-with-servers.ts [--expo] [--benchmark] -- <command> [argument...]');
 
-  const startups = [ensureEmulators(supervisor)];
+  const profile = values.benchmark ? 'benchmark' : 'development';
+  const startups = [ensureEmulators(supervisor, { profile })];
   if (values.expo) startups.push(ensureExpo(supervisor));
   await Promise.all(startups);
   supervisor.startProcess(command, args);

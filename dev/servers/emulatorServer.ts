@@ -19,12 +19,30 @@ const EMULATOR_ENV = {
   // The next two stop requests that stall without an internet connection.
   METADATA_SERVER_DETECTION: 'none',
   npm_config_offline: 'true',
-  // The emulator starts a process for each concurrent call of each function. With the default of
-  // 50 calls, one batch of writes causes 50 cold starts.
-  FUNCTIONS_EMULATOR_PARALLEL: '4',
   NODE_COMPILE_CACHE: path.join(PROJECT_DIRECTORY, '.cache/node-compile'),
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
 };
+
+const EMULATOR_PROFILES = {
+  development: {
+    // Runs every function in one process, one call at a time, so there is a single cold start.
+    args: ['--inspect-functions'],
+    // On a short run, Java's optimising compiler uses more CPU time than it saves.
+    env: { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' },
+  },
+  benchmark: {
+    args: [],
+    // As in production, calls run concurrently in separate processes. With the default of 50
+    // calls, one batch of writes causes 50 cold starts.
+    env: { FUNCTIONS_EMULATOR_PARALLEL: '4' },
+  },
+};
+
+export interface EmulatorOptions {
+  profile?: keyof typeof EMULATOR_PROFILES;
+  /** Listens on every interface instead of loopback. */
+  isLanEnabled?: boolean;
+}
 
 export async function areEmulatorsListening(): Promise<boolean> {
   const results = await Promise.all(
@@ -59,10 +77,9 @@ async function areEmulatorsReady(): Promise<boolean> {
   return log.includes('All emulators ready');
 }
 
-/** Starts the emulators on loopback, or on every interface if `isLanEnabled` is true. */
 export async function startEmulators(
   supervisor: Supervisor,
-  { isLanEnabled = false } = {},
+  { profile = 'development', isLanEnabled = false }: EmulatorOptions,
 ): Promise<void> {
   console.log(`Starting the Firebase emulators (log: ${path.basename(LOG_PATH)})`);
 
@@ -72,11 +89,12 @@ export async function startEmulators(
     EMULATOR_NAMES.join(','),
     '--project',
     EMULATOR_PROJECT_ID,
+    ...EMULATOR_PROFILES[profile].args,
   ];
   if (isLanEnabled) args.push('--config', writeLanConfig());
   const logFile = openSync(LOG_PATH, 'w');
   supervisor.startProcess('firebase', args, {
-    env: EMULATOR_ENV,
+    env: { ...EMULATOR_ENV, ...EMULATOR_PROFILES[profile].env },
     stdio: ['ignore', logFile, logFile],
   });
   await waitUntilReady('The Firebase emulators', areEmulatorsReady);

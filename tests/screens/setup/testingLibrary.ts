@@ -1,11 +1,16 @@
 import { beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 
-// A query can wait for the cold start of several functions in the emulator.
+// A query can wait for the function calls of other tests, which the emulator runs one at a time.
 configure({ asyncUtilTimeout: 20_000 });
 
 // The Firestore emulator can lose a write that races with a new listener. Retries are reported.
 jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
+// React captures a stack for each element and reads the clock for each component. Jest's 100 frames
+// and the preset's `performance.now`, a mock that records every call, make both slow.
+Error.stackTraceLimit = 10;
+performance.now = () => Date.now();
 
 // Listeners and timers update the app between steps, as on a phone, so React must not expect `act`.
 beforeEach(() => {
