@@ -89,7 +89,11 @@ describe('lost credentials', () => {
     await waitUntil(() => sessionManager.store.getState().status === 'signedOut');
 
     scenario.phone.setAirplaneMode(false);
-    await scenario.phone.signIn(scenario.carer);
+    // The first request can reuse a keep-alive connection that airplane mode has just reset.
+    await waitUntil(async () => {
+      await scenario.phone.signIn(scenario.carer);
+      return sessionManager.store.getState().status === 'signedIn';
+    });
     await reconnectAndDrain(scenario.phone);
 
     expect(await readLogTexts(scenario)).toEqual([LOG_TEXT]);
