@@ -47,8 +47,16 @@ export function startCacheWriter(
   }
 
   async function writeRows(rows: readonly CacheRow[]): Promise<void> {
-    await storage.writeRows(rows);
-    for (const row of rows) storedValues.set(row.key, row.value);
+    const changedRows = rows.filter((row) => !isEqual(storedValues.get(row.key), row.value));
+    await storage.writeRows(changedRows);
+    for (const row of changedRows) storedValues.set(row.key, row.value);
+  }
+
+  async function evictAndRun(write: () => Promise<void>): Promise<void> {
+    const evictableRows = getCurrentRows().filter((row) => row.isEvictable);
+    await removeRows(evictableRows.map((row) => row.key));
+    isDirty = true;
+    await write();
   }
 
   async function writeChanges(): Promise<void> {
@@ -57,11 +65,11 @@ export function startCacheWriter(
 
     const rows = getCurrentRows();
     const currentKeys = new Set(rows.map((row) => row.key));
-    const changedRows = rows.filter((row) => !isEqual(storedValues.get(row.key), row.value));
-    const [evictableRows, essentialRows] = partition(changedRows, (row) => row.isEvictable);
+
+    const [evictableRows, essentialRows] = partition(rows, (row) => row.isEvictable);
     try {
       await removeRows([...storedValues.keys()].filter((key) => !currentKeys.has(key)));
-      await writeRows(essentialRows);
+      await writeRows(essentialRows).catch(() => evictAndRun(() => writeRows(essentialRows)));
       await writeRows(evictableRows);
     } catch {
       isDirty = true;
@@ -81,13 +89,7 @@ export function startCacheWriter(
 
   return {
     flush,
-    evictAndRun: (write) =>
-      runExclusive(mutex, async () => {
-        const evictableRows = getCurrentRows().filter((row) => row.isEvictable);
-        await removeRows(evictableRows.map((row) => row.key));
-        isDirty = true;
-        await write();
-      }),
+    evictAndRun: (write) => runExclusive(mutex, () => evictAndRun(write)),
     replaceRows(keys) {
       for (const key of keys) storedValues.set(key, null);
       isDirty = true;
