@@ -12,7 +12,6 @@ import { writeAuditEvent } from '../shared/audit';
 import { createManagerCallable } from '../shared/callable';
 import type { ManagerContext } from '../shared/context';
 import { createRefusal } from '../shared/refusal';
-import { requireEntity } from '../shared/snapshots';
 import { writeVisitChanges } from '../visits/writeVisitChanges';
 import { assertDistinctCarers } from './planChecks';
 import { readActiveCarer, readEditableVisit } from './rotaRecords';
