@@ -64,6 +64,15 @@ describe('Import', () => {
     expect(await screen.findByDisplayValue('2 Oak Road, Leeds')).toBeOnTheScreen();
   });
 
+  it('shows the rows that were left out when a client also needs a pin', async () => {
+    await chooseClientFile(CLIENTS_CSV);
+    await pressButton('Add 1 client');
+
+    await pressButton('Show');
+
+    expect(await screen.findByText('This number is too short')).toBeOnTheScreen();
+  });
+
   it('resumes after the connection was lost', async () => {
     const phone = await chooseClientFile(CLIENTS_CSV);
     await screen.findByRole('button', { name: 'Add 1 client' });

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { MissingPinCountNotice } from '@/src/components/clients/MissingPinCountNotice';
 import { Avatar } from '@/src/components/shared/Avatar';
 import { MenuGrid } from '@/src/components/shared/MenuGrid';
 import { MenuTile } from '@/src/components/shared/MenuTile';
@@ -9,6 +8,7 @@ import { Touchable } from '@/src/components/shared/Touchable';
 import { spacing } from '@/src/design-system/tokens';
 import { useProfile } from '@/src/hooks/useProfile';
 
+import { MissingPinCountNotice } from './MissingPinCountNotice';
 import { SetupChecklist } from './SetupChecklist';
 
 const TILES = [

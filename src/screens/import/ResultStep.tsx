@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
-import { MissingPinCountNotice } from '@/src/components/clients/MissingPinCountNotice';
 import { Button, type LabeledAction } from '@/src/components/shared/Button';
 import { Card } from '@/src/components/shared/Card';
 import { CardList } from '@/src/components/shared/CardList';
@@ -41,6 +41,11 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
   const invalidRows = selectRows(preview, 'invalid');
   const skippedCount = preview.rows.length - invalidRows.length - savedRecords.length;
   const hasMissingPins = savedRecords.some(isPinNeeded);
+  const [isPinListShown, setIsPinListShown] = useState(hasMissingPins);
+  const toggleAction = {
+    label: isPinListShown ? 'Show' : 'Hide',
+    onPress: () => setIsPinListShown(!isPinListShown),
+  };
 
   const summary = (
     <>
@@ -59,13 +64,11 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
         <InlineMessage icon="forward" message={`${formatCount(skippedCount, 'row')} skipped`} />
       )}
       {invalidRows.length > 0 && (
-        <>
-          {hasMissingPins && <MissingPinCountNotice />}{' '}
-          <InlineMessage
-            tone="warning"
-            message={`${formatCount(invalidRows.length, 'row')} left out. Fix the file and import it again: nothing is added twice.`}
-          />
-        </>
+        <InlineMessage
+          tone="warning"
+          message={`${formatCount(invalidRows.length, 'row')} left out. Fix the file and import it again: nothing is added twice.`}
+          action={hasMissingPins ? toggleAction : undefined}
+        />
       )}
     </>
   );
@@ -77,7 +80,7 @@ export function ResultStep({ kind, fileName, preview, savedRecords }: ResultStep
       isScrollable={false}
       footer={<Button {...NEXT_ACTIONS[kind]} />}
     >
-      {hasMissingPins && invalidRows.length === 0 ? (
+      {isPinListShown ? (
         <MissingPinList header={summary} />
       ) : (
         <CardList

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { useSession } from '@/src/context/SessionContext';
 import { formatCount } from '@/src/domain/text/format';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { buildClientListQuery } from '@/src/services/firestore/queries/admin';
-
-import { InlineMessage } from '../shared/InlineMessage';
 
 export function MissingPinCountNotice() {
   const { database } = useSession();
