@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import * as z from 'zod';
 
@@ -49,7 +48,5 @@ export function getPlannedSchedule(
   { startTime, endTime }: { startTime: LocalTime; endTime: LocalTime },
   timeZone: string,
 ): VisitSchedule {
-  const { start, end } = toTimeRange(date, startTime, endTime, timeZone);
-  // A `startTime` in the hour that the clocks skip moves forward, and can reach or pass `end`.
-  return toVisitSchedule({ start, end: end > start ? end : addHours(end, 1) }, timeZone);
+  return toVisitSchedule(toTimeRange(date, startTime, endTime, timeZone), timeZone);
 }

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
@@ -56,10 +57,10 @@ export function toTimeRange(
   timeZone: string,
 ): TimeRange {
   const endDate = endTime > startTime ? date : addLocalDays(date, 1);
-  return {
-    start: toInstant(date, startTime, timeZone),
-    end: toInstant(endDate, endTime, timeZone),
-  };
+  const start = toInstant(date, startTime, timeZone);
+  const end = toInstant(endDate, endTime, timeZone);
+  // A `startTime` in the hour that the clocks skip moves forward, and can reach or pass `end`.
+  return { start, end: end > start ? end : addHours(end, 1) };
 }
 
 /** Returns midnight to midnight of `date`, which is 23 or 25 hours when the clocks change. */
