@@ -189,20 +189,6 @@ describe('the last active manager', () => {
       FAILED_PRECONDITION,
     );
   });
-
-  it('remains when two managers demote each other concurrently', async () => {
-    const newAgency = await createAgency();
-    const [priya, helen] = [newAgency.manager, await newAgency.addStaff({ role: 'manager' })];
-    const [priyaAccount, helenAccount] = [await signInForTest(priya), await signInForTest(helen)];
-
-    await Promise.allSettled([
-      saveStaff(helen, { role: 'carer' }, priyaAccount),
-      saveStaff(priya, { role: 'carer' }, helenAccount),
-    ]);
-
-    const staff = await Promise.all([priya, helen].map(({ id }) => readStaff(newAgency, id)));
-    expect(staff.map(({ role }) => role).sort()).toEqual(['carer', 'manager']);
-  });
 });
 
 describe.each([

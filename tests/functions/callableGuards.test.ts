@@ -8,26 +8,19 @@ import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { getMembershipRef } from '@/functions/src/shared/database';
 import type { Membership } from '@/src/domain/staff/membership';
 
+import type { InProcessCallable } from './support/inProcessCallable';
 import { readDocumentTree } from './support/readRecords';
 
 /** Any signed-in user may call these. Every other callable is for managers. */
 const SIGNED_IN_CALLABLES = ['claimInvitation', 'getServerTime'];
 const AUTH_TIME_SECONDS = 1_700_000_000;
 
-interface Callable {
-  run(request: {
-    data: unknown;
-    auth?: { uid: string; token: { auth_time: number } };
-  }): Promise<unknown>;
-}
-
-function isCallable(value: object): value is Callable {
+function isCallable(value: object): value is InProcessCallable {
   return z.object({ callableTrigger: z.object({}) }).safeParse(Reflect.get(value, '__endpoint'))
     .success;
 }
 
-// The callables are discovered, so a new one is covered without a change here. They run in this
-// process, because the emulator would start a process for each.
+// The callables are discovered, so a new one is covered without a change here.
 const areaModules = await Promise.all(
   globSync('functions/src/*/index.ts').map(
     (file) => import(path.resolve(file)) as Promise<Record<string, object>>,

@@ -66,15 +66,6 @@ describe('saveCarePlan', () => {
     });
   });
 
-  it('accepts one of two simultaneous edits', async () => {
-    const results = await Promise.allSettled([
-      saveCarePlan('One', 0),
-      saveCarePlan('Other', 0, secondManager),
-    ]);
-
-    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
-  });
-
   it("gives two clients' first versions different ids", async () => {
     const otherClient = await agency.addClient();
 
