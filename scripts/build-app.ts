@@ -5,9 +5,9 @@ import path from 'node:path';
 import * as z from 'zod';
 
 import { findBundleProblems, formatBundleSize, type Bundle } from './build/bundleChecks';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 import { reportFailure } from './reportFailure';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const MAX_APP_MEGABYTES = 8;
 /** Every function parses the whole bundle at each cold start. */

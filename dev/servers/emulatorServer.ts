@@ -5,10 +5,11 @@ import path from 'node:path';
 
 import { toMerged } from 'es-toolkit';
 
+import { PROJECT_DIRECTORY } from '@/scripts/projectDirectory';
+
 import firebaseConfig from '../../firebase.json';
 import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from '../emulators';
 import { isPortListening } from './ports';
-import { PROJECT_DIRECTORY } from './projectDirectory';
 import { type Supervisor, waitUntilReady } from './supervisor';
 
 const LOG_PATH = path.join(PROJECT_DIRECTORY, 'emulators.log');

@@ -1,8 +1,9 @@
 import { openSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '@/scripts/projectDirectory';
+
 import { isPortListening } from './ports';
-import { PROJECT_DIRECTORY } from './projectDirectory';
 import { type Supervisor, waitUntilReady } from './supervisor';
 
 const EXPO_HOST = 'localhost';

@@ -2,7 +2,7 @@ import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process'
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-import { PROJECT_DIRECTORY } from './projectDirectory';
+import { PROJECT_DIRECTORY } from '@/scripts/projectDirectory';
 
 const POLL_INTERVAL_MS = 250;
 const START_TIMEOUT_MS = 300_000;

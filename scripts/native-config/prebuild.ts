@@ -5,7 +5,8 @@ import { promisify } from 'node:util';
 
 import type { ReleaseEnvironment } from '@/src/config/environment';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+
 export const NODE_MODULES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules');
 
 const PREBUILD_INPUT_PATHS = [

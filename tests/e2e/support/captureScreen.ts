@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { isEqual, partition } from 'es-toolkit';
 
-import { PROJECT_DIRECTORY } from '@/dev/servers/projectDirectory';
+import { PROJECT_DIRECTORY } from '@/scripts/projectDirectory';
 
 import { scaleText } from './scaleText';
 import { DEFAULT_VARIANT, getSelectedVariants, type ScreenVariant } from './screenVariants';

@@ -1,3 +1,0 @@
-import path from 'node:path';
-
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
