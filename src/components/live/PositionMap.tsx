@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Tone } from '@/src/design-system/themes';
 import type { Client } from '@/src/domain/clients/client';
 import type { Coordinates } from '@/src/domain/geo/coordinates';
-import { fitRegion } from '@/src/domain/geo/mapRegion';
+import { fitRegion, fitRegionToGeofence } from '@/src/domain/geo/mapRegion';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useStableValue } from '@/src/hooks/useStableValue';
 
@@ -13,7 +13,8 @@ import { CarerPin, ClientPin } from '../map/pins';
 import { IconButton } from '../shared/IconButton';
 import { MapCard } from './MapCard';
 
-const MIN_SPAN_METERS = 450;
+/** The span of the map when there is no `client`. */
+const DEFAULT_SPAN_METERS = 450;
 
 interface PositionMapProps {
   carerName: string;
@@ -25,7 +26,9 @@ interface PositionMapProps {
 /** A small fixed map of one carer and, if known, their client's home. */
 export function PositionMap({ carerName, position, tone, client }: PositionMapProps) {
   const externalApps = useExternalApps();
-  const fittedRegion = fitRegion([position, ...compact([client])], MIN_SPAN_METERS);
+  const fittedRegion = client
+    ? fitRegionToGeofence(client, position)
+    : fitRegion([position], DEFAULT_SPAN_METERS);
   const region = useStableValue(fittedRegion, isEqual) ?? fittedRegion;
   const markers = compact([
     client && {

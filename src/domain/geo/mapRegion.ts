@@ -1,4 +1,9 @@
-import { getMetersPerLngDegree, METERS_PER_DEGREE, type Coordinates } from './coordinates';
+import {
+  getMetersPerLngDegree,
+  METERS_PER_DEGREE,
+  offsetCoordinates,
+  type Coordinates,
+} from './coordinates';
 
 /** A rectangle that a map shows in full: its centre, and its height and width in degrees. */
 export interface MapRegion extends Coordinates {
@@ -26,4 +31,15 @@ export function fitRegion(
       minSpanMeters / getMetersPerLngDegree(center),
     ),
   };
+}
+
+/** Returns a padded region that contains the whole geofence of `client`, and `position` if any. */
+export function fitRegionToGeofence(
+  client: Coordinates & { geofenceMeters: number },
+  position: Coordinates | null,
+): MapRegion {
+  const radiusMeters = client.geofenceMeters;
+  const northEast = offsetCoordinates(client, radiusMeters, radiusMeters);
+  const southWest = offsetCoordinates(client, -radiusMeters, -radiusMeters);
+  return fitRegion([northEast, southWest, position ?? client], 2 * radiusMeters);
 }

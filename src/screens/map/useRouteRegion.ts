@@ -1,9 +1,7 @@
-import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 
 import type { Client } from '@/src/domain/clients/client';
-import { offsetCoordinates } from '@/src/domain/geo/coordinates';
-import { fitRegion, type MapRegion } from '@/src/domain/geo/mapRegion';
+import { fitRegionToGeofence, type MapRegion } from '@/src/domain/geo/mapRegion';
 
 import type { RouteOrigin } from './useRouteOrigin';
 
@@ -15,13 +13,7 @@ export function useRouteRegion(
   client: Client,
   { position, isCurrent }: RouteOrigin,
 ): { region: MapRegion; recentreMap: () => void } {
-  function fitRoute(): MapRegion {
-    const radiusMeters = client.geofenceMeters;
-    const northEast = offsetCoordinates(client, radiusMeters, radiusMeters);
-    const southWest = offsetCoordinates(client, -radiusMeters, -radiusMeters);
-    return fitRegion([northEast, southWest, ...compact([position])], 2 * radiusMeters);
-  }
-
+  const fitRoute = () => fitRegionToGeofence(client, position);
   const routeKey = [client.lat, client.lng, position !== null, isCurrent].join();
   const [camera, setCamera] = useState(() => ({ routeKey, region: fitRoute() }));
   const recentreMap = () => setCamera({ routeKey, region: fitRoute() });
