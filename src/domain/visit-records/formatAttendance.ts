@@ -5,6 +5,7 @@ import type { Client } from '../clients/client';
 import { getDistanceMeters } from '../geo/coordinates';
 import { formatMeters } from '../geo/formatDistance';
 import { isClockWrong } from '../sync/clockOffset';
+import { preventLineBreaks } from '../text/format';
 import { formatDuration } from '../time/format';
 import type { Visit } from '../visits/visit';
 
@@ -33,7 +34,7 @@ export function formatTimingCaveat(visit: Visit): string | null {
   );
   if (wrongOffsetMs !== undefined) {
     const offset = formatDuration(millisecondsToMinutes(Math.abs(wrongOffsetMs)));
-    return `These times come from a phone whose clock was ${offset} ${wrongOffsetMs > 0 ? 'slow' : 'fast'}.`;
+    return `These times come from a phone whose clock was ${preventLineBreaks(offset)} ${wrongOffsetMs > 0 ? 'slow' : 'fast'}.`;
   }
 
   const delayMinutes = Math.max(
@@ -42,7 +43,7 @@ export function formatTimingCaveat(visit: Visit): string | null {
   );
   return delayMinutes < MIN_REPORTED_SYNC_DELAY_MINUTES
     ? null
-    : `Recorded without signal, and received ${formatDuration(delayMinutes)} later.`;
+    : `Recorded without signal, and received ${preventLineBreaks(formatDuration(delayMinutes))} later.`;
 }
 
 function getDelayMinutes(recordedAt: Date | null, receivedAt: Date | null): number {

@@ -28,12 +28,12 @@ describe('formatTimingCaveat', () => {
       arrivalReceivedAt: new Date('2027-01-12T11:10Z'),
     });
 
-    expect(caveat).toBe('Recorded without signal, and received 1 h 10 min later.');
+    expect(caveat).toBe('Recorded without signal, and received 1\u00A0h\u00A010\u00A0min later.');
   });
 
   it('reports a device clock that was ahead of the server', () => {
     const caveat = formatTimingCaveat({ ...visit, departureClockOffsetMs: -20 * 60_000 });
 
-    expect(caveat).toBe('These times come from a phone whose clock was 20 min fast.');
+    expect(caveat).toBe('These times come from a phone whose clock was 20\u00A0min fast.');
   });
 });
