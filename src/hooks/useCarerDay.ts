@@ -22,6 +22,8 @@ interface CarerDayState {
   rotaDay: RotaDay | undefined;
   /** Stays undefined if the staff member does not exist. */
   carerDay: CarerDay | undefined;
+  /** If false, `rotaDay` still lacks its client names, travel times and travel clashes. */
+  hasClients: boolean;
   queries: QueryState<unknown>[];
 }
 
@@ -36,11 +38,11 @@ export function useCarerDay(staffId: string, date: LocalDate): CarerDayState {
   const staff = useLiveDocument(STAFF, staffId);
   const availability = useLiveQuery(buildRotaAvailabilityQuery(database, date, staffId));
   const visits = useLiveQuery(buildRotaVisitsQuery(database, { start, end }, staffId));
-  const clientsById = useClientsById(visits.data?.map((visit) => visit.clientId) ?? []);
+  const clients = useClientsById(visits.data?.map((visit) => visit.clientId) ?? []);
 
-  const queries = [staff, availability, visits];
+  const queries = [staff, availability, visits, clients];
   if (staff.data === undefined || !availability.data || !visits.data) {
-    return { rotaDay: undefined, carerDay: undefined, queries };
+    return { rotaDay: undefined, carerDay: undefined, hasClients: false, queries };
   }
   const records = {
     date,
@@ -48,8 +50,13 @@ export function useCarerDay(staffId: string, date: LocalDate): CarerDayState {
     staff: compact([staff.data]),
     visits: visits.data,
     availability: availability.data,
-    clientsById,
+    clientsById: clients.data ?? {},
   };
   const rotaDay = buildRotaDay(records, now);
-  return { rotaDay, carerDay: rotaDay.carerDays[0], queries };
+  return {
+    rotaDay,
+    carerDay: rotaDay.carerDays[0],
+    hasClients: clients.data !== undefined,
+    queries,
+  };
 }

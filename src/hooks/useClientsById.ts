@@ -8,15 +8,16 @@ import { useSession } from '@/src/context/SessionContext';
 import { CLIENTS, type Client } from '@/src/domain/clients/client';
 import { fetchDocument } from '@/src/services/firestore/fetchDocument';
 
+import type { QueryState } from './queryState';
 import { useIsOnline } from './useSyncState';
 
 const STALE_TIME_MS = minutesToMilliseconds(10);
 
 /**
  * Reads any of the organisation's clients for a manager, once per client however many components
- * ask. A client is absent from the result until it has loaded.
+ * ask. `data` is undefined until all of `clientIds` have loaded.
  */
-export function useClientsById(clientIds: readonly string[]): Record<string, Client> {
+export function useClientsById(clientIds: readonly string[]): QueryState<Record<string, Client>> {
   const { database } = useSession();
   const isOnline = useIsOnline();
   return useQueries({
@@ -26,16 +27,26 @@ export function useClientsById(clientIds: readonly string[]): Record<string, Cli
       staleTime: STALE_TIME_MS,
       enabled: isOnline,
     })),
-    combine: indexClients,
+    combine: combineResults,
   });
 }
 
 /** Like `useClientsById`, for at most one client. */
 export function useClientById(clientId: string | null | undefined): Client | undefined {
-  const clientsById = useClientsById(compact([clientId]));
-  return clientId ? clientsById[clientId] : undefined;
+  const clientsById = useClientsById(compact([clientId])).data;
+  return clientId ? clientsById?.[clientId] : undefined;
 }
 
-function indexClients(results: UseQueryResult<Client | null>[]): Record<string, Client> {
-  return keyBy(compact(results.map((result) => result.data)), (client) => client.id);
+function combineResults(
+  results: UseQueryResult<Client | null>[],
+): QueryState<Record<string, Client>> {
+  const clients = results.map((result) => result.data);
+  const failedResults = results.filter((result) => result.isError);
+  return {
+    data: clients.includes(undefined) ? undefined : keyBy(compact(clients), (client) => client.id),
+    hasError: failedResults.length > 0,
+    retry: () => {
+      for (const result of failedResults) void result.refetch();
+    },
+  };
 }

@@ -101,6 +101,16 @@ describe('Rota', () => {
     expect((await agency.readVisit(visit.id)).carerId).toBe(tom.id);
   });
 
+  it("shows a carer's travel total only once their clients have loaded", async () => {
+    const { agency, tom, addVisit } = await createScenario();
+    await addVisit();
+
+    await launchAppAs(agency.manager, `/planning/carers/${tom.id}`);
+    await screen.findByText('Est. travel');
+
+    expect(screen.getByText('Margaret Ellis')).toBeOnTheScreen();
+  });
+
   it('undoes an absence', async () => {
     const { agency, tom } = await createScenario();
     await launchAppAs(agency.manager, `/planning/carers/${tom.id}`);

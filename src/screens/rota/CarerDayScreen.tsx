@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { RecordLoader } from '@/src/components/data/RecordLoader';
@@ -24,8 +24,18 @@ import { CarerVisitItem } from './CarerVisitItem';
 export function CarerDayScreen() {
   const { staffId } = useLocalSearchParams<{ staffId: string }>();
   const date = useRouteDate();
-  const { rotaDay, carerDay, queries } = useCarerDay(staffId, date);
-  if (rotaDay && carerDay) return <CarerDayDetails carerDay={carerDay} rotaDay={rotaDay} />;
+  const { rotaDay, carerDay, hasClients, queries } = useCarerDay(staffId, date);
+  if (rotaDay && carerDay) {
+    return (
+      <CarerDayLayout carerDay={carerDay} rotaDay={rotaDay}>
+        {hasClients ? (
+          <CarerDayVisits carerDay={carerDay} rotaDay={rotaDay} />
+        ) : (
+          <QueryPlaceholder queries={queries} />
+        )}
+      </CarerDayLayout>
+    );
+  }
 
   return (
     <RecordLoader collection={STAFF} id={staffId} title="Rota">
@@ -38,9 +48,33 @@ export function CarerDayScreen() {
   );
 }
 
-function CarerDayDetails({ carerDay, rotaDay }: { carerDay: CarerDay; rotaDay: RotaDay }) {
-  const { staff, dayVisits, clashesByVisitId } = carerDay;
-  const { date, clientsById, uncoveredVisits } = rotaDay;
+interface CarerDayProps {
+  carerDay: CarerDay;
+  rotaDay: RotaDay;
+}
+
+function CarerDayVisits({ carerDay, rotaDay }: CarerDayProps) {
+  return (
+    <>
+      <CarerDaySummary carerDay={carerDay} rotaDay={rotaDay} />
+      <ListCard>
+        {carerDay.dayVisits.map((visit) => (
+          <CarerVisitItem
+            key={visit.id}
+            visit={visit}
+            clashes={carerDay.clashesByVisitId.get(visit.id)}
+            clientsById={rotaDay.clientsById}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+/** Stays mounted while the client of a new visit loads, so an open sheet keeps its values. */
+function CarerDayLayout({ carerDay, rotaDay, children }: PropsWithChildren<CarerDayProps>) {
+  const { staff, dayVisits } = carerDay;
+  const { date, uncoveredVisits } = rotaDay;
   const today = useToday();
   const [isAbsenceSheetOpen, setIsAbsenceSheetOpen] = useState(false);
   const canPlan = staff.active && date >= today;
@@ -89,17 +123,7 @@ function CarerDayDetails({ carerDay, rotaDay }: { carerDay: CarerDay; rotaDay: R
       }
     >
       {absence && <AbsenceNotice absence={absence} />}
-      <CarerDaySummary carerDay={carerDay} rotaDay={rotaDay} />
-      <ListCard>
-        {dayVisits.map((visit) => (
-          <CarerVisitItem
-            key={visit.id}
-            visit={visit}
-            clashes={clashesByVisitId.get(visit.id)}
-            clientsById={clientsById}
-          />
-        ))}
-      </ListCard>
+      {children}
       {dayVisits.length === 0 && (
         <EmptyState
           icon="calendar-day"

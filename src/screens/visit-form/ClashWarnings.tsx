@@ -24,7 +24,7 @@ export function ClashWarnings({ visit, carerId, hasDayLabel = false }: ClashWarn
   const timeZone = useTimeZone();
   const date = toLocalDate(visit.scheduledStart, timeZone);
   const { rotaDay, carerDay } = useCarerDay(carerId, date);
-  const ownClient = useClientsById(visit.clientId ? [visit.clientId] : []);
+  const ownClient = useClientsById(visit.clientId ? [visit.clientId] : []).data;
   if (!rotaDay || !carerDay) return null;
 
   const clientsById = { ...rotaDay.clientsById, ...ownClient };
