@@ -55,6 +55,16 @@ describe('Live board', () => {
     expect(await screen.findByRole('tab', { name: 'Late, 1' })).toBeOnTheScreen();
   });
 
+  it('does not report that nobody is late while offline', async () => {
+    const { agency } = await createDueVisit(0);
+    const phone = await launchAppAs(agency.manager);
+    await pressControl('tab', 'Late, 0');
+
+    phone.setAirplaneMode(true);
+
+    expect(await screen.findByText('The board isn’t updating')).toBeOnTheScreen();
+  });
+
   it('moves a visit to Completed when it ends', async () => {
     const { agency, visit } = await createDueVisit(50, 'in_progress');
     await launchAppAs(agency.manager);
@@ -80,6 +90,16 @@ describe('Live board', () => {
     expect(phone.device.externalApps.getRequests()).toEqual([
       { type: 'call', phoneNumber: carer.phone },
     ]);
+  });
+
+  it("attributes a stale position to the manager's connection while offline", async () => {
+    const { agency } = await createDueVisit(30, 'in_progress');
+    const phone = await launchAppAs(agency.manager);
+    await pressButton(/Amy Khan.*Stale/);
+
+    phone.setAirplaneMode(true);
+
+    expect(await screen.findByText(/You are offline, so a newer one/)).toBeOnTheScreen();
   });
 
   it('opens a new SOS from its banner', async () => {

@@ -22,8 +22,8 @@ export function CoverSummary({ rotaDay, carerId, skippedCount, onRestart }: Cove
   const isAbsentNextDay = carerDay?.unavailableRanges.some(({ end }) => end > rotaDay.dayRange.end);
   const nextDate = addLocalDays(rotaDay.date, 1);
   const subject = carerDay
-    ? `All of ${getFirstName(carerDay.staff.displayName)}’s visits`
-    : 'All visits';
+    ? `All of ${getFirstName(carerDay.staff.displayName)}’s upcoming visits`
+    : 'All upcoming visits';
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import type { BoardTab } from '@/src/domain/live-board/boardVisits';
 import { VISITS } from '@/src/domain/visits/visit';
 import { LATE_THRESHOLD_MINUTES } from '@/src/domain/visits/visitStatus';
 import { useHasRecords } from '@/src/hooks/useHasRecords';
+import { useIsOnline } from '@/src/hooks/useSyncState';
 
 const EMPTY_STATES: Record<BoardTab, ComponentProps<typeof EmptyState>> = {
   in_progress: {
@@ -34,6 +35,18 @@ const EMPTY_STATES: Record<BoardTab, ComponentProps<typeof EmptyState>> = {
 
 export function BoardEmptyState({ tab }: { tab: BoardTab }) {
   const isNewAgency = useHasRecords(VISITS) === false;
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud"
+        tone="warning"
+        title="The board isn’t updating"
+        message="It will catch up when you are back online."
+      />
+    );
+  }
   if (!isNewAgency) return <EmptyState {...EMPTY_STATES[tab]} />;
 
   return (

@@ -15,6 +15,7 @@ import type { ActiveCarer } from '@/src/domain/live-board/activeCarers';
 import { formatDuration } from '@/src/domain/time/format';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
+import { useIsOnline } from '@/src/hooks/useSyncState';
 
 import { CARER_STATUS_TONES } from './carerStatusTones';
 
@@ -29,6 +30,9 @@ export function CarerSheet({ carer, sosAlerts, now, onClose }: CarerSheetProps) 
   const { staffId, position, visit, status, lastSeenAt } = carer;
   const getStaffName = useGetStaffName();
   const client = useClientById(visit?.clientId);
+  const staleReason = useIsOnline()
+    ? 'Their phone may have no signal, so call to check.'
+    : 'You are offline, so a newer one can’t reach you.';
 
   return (
     <ModalSheet
@@ -46,7 +50,7 @@ export function CarerSheet({ carer, sosAlerts, now, onClose }: CarerSheetProps) 
       {status === 'stale' && (
         <InlineMessage
           tone="warning"
-          message={`No position for ${formatDuration(differenceInMinutes(now, lastSeenAt))}. Their phone may have no signal, so call to check.`}
+          message={`No position for ${formatDuration(differenceInMinutes(now, lastSeenAt))}. ${staleReason}`}
         />
       )}
       {position && (

@@ -20,6 +20,7 @@ import {
 import { formatCount } from '@/src/domain/text/format';
 import { useKeepAwakeWhileFocused } from '@/src/hooks/useKeepAwakeWhileFocused';
 import { useNow } from '@/src/hooks/useNow';
+import { useIsOnline } from '@/src/hooks/useSyncState';
 
 import { CarerListItem } from './CarerListItem';
 import { CarerMap } from './CarerMap';
@@ -70,6 +71,7 @@ interface FullScreenMapProps {
 }
 
 function FullScreenMap({ carers, sosAlerts, overviewRegion, now }: FullScreenMapProps) {
+  const isOnline = useIsOnline();
   const [region, setRegion] = useState(overviewRegion);
   const { selectedCarers, selectCarers } = useCarerSelection(carers);
   const flaggedCarers = carers.filter((carer) => carer.status !== 'current');
@@ -109,7 +111,7 @@ function FullScreenMap({ carers, sosAlerts, overviewRegion, now }: FullScreenMap
           onPress={() => selectCarers([carer.staffId])}
         />
       ))}
-      {flaggedCarers.length === 0 && (
+      {isOnline && flaggedCarers.length === 0 && (
         <InlineMessage tone="success" message="Every position is up to date." />
       )}
       <SelectedCarersSheet

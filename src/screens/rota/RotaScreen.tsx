@@ -22,6 +22,7 @@ import { useToday } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import { useRotaDay } from '@/src/hooks/useRotaDay';
 import { useRouteDate } from '@/src/hooks/useRouteDate';
+import { useIsOnline } from '@/src/hooks/useSyncState';
 
 import { CarerRow } from './CarerRow';
 import { CoverNotice } from './CoverNotice';
@@ -35,6 +36,7 @@ export function RotaScreen() {
   const date = useRouteDate();
   const today = useToday();
   const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
   const { rotaDay, hasAllClashes, queries } = useRotaDay(date);
   const [searchText, setSearchText] = useState('');
   const [isClashFilterOn, setIsClashFilterOn] = useState(false);
@@ -46,7 +48,7 @@ export function RotaScreen() {
   const clashingRows = allRows.filter(({ carerDay }) => carerDay.clashesByVisitId.size > 0);
   const rows = isClashFilterOn && clashingRows.length > 0 ? clashingRows : allRows;
   const failedQuery = queries.find((query) => query.hasError);
-  const isCheckingClashes = !hasAllClashes && !failedQuery;
+  const isCheckingClashes = isOnline && !hasAllClashes && !failedQuery;
 
   function renderEmptyState() {
     if (!rotaDay) return <QueryPlaceholder queries={queries} />;
@@ -97,11 +99,11 @@ export function RotaScreen() {
             {date > getHorizonDate(today) && (
               <InlineMessage message="Recurring visits appear four weeks ahead." />
             )}
-            {rotaDay && failedQuery && (
+            {rotaDay && !hasAllClashes && !isCheckingClashes && (
               <InlineMessage
                 tone="warning"
                 message="Couldn’t check travel times, so some clashes may not show."
-                action={{ label: 'Try again', onPress: failedQuery.retry }}
+                action={failedQuery && { label: 'Try again', onPress: failedQuery.retry }}
               />
             )}
             {rotaDay && <CoverNotice rotaDay={rotaDay} />}
