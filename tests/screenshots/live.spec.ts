@@ -173,7 +173,7 @@ test('a new agency', async ({ openPhone }) => {
   const { page } = phone;
   await phone.signIn(agency.manager.email);
 
-  await captureWhenVisible(phone, 'No visits in progress', 'board-empty');
+  await captureWhenVisible(phone, 'No visits planned yet', 'board-empty');
 
   await captureRoutes(phone, [
     ['/alerts', 'No open alerts', 'inbox-empty'],

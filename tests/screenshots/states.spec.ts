@@ -33,7 +33,7 @@ test('pending requests', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(agency.manager.email);
-  await expect(page.getByText('No visits in progress')).toBeVisible();
+  await expect(page.getByText('No visits planned yet')).toBeVisible();
   phone.allowConsoleMessage(/transport errored|Could not reach Cloud Firestore/);
   await page.route(/Listen\/channel|:runAggregationQuery/, noop);
 
@@ -64,7 +64,7 @@ test('no connection', async ({ openPhone }) => {
   const agency = await createAgency();
   const phone = await openPhone();
   await phone.signIn(agency.manager.email);
-  await expect(phone.page.getByText('No visits in progress')).toBeVisible();
+  await expect(phone.page.getByText('No visits planned yet')).toBeVisible();
   await phone.setControls({ connection: 'offline' });
 
   await captureWhenVisible(phone, /^Offline/, 'offline-live');
