@@ -114,6 +114,19 @@ describe('the sync notice', () => {
   });
 });
 
+describe('the Sync screen', () => {
+  it('counts a rejected update instead of reporting that everything is sent', async () => {
+    const { agency, client, visit, phone } = await queueNoteOffline();
+    await phone.getSession().sync.dispatchAction(buildStartRequest(visit, client));
+    await agency.database.getCollection(VISITS).doc(visit.id).update({ status: 'cancelled' });
+
+    phone.setAirplaneMode(false);
+    await renderApp(phone, '/sync');
+
+    expect(await screen.findByText('1 update not accepted')).toBeOnTheScreen();
+  });
+});
+
 describe('Send now', () => {
   it('sends although the phone still reports no connection', async () => {
     const { phone } = await queueNoteOffline();

@@ -63,5 +63,5 @@ test('unsent and rejected updates', async ({ openPhone }) => {
   await demo.database.getCollection(VISITS).doc(NEXT_VISIT_ID).update({ status: 'cancelled' });
   phone.allowConsoleMessage(/permission-denied|403/);
   await phone.setControls({ connection: 'online' });
-  await captureWhenVisible(phone, 'The office has all that you recorded.', 'sync-rejected');
+  await captureWhenVisible(phone, '2 updates not accepted', 'sync-rejected');
 });

@@ -3,34 +3,27 @@ import { router } from 'expo-router';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
-import { formatCount } from '@/src/domain/text/format';
+import { useSyncSummary } from '@/src/components/sync/useSyncSummary';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useProfile } from '@/src/hooks/useProfile';
-import { useSyncState, useUnsentUpdates } from '@/src/hooks/useSyncState';
 
 export function AccountLinks() {
   const externalApps = useExternalApps();
   const { onCallPhone } = useProfile().organisation;
-  const unsentCount = useUnsentUpdates().length;
-  const rejectedCount = useSyncState((state) => state.rejectedActions.length);
+  const syncSummary = useSyncSummary();
 
   return (
     <ListCard>
       <ListItem
-        leading={<IconCircle icon="clock" tone="success" />}
+        leading={<IconCircle icon="clock" tone="info" />}
         title="My hours"
         subtitle="Care time, travel and mileage"
         onPress={() => router.push('/my-hours')}
       />
       <ListItem
-        leading={
-          <IconCircle
-            icon="arrows-rotate"
-            tone={unsentCount + rejectedCount > 0 ? 'warning' : 'info'}
-          />
-        }
+        leading={<IconCircle icon="arrows-rotate" tone={syncSummary.tone} />}
         title="Sync"
-        subtitle={describeSyncStatus(unsentCount, rejectedCount)}
+        subtitle={syncSummary.title}
         onPress={() => router.push('/sync')}
       />
       <ListItem
@@ -47,10 +40,4 @@ export function AccountLinks() {
       />
     </ListCard>
   );
-}
-
-function describeSyncStatus(unsentCount: number, rejectedCount: number): string {
-  if (unsentCount > 0) return `${formatCount(unsentCount, 'update')} waiting to send`;
-  if (rejectedCount > 0) return `${formatCount(rejectedCount, 'update')} not accepted`;
-  return 'Everything is sent';
 }

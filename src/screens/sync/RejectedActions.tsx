@@ -4,6 +4,7 @@ import { ActionListItem } from '@/src/components/sync/ActionListItem';
 import { useSession } from '@/src/context/SessionContext';
 import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
+import { isVisitAction } from '@/src/domain/sync/pendingAction';
 import { useSyncState } from '@/src/hooks/useSyncState';
 
 export function RejectedActions() {
@@ -11,7 +12,12 @@ export function RejectedActions() {
   const rejectedActions = useSyncState((state) => state.rejectedActions);
   if (rejectedActions.length === 0) return null;
 
-  const actionIds = rejectedActions.map(({ action }) => action.id);
+  const actions = rejectedActions.map(({ action }) => action);
+  const actionIds = actions.map(({ id }) => id);
+  const hasCareRecord = actions.some(
+    (action) => isVisitAction(action) || action.kind === 'recordLog',
+  );
+  const hasMessage = actions.some(({ kind }) => kind === 'sendMessage');
   return (
     <>
       <Column>
@@ -19,10 +25,12 @@ export function RejectedActions() {
           title="Not accepted"
           action={{ label: 'Dismiss', onPress: () => sync.dismissRejectedActions(actionIds) }}
         />
-        <Text variant="meta">
-          The office has a copy of every care record here. You can send a message again from its
-          conversation.
-        </Text>
+        {hasCareRecord && (
+          <Text variant="meta">The office has a copy of the care that you recorded.</Text>
+        )}
+        {hasMessage && (
+          <Text variant="meta">You can send a message again from its conversation.</Text>
+        )}
       </Column>
       <ListCard>
         {rejectedActions.map(({ action, reason }) => (

@@ -24,7 +24,7 @@ export function SyncScreen() {
     await sync.refresh();
     showSnackbar(
       sync.store.getState().pendingActions.some(isUserUpdate)
-        ? { tone: 'warning', message: 'Still no connection. Your updates are safe on this phone.' }
+        ? { tone: 'warning', message: 'Still can’t send. Your updates are safe on this phone.' }
         : { message: 'Nothing is waiting to send' },
     );
   }
@@ -43,7 +43,7 @@ export function SyncScreen() {
           renderItem={(action) => <ActionListItem action={action} />}
           header={
             <Column gap="md">
-              <SyncStatusCard unsentCount={unsentUpdates.length} />
+              <SyncStatusCard />
               <SyncWarnings />
               <RejectedActions />
               {unsentUpdates.length > 0 && (

@@ -2,13 +2,14 @@ import { DetailRow } from '@/src/components/shared/DetailRow';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
-import { formatCount } from '@/src/domain/text/format';
+import { useSyncSummary } from '@/src/components/sync/useSyncSummary';
 import { formatRelativeDateTime } from '@/src/domain/time/format';
 import { useNow } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import { useIsOnline, useSyncState } from '@/src/hooks/useSyncState';
 
-export function SyncStatusCard({ unsentCount }: { unsentCount: number }) {
+export function SyncStatusCard() {
+  const { icon, tone, title, detail } = useSyncSummary();
   const timeZone = useTimeZone();
   const now = useNow();
   const isOnline = useIsOnline();
@@ -16,19 +17,11 @@ export function SyncStatusCard({ unsentCount }: { unsentCount: number }) {
 
   return (
     <ListCard>
-      {unsentCount === 0 ? (
-        <ListItem
-          leading={<IconCircle size="large" icon="check" tone="success" />}
-          title="Everything is sent"
-          subtitle="The office has all that you recorded."
-        />
-      ) : (
-        <ListItem
-          leading={<IconCircle size="large" icon="cloud-arrow-up" tone="warning" />}
-          title={`${formatCount(unsentCount, 'update')} saved on this phone`}
-          subtitle="They are sent in order, with their original times, as soon as there is a connection."
-        />
-      )}
+      <ListItem
+        leading={<IconCircle size="large" icon={icon} tone={tone} />}
+        title={title}
+        subtitle={detail}
+      />
       <DetailRow label="Connection" value={isOnline ? 'Online' : 'Offline'} />
       <DetailRow
         label="Last synced"
