@@ -1,1 +1,1 @@
-export { EditAvailabilityScreen as default } from '@/src/screens/availability/AvailabilityScreens';
+export { EditAvailabilityScreen as default } from '@/src/screens/availability/EditAvailabilityScreen';

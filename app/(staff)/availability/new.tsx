@@ -1,1 +1,1 @@
-export { NewAvailabilityScreen as default } from '@/src/screens/availability/AvailabilityScreens';
+export { NewAvailabilityScreen as default } from '@/src/screens/availability/NewAvailabilityScreen';

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array/compact';
 
+import { CallManagerButton } from '@/src/components/alerts/callButtons';
 import { Button } from '@/src/components/shared/Button';
 import { EmptyState } from '@/src/components/shared/EmptyState';
 import { Screen } from '@/src/components/shared/Screen';
@@ -10,7 +11,6 @@ import { needsPhoneFallback } from '@/src/domain/alerts/alertDelivery';
 import { splitAddress } from '@/src/domain/clients/formatClient';
 import { formatInTimeZone, toLocalDate } from '@/src/domain/time/zonedTime';
 import { useAlertDelivery } from '@/src/hooks/useAlertDeliveries';
-import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useNow } from '@/src/hooks/useNow';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useRecord } from '@/src/hooks/useRecords';
@@ -72,17 +72,10 @@ export function AlertDeliveryView({
 }
 
 function DoneButtons({ onDone }: { onDone: () => void }) {
-  const externalApps = useExternalApps();
   const { onCallPhone } = useProfile().organisation;
   return (
     <Row gap="sm" wrap>
-      <Button
-        isExpanded
-        variant="secondary"
-        icon="phone"
-        label="Call manager"
-        onPress={() => externalApps.callPhone(onCallPhone)}
-      />
+      <CallManagerButton isExpanded variant="secondary" phone={onCallPhone} />
       <Button isExpanded label="Done" onPress={onDone} />
     </Row>
   );

@@ -1,4 +1,4 @@
-import { EMERGENCY_PHONE_NUMBER } from '@/src/components/alerts/EmergencyAdvice';
+import { CallEmergencyButton, CallManagerButton } from '@/src/components/alerts/callButtons';
 import { Button } from '@/src/components/shared/Button';
 import { Row } from '@/src/design-system/layout';
 import type { Alert } from '@/src/domain/alerts/alert';
@@ -20,21 +20,12 @@ export function FallbackButtons({ alert, address }: FallbackButtonsProps) {
 
   return (
     <>
-      {isSos && (
-        <Button
-          variant="danger"
-          icon="phone"
-          label={`Call ${EMERGENCY_PHONE_NUMBER}`}
-          onPress={() => externalApps.callPhone(EMERGENCY_PHONE_NUMBER)}
-        />
-      )}
+      {isSos && <CallEmergencyButton variant="danger" />}
       <Row gap="sm" wrap>
-        <Button
+        <CallManagerButton
           isExpanded
           variant={isSos ? 'secondary' : 'primary'}
-          icon="phone"
-          label="Call manager"
-          onPress={() => externalApps.callPhone(onCallPhone)}
+          phone={onCallPhone}
         />
         <Button
           isExpanded

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { EMERGENCY_PHONE_NUMBER } from '@/src/components/alerts/EmergencyAdvice';
+import { CallEmergencyButton, CallManagerButton } from '@/src/components/alerts/callButtons';
 import { BrandScreen } from '@/src/components/shared/BrandScreen';
 import { Button } from '@/src/components/shared/Button';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
@@ -11,7 +11,6 @@ import { SosContext } from '@/src/context/SosContext';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { formatCount } from '@/src/domain/text/format';
-import { useExternalApps } from '@/src/hooks/useExternalApps';
 import type { Session } from '@/src/services/session/session';
 
 /** The outermost fallback. It uses none of the session's providers, because one of them may have thrown. */
@@ -44,7 +43,6 @@ export function RootErrorFallback({ retry }: Pick<ErrorBoundaryProps, 'retry'>) 
 }
 
 function EmergencyActions({ session: { sos, sync } }: { session: Session }) {
-  const externalApps = useExternalApps();
   const sosState = useStore(sos.store);
   const onCallPhone = useStore(sync.store, (state) => state.profile.organisation.onCallPhone);
 
@@ -64,20 +62,8 @@ function EmergencyActions({ session: { sos, sync } }: { session: Session }) {
         />
       )}
       <Row gap="sm" wrap>
-        <Button
-          isExpanded
-          variant="secondary"
-          icon="phone"
-          label="Call manager"
-          onPress={() => externalApps.callPhone(onCallPhone)}
-        />
-        <Button
-          isExpanded
-          variant="secondary"
-          icon="phone"
-          label={`Call ${EMERGENCY_PHONE_NUMBER}`}
-          onPress={() => externalApps.callPhone(EMERGENCY_PHONE_NUMBER)}
-        />
+        <CallManagerButton isExpanded variant="secondary" phone={onCallPhone} />
+        <CallEmergencyButton isExpanded variant="secondary" />
       </Row>
     </>
   );

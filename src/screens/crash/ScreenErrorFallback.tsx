@@ -19,7 +19,7 @@ export function ScreenErrorFallback({ retry }: Pick<ErrorBoundaryProps, 'retry'>
           icon="screwdriver-wrench"
           tone="warning"
           title="This screen stopped working"
-          message="Everything you saved is safe, and your updates are still being sent."
+          message="Everything you saved is safe."
           action={{ label: 'Go to the home screen', onPress: () => router.replace('/') }}
         />
       </Screen>

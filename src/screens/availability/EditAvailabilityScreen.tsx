@@ -5,18 +5,11 @@ import { navigateBack } from '@/src/components/shared/BackButton';
 import { EmptyState } from '@/src/components/shared/EmptyState';
 import { Screen } from '@/src/components/shared/Screen';
 import { canEditAvailability } from '@/src/domain/availability/availability';
-import { getDefaultFormValues, toFormValues } from '@/src/domain/availability/availabilityForm';
+import { toFormValues } from '@/src/domain/availability/availabilityForm';
 import { useToday } from '@/src/hooks/useNow';
 import { useRecord } from '@/src/hooks/useRecords';
-import { useRouteDate } from '@/src/hooks/useRouteDate';
 
 import { AvailabilityForm } from './AvailabilityForm';
-
-export function NewAvailabilityScreen() {
-  const today = useToday();
-  const date = useRouteDate();
-  return <AvailabilityForm defaultValues={getDefaultFormValues(date < today ? today : date)} />;
-}
 
 export function EditAvailabilityScreen() {
   const { availabilityId } = useLocalSearchParams<{ availabilityId: string }>();
