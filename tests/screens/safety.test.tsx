@@ -238,6 +238,14 @@ describe('Today', () => {
     expect(await screen.findByText('On shift · can’t send your location')).toBeOnTheScreen();
   });
 
+  it('says how to share the location for a visit that another phone started', async () => {
+    const { carer } = await createVisitScenario({ status: 'in_progress' });
+
+    await launchAppAs(carer);
+
+    expect(await screen.findByText(/^To share your location from this phone/)).toBeOnTheScreen();
+  });
+
   it('does not end a shift while its SOS is unacknowledged', async () => {
     await renderApp(await openCarerPhone());
     await pressButton('Start shift');

@@ -1,15 +1,44 @@
+import { subMinutes } from 'date-fns';
+
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
 
 import { expect, test } from '../e2e/support/fixture';
+import type { Phone } from '../e2e/support/phone';
 import { captureWhenVisible, pressButton } from './support/steps';
 
 async function updateAlerts({ database }: Agency, changes: Partial<Alert>): Promise<void> {
   const alerts = await database.getCollection(ALERTS).get();
   await Promise.all(alerts.docs.map(({ ref }) => ref.update(changes)));
 }
+
+async function startVisit(phone: Phone): Promise<void> {
+  await pressButton(phone, 'Open visit');
+  await pressButton(phone, 'Start visit');
+  await expect(phone.page.getByRole('button', { name: 'End visit' })).toBeVisible();
+}
+
+test('the first location prompt, before a late visit', async ({ openPhone }) => {
+  const { carer } = await createVisitScenario({ scheduledStart: subMinutes(new Date(), 20) });
+  const phone = await openPhone();
+  await phone.setControls({ position: 'undetermined' });
+  await phone.signIn(carer.email);
+  await captureWhenVisible(phone, 'Margaret Ellis', 'today-late');
+
+  await pressButton(phone, 'Start shift');
+  await captureWhenVisible(phone, 'Homeround uses your location', 'location-prompt');
+});
+
+test('a visit that another phone started', async ({ openPhone }) => {
+  const { carer } = await createVisitScenario({ status: 'in_progress' });
+  const phone = await openPhone();
+  await phone.signIn(carer.email);
+
+  await pressButton(phone, 'Continue visit');
+  await captureWhenVisible(phone, 'Tasks', 'visit-on-other-phone');
+});
 
 test('a shift, and trouble at the door', async ({ openPhone }) => {
   const demo = await seedDemoCopy();
@@ -46,11 +75,11 @@ test('a shift, and trouble at the door', async ({ openPhone }) => {
 });
 
 test('an alert during a visit', async ({ openPhone }) => {
-  const { agency, carer } = await createVisitScenario({ status: 'in_progress' });
+  const { agency, carer } = await createVisitScenario();
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(carer.email);
-  await page.getByRole('button', { name: 'Continue visit' }).click();
+  await startVisit(phone);
   await page.getByRole('button', { name: 'Raise alert' }).click();
   await page.getByRole('button', { name: 'Send alert' }).click();
   await captureWhenVisible(phone, 'Say what happened', 'sheet-errors');
@@ -82,11 +111,11 @@ test('an alert during a visit', async ({ openPhone }) => {
 });
 
 test('an SOS with no signal', async ({ openPhone }) => {
-  const { agency, carer } = await createVisitScenario({ status: 'in_progress' });
+  const { agency, carer } = await createVisitScenario();
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(carer.email);
-  await expect(page.getByRole('button', { name: 'Continue visit' })).toBeVisible();
+  await startVisit(phone);
 
   // A running countdown would end before every variant is captured.
   await page.evaluate(async () => {
@@ -99,6 +128,9 @@ test('an SOS with no signal', async ({ openPhone }) => {
   await phone.setControls({ connection: 'offline' });
   await pressButton(phone, 'SOS');
   await captureWhenVisible(phone, /^Trying again in/, 'sos-queued');
+
+  await pressButton(phone, 'Back');
+  await captureWhenVisible(phone, 'your SOS hasn’t arrived yet', 'visit-with-sos');
 
   await pressButton(phone, 'Back');
   await phone.capture('today-with-sos');

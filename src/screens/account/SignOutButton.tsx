@@ -4,6 +4,7 @@ import { Button } from '@/src/components/shared/Button';
 import { useConfirm } from '@/src/components/shared/ConfirmDialog';
 import { useSession, useSessionManager } from '@/src/context/SessionContext';
 import { isUserUpdate } from '@/src/domain/sync/pendingAction';
+import { useIsOnDuty } from '@/src/hooks/useDuty';
 import { useVisitInProgress } from '@/src/hooks/useVisitInProgress';
 
 import { UnsentUpdatesSheet } from './UnsentUpdatesSheet';
@@ -14,15 +15,20 @@ export function SignOutButton() {
   const { sync, shift } = useSession();
   const confirm = useConfirm();
   const visitInProgress = useVisitInProgress();
+  const isOnDuty = useIsOnDuty();
   const [isUnsentSheetOpen, setIsUnsentSheetOpen] = useState(false);
 
   function getWarning(): string {
     if (shift.hasUnacknowledgedSos()) {
       return 'No one has answered your SOS yet. If you sign out, your location stops updating and you won’t see their reply.';
     }
-    return visitInProgress
-      ? 'You have a visit in progress. If you sign out it stays open, your location is not shared and SOS is unavailable.'
-      : 'Client information will be removed from this phone. You will need a connection to sign in again.';
+    if (visitInProgress) {
+      return 'You have a visit in progress. If you sign out it stays open, your location is not shared and SOS is unavailable.';
+    }
+    if (isOnDuty) {
+      return 'You are on shift. If you sign out, your location is not shared and SOS is unavailable.';
+    }
+    return 'Client information and unfinished drafts will be removed from this phone. You will need a connection to sign in again.';
   }
 
   async function signOut(): Promise<void> {

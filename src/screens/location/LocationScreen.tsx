@@ -19,7 +19,7 @@ const TITLES = {
 
 // Google Play requires this disclosure before the system prompt.
 const DISCLOSURE =
-  'Homeround needs it to check that you are at the client’s home, and to find you if you need help. During a visit or a shift your managers can see it, even when the app is closed or not in use. It is never shared when you are off shift.';
+  'Homeround needs it to check that you are at the client’s home, and to find you if you need help. During a visit or a shift your managers can see it, even when the app is closed or not in use. At other times it is shared only if you send an SOS or report that you can’t start a visit.';
 
 /** Explains the use of location, and closes itself once permission is granted. */
 export function LocationScreen() {

@@ -15,7 +15,7 @@ import { useIsManager, useTimeZone } from '@/src/hooks/useProfile';
 import { useRecords } from '@/src/hooks/useRecords';
 import { useSyncState } from '@/src/hooks/useSyncState';
 
-import { LocationOffBanner } from '../location/LocationOffBanner';
+import { LocationWarningBanner } from '../location/LocationWarningBanner';
 import { DaySchedule } from './DaySchedule';
 import { OwnAlertList } from './OwnAlertList';
 
@@ -46,7 +46,7 @@ export function TodayScreen() {
       onRefresh={() => sync.refresh()}
     >
       <OwnAlertList deliveries={urgentAlerts} />
-      <LocationOffBanner />
+      <LocationWarningBanner />
       <NotificationPermissionBanner />
       {hasSynced ? (
         <DaySchedule schedule={schedule} progressLabel={progress} now={now} />

@@ -11,7 +11,7 @@ import { formatTimeRange } from '@/src/domain/time/format';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
-import { LocationOffBanner } from '../location/LocationOffBanner';
+import { LocationWarningBanner } from '../location/LocationWarningBanner';
 import { ClientSummaryCard } from './ClientSummaryCard';
 import { ElapsedTimeCard } from './ElapsedTimeCard';
 import { EndVisitSheet } from './EndVisitSheet';
@@ -34,7 +34,7 @@ export function VisitInProgress({ visit, client }: VisitWithClient) {
         </ButtonRow>
       }
     >
-      <LocationOffBanner />
+      <LocationWarningBanner />
       <ElapsedTimeCard visit={visit} />
       <WarningChips warnings={client.warnings} />
       <VisitLinks visit={visit} />
