@@ -79,5 +79,7 @@ function formatTiming(visit: Visit, now: Date): string {
   const minutesUntilStart = differenceInMinutes(visit.scheduledStart, now, {
     roundingMethod: 'ceil',
   });
-  return `Next visit · ${minutesUntilStart > 0 ? `in ${formatDuration(minutesUntilStart)}` : 'due now'}`;
+  if (minutesUntilStart === 0) return 'Next visit · due now';
+  const duration = formatDuration(Math.abs(minutesUntilStart));
+  return minutesUntilStart > 0 ? `Next visit · in ${duration}` : `Next visit · due ${duration} ago`;
 }
