@@ -148,9 +148,10 @@ function findDiaryError(
       ({ date, start, end }) => date === entry.date && start < entry.end && end > entry.start,
     );
     if (overlappingEntry) {
+      const remedy = overlappingEntry.markedBy === null ? '. Change that entry first' : '';
       return {
         field: entry.id === id ? 'date' : 'repeatUntil',
-        message: `This overlaps “${formatAvailability(overlappingEntry)}” on ${formatLongDay(entry.date)}`,
+        message: `This overlaps “${formatAvailability(overlappingEntry)}” on ${formatLongDay(entry.date)}${remedy}`,
       };
     }
   }

@@ -81,7 +81,9 @@ describe('createAvailabilityFormSchema', () => {
   it('names the entry that the form overlaps', () => {
     const { errors } = parseForm({}, [buildEntry({ start: '16:00', end: '18:00' })]);
 
-    expect(errors).toEqual(['date: This overlaps “Available 16:00–18:00” on Tuesday 12 January']);
+    expect(errors).toEqual([
+      'date: This overlaps “Available 16:00–18:00” on Tuesday 12 January. Change that entry first',
+    ]);
   });
 
   it('reports an overlap in a later week on repeatUntil', () => {
