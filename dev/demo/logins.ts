@@ -4,10 +4,13 @@ export function getDemoEmail(displayName: string, domain = DEMO_EMAIL_DOMAIN): s
   return `${displayName.toLowerCase().replace(/[^a-z]+/g, '.')}@${domain}`;
 }
 
-/** The accounts that the identity stand-in lists. */
+/**
+ * The accounts that the identity stand-in lists. None has a seeded visit in progress, because a
+ * phone shares no position for a visit until it has recorded something for it.
+ */
 export const DEMO_LOGINS = [
   { name: 'Amy Khan', description: 'Carer, with a visit to start now' },
-  { name: 'Tom Reid', description: 'Carer, in the middle of a visit' },
+  { name: 'Dan Walsh', description: 'Carer, late for a visit' },
   { name: 'Priya Shah', description: 'Manager' },
   { name: 'Nina Patel', description: 'Former carer, not enabled' },
 ].map((login) => ({ ...login, email: getDemoEmail(login.name) }));

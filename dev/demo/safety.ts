@@ -75,11 +75,12 @@ export async function seedSafety(demo: DemoAgency): Promise<void> {
   ]);
 }
 
-/** Keeps the seeded positions current, except Tom's: it stays stale until his test login is used. */
+/** Keeps the seeded positions current, except Tom's, which is stale, and Dan's, which his login writes. */
 export function startPositionRefresh(demo: DemoAgency): void {
+  const excludedStaffIds = [demo.staff.tom.id, demo.staff.dan.id];
   setInterval(() => {
     const positions = buildPositions({ ...demo, now: new Date() }).filter(
-      ({ staffId }) => staffId !== demo.staff.tom.id,
+      ({ staffId }) => !excludedStaffIds.includes(staffId),
     );
     writeEntities(demo.database.getCollection(LATEST_POSITIONS), positions).catch(
       (error: unknown) => console.warn(`Writing the demo positions failed: ${String(error)}`),
