@@ -13,7 +13,13 @@ import { useServices } from '@/src/context/ServicesContext';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
 import { Icon, type IconName } from '@/src/design-system/Icon';
 import { Text } from '@/src/design-system/Text';
-import { fontFamilies, MAX_FONT_SCALE, sizes, typography } from '@/src/design-system/tokens';
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  sizes,
+  spacing,
+  typography,
+} from '@/src/design-system/tokens';
 import { useTheme } from '@/src/design-system/useTheme';
 
 import { Field, type FieldProps } from './Field';
@@ -129,6 +135,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: INPUT_PADDING,
+    paddingVertical: spacing.sm,
     // No lineHeight: on iOS it shifts the text of a single-line input downwards.
     fontFamily: fontFamilies.regular,
     fontSize: typography.body.fontSize,
