@@ -12,7 +12,7 @@ import { QueryPlaceholder } from './QueryPlaceholder';
 interface SearchableListProps<Entity> {
   searchLabel: string;
   /** Shown between the search input and the list. */
-  filterControl: ReactNode;
+  header: ReactNode;
   buildQuery: (searchText: string) => Query<Entity>;
   renderItem: (entity: Entity) => ReactNode;
   /** Shown when the list is empty without a search. */
@@ -22,7 +22,7 @@ interface SearchableListProps<Entity> {
 /** A paged server-side list with a search by name, for a `Screen` with `isScrollable={false}`. */
 export function SearchableList<Entity extends { id: string }>({
   searchLabel,
-  filterControl,
+  header,
   buildQuery,
   renderItem,
   emptyState,
@@ -48,7 +48,7 @@ export function SearchableList<Entity extends { id: string }>({
     <>
       <SearchInput label={searchLabel} value={inputText} onChangeText={setInputText} />
       <CardList
-        header={filterControl}
+        header={header}
         items={entities.data ?? []}
         getKey={(entity) => entity.id}
         renderItem={renderItem}

@@ -9,21 +9,22 @@ import { InlineMessage } from '../shared/InlineMessage';
 interface SubmitButtonProps extends ComponentProps<typeof Button> {
   /** The `failure` of `useCallable`. */
   failure: RefusalDetails | null;
+  /** Replaces the default, which assumes a form, for an action that has no input. */
+  offlineMessage?: string;
 }
 
-/** The button of a form that needs a connection, under the reason why it failed or is disabled. */
-export function SubmitButton({ failure, isDisabled = false, ...buttonProps }: SubmitButtonProps) {
+/** The button of an action that needs a connection, under the reason why it failed or is disabled. */
+export function SubmitButton({
+  failure,
+  offlineMessage = 'This needs a connection. What you entered stays here.',
+  isDisabled = false,
+  ...buttonProps
+}: SubmitButtonProps) {
   const isOnline = useIsOnline();
   return (
     <>
       {isOnline && failure && <InlineMessage tone="danger" message={failure.userMessage} />}
-      {!isOnline && (
-        <InlineMessage
-          tone="warning"
-          icon="cloud"
-          message="This needs a connection. What you entered stays here."
-        />
-      )}
+      {!isOnline && <InlineMessage tone="warning" icon="cloud" message={offlineMessage} />}
       <Button {...buttonProps} isDisabled={isDisabled || !isOnline} />
     </>
   );

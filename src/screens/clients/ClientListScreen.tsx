@@ -66,7 +66,7 @@ export function ClientListScreen() {
     >
       <SearchableList
         searchLabel="Search clients"
-        filterControl={
+        header={
           <SegmentedControl
             aria-label="Show"
             options={FILTER_OPTIONS}
@@ -81,6 +81,7 @@ export function ClientListScreen() {
             title={client.name}
             subtitle={splitAddress(client.address).street}
             trailing={renderStatusChip(client, today)}
+            hasChevron
             onPress={() => router.push(`/clients/${client.id}`)}
           />
         )}

@@ -46,7 +46,7 @@ export function ExportClientListScreen() {
     <Screen isScrollable={false} title="Export data" subtitle="Choose a client">
       <SearchableList
         searchLabel="Search clients"
-        filterControl={
+        header={
           <SegmentedControl
             aria-label="Show"
             options={CLIENT_FILTER_OPTIONS}
@@ -70,7 +70,7 @@ export function ExportStaffListScreen() {
     <Screen isScrollable={false} title="Export data" subtitle="Choose a staff member">
       <SearchableList
         searchLabel="Search staff"
-        filterControl={
+        header={
           <SegmentedControl
             aria-label="Show"
             options={STAFF_FILTER_OPTIONS}
@@ -100,7 +100,7 @@ export function EraseClientListScreen() {
     <Screen isScrollable={false} title="Erase a client" subtitle="Choose an archived client">
       <SearchableList
         searchLabel="Search clients"
-        filterControl={
+        header={
           <InlineMessage message="You may have to keep care records for years after care ends. Check your agency’s policy first." />
         }
         buildQuery={(searchText) => buildClientListQuery(database, 'archived', searchText)}

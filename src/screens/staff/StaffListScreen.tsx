@@ -13,6 +13,7 @@ import { SegmentedControl } from '@/src/components/shared/SegmentedControl';
 import { useSession } from '@/src/context/SessionContext';
 import { getAccountStatus } from '@/src/domain/staff/invitation';
 import { ROLE_LABELS, type Staff } from '@/src/domain/staff/staff';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { buildStaffListQuery, type StaffFilter } from '@/src/services/firestore/queries/admin';
 
 const FILTER_OPTIONS: Option<StaffFilter>[] = [
@@ -51,7 +52,7 @@ export function StaffListScreen() {
     >
       <SearchableList
         searchLabel="Search staff"
-        filterControl={
+        header={
           <SegmentedControl
             aria-label="Show"
             options={FILTER_OPTIONS}
@@ -73,7 +74,7 @@ function StaffListItem({ staff }: { staff: Staff }) {
     <ListItem
       leading={<Avatar name={staff.displayName} tone={staff.active ? undefined : 'neutral'} />}
       title={staff.displayName}
-      subtitle={staff.phone ? `${roleLabel} · ${staff.phone}` : roleLabel}
+      subtitle={staff.phone ? `${roleLabel} · ${preventLineBreaks(staff.phone)}` : roleLabel}
       trailing={getAccountStatus(staff) === 'invited' && <Chip tone="warning" label="Invited" />}
       hasChevron
       onPress={() => router.push(`/staff/${staff.id}`)}
