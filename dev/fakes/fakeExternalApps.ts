@@ -7,7 +7,7 @@ import { createEmitter } from './emitter';
 export type ExternalAppRequest =
   | { type: 'call'; phoneNumber: string }
   | { type: 'sms'; phoneNumber: string; body: string }
-  | { type: 'directions'; destination: Coordinates }
+  | { type: 'directions'; destination: Coordinates | string }
   | { type: 'settings' }
   | { type: 'share'; text: string };
 

@@ -37,11 +37,14 @@ function describeRequest(request: ExternalAppRequest): Banner {
         body: request.body,
       };
     case 'directions': {
-      const { lat, lng } = request.destination;
+      const { destination } = request;
       return {
         icon: 'route',
         title: 'A phone would show directions',
-        body: `To ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+        body:
+          typeof destination === 'string'
+            ? `To ${destination}`
+            : `To ${destination.lat.toFixed(5)}, ${destination.lng.toFixed(5)}`,
       };
     }
     case 'settings':

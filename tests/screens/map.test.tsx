@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 
 import { openAsCarer } from '../support/openClientRecords';
-import { restartApp } from '../support/renderApp';
+import { launchAppAs, restartApp } from '../support/renderApp';
 import { expectText, pressButton } from '../support/userSteps';
 
 describe('Map', () => {
@@ -46,6 +46,17 @@ describe('Map', () => {
 
     expect(phone.device.externalApps.getRequests()).toEqual([
       { type: 'directions', destination: { lat: client.lat, lng: client.lng } },
+    ]);
+  });
+
+  it('opens directions to the address when the pin marks only the town', async () => {
+    const { carer, client, visit } = await createVisitScenario({}, { pinPrecision: 'town' });
+    const phone = await launchAppAs(carer, `/visits/${visit.id}/map`);
+
+    await pressButton('Open in Maps');
+
+    expect(phone.device.externalApps.getRequests()).toEqual([
+      { type: 'directions', destination: client.address },
     ]);
   });
 

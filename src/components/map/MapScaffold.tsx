@@ -6,6 +6,7 @@ import { BackButton } from '@/src/components/shared/BackButton';
 import { BottomPanel } from '@/src/components/shared/BottomPanel';
 import { SosButton } from '@/src/components/shared/SosButton';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { Column, Row } from '@/src/design-system/layout';
 import { radius, spacing } from '@/src/design-system/tokens';
 
@@ -42,7 +43,7 @@ export function MapScaffold({ map, headerActions, footer, children }: MapScaffol
           <ScrollView alwaysBounceVertical={false}>
             <Column gap="md">{children}</Column>
           </ScrollView>
-          {footer}
+          <IsPinnedContext value>{footer}</IsPinnedContext>
         </Column>
       </BottomPanel>
     </View>

@@ -1,10 +1,18 @@
 import { Linking, Platform, Share } from 'react-native';
 
+import type { Coordinates } from '@/src/domain/geo/coordinates';
+
 import type { ExternalApps } from '../externalApps';
 
 /** Removes spaces and punctuation, which are invalid in `tel:` and `sms:` URLs. */
 function toDialString(phoneNumber: string): string {
   return phoneNumber.replace(/[^\d+]/g, '');
+}
+
+function toMapsQuery(destination: Coordinates | string): string {
+  if (typeof destination === 'string') return destination;
+  // `toFixed` avoids exponent notation for a longitude close to the Greenwich meridian.
+  return `${destination.lat.toFixed(6)},${destination.lng.toFixed(6)}`;
 }
 
 export function createNativeExternalApps(): ExternalApps {
@@ -18,13 +26,12 @@ export function createNativeExternalApps(): ExternalApps {
         `sms:${toDialString(phoneNumber)}${separator}body=${encodeURIComponent(body)}`,
       );
     },
-    async openDirections({ lat, lng }) {
-      // `toFixed` avoids exponent notation for a longitude close to the Greenwich meridian.
-      const destination = encodeURIComponent(`${lat.toFixed(6)},${lng.toFixed(6)}`);
+    async openDirections(destination) {
+      const query = encodeURIComponent(toMapsQuery(destination));
       await Linking.openURL(
         Platform.OS === 'ios'
-          ? `https://maps.apple.com/?daddr=${destination}`
-          : `https://www.google.com/maps/dir/?api=1&destination=${destination}`,
+          ? `https://maps.apple.com/?daddr=${query}`
+          : `https://www.google.com/maps/dir/?api=1&destination=${query}`,
       );
     },
     openAppSettings: () => Linking.openSettings(),

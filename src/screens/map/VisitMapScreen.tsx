@@ -34,6 +34,7 @@ function VisitMap({ visit, client }: VisitWithClient) {
 
   const { position } = origin;
   const destination = { lat: client.lat, lng: client.lng };
+  const isTownPin = client.pinPrecision === 'town';
 
   return (
     <MapScaffold
@@ -63,7 +64,7 @@ function VisitMap({ visit, client }: VisitWithClient) {
           variant={isOnline ? 'primary' : 'secondary'}
           icon="diamond-turn-right"
           label="Open in Maps"
-          onPress={() => externalApps.openDirections(destination)}
+          onPress={() => externalApps.openDirections(isTownPin ? client.address : destination)}
         />
       }
       headerActions={
@@ -76,7 +77,7 @@ function VisitMap({ visit, client }: VisitWithClient) {
         title={client.name}
         subtitle={client.address}
       />
-      {client.pinPrecision === 'town' && (
+      {isTownPin && (
         <InlineMessage
           tone="warning"
           message="The pin marks the town, not the house. Go by the address."
