@@ -58,6 +58,7 @@ function AssessmentDetail({ assessment }: { assessment: Assessment }) {
         archived ? (
           <SubmitButton
             label="Restore assessment"
+            offlineMessage="Restoring needs a connection."
             failure={failure}
             onPress={() => saveArchived(false)}
           />
@@ -78,6 +79,7 @@ function AssessmentDetail({ assessment }: { assessment: Assessment }) {
         <SubmitButton
           variant="dangerText"
           label="Archive assessment"
+          offlineMessage="Archiving needs a connection."
           failure={failure}
           onPress={archiveAssessment}
         />

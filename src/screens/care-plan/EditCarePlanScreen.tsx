@@ -16,6 +16,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { useConfirmDiscard } from '@/src/components/shared/useConfirmDiscard';
 import { useSession } from '@/src/context/SessionContext';
+import { IsPinnedContext } from '@/src/design-system/IsPinnedContext';
 import { spacing } from '@/src/design-system/tokens';
 import { carePlanDraftSchema, SAVE_CARE_PLAN } from '@/src/domain/clients/carePlan';
 import { ACCESS_DAYS_BACK } from '@/src/domain/clients/clientAccess';
@@ -31,7 +32,7 @@ import { NewerVersionSheet } from './NewerVersionSheet';
 
 const PLACEHOLDER =
   'About them\nWho they are and what matters to them.\n\nMornings\nHow they like to be helped.';
-const DRAFT_HINT = `Your draft stays on this phone for ${ACCESS_DAYS_BACK} days.`;
+const DRAFT_MESSAGE = `Your draft stays on this phone for ${ACCESS_DAYS_BACK} days.`;
 
 export function EditCarePlanScreen() {
   const { database } = useSession();
@@ -63,9 +64,9 @@ export function EditCarePlanScreen() {
     latest && latest.version > baseVersion && latest.body !== body.trim() ? latest : null;
   const closeSheet = () => setOpenSheet(null);
 
-  function getHint(): string {
+  function getHint(): string | undefined {
     if (newerVersion) return `Review version ${newerVersion.version} before you save.`;
-    return draft ? DRAFT_HINT : FORMATTING_HINT;
+    return draft ? undefined : FORMATTING_HINT;
   }
 
   function changeBody(text: string): void {
@@ -97,20 +98,12 @@ export function EditCarePlanScreen() {
       subtitle={clientName}
       isScrollable={false}
       headerActions={
-        <>
-          <IconButton
-            icon="trash-can"
-            label="Discard draft"
-            isDisabled={!draft}
-            onPress={discardDraft}
-          />
-          <IconButton
-            icon="eye"
-            label="Preview"
-            isDisabled={!input.success}
-            onPress={() => setOpenSheet('preview')}
-          />
-        </>
+        <IconButton
+          icon="eye"
+          label="Preview"
+          isDisabled={!input.success}
+          onPress={() => setOpenSheet('preview')}
+        />
       }
       footer={
         <SubmitButton
@@ -123,11 +116,13 @@ export function EditCarePlanScreen() {
       }
     >
       {newerVersion && (
-        <InlineMessage
-          tone="warning"
-          message={`${getStaffName(newerVersion.updatedBy)} saved version ${newerVersion.version} while you were writing`}
-          action={{ label: 'Review', onPress: () => setOpenSheet('newerVersion') }}
-        />
+        <IsPinnedContext value>
+          <InlineMessage
+            tone="warning"
+            message={`${getStaffName(newerVersion.updatedBy)} saved version ${newerVersion.version} while you were writing`}
+            action={{ label: 'Review', onPress: () => setOpenSheet('newerVersion') }}
+          />
+        </IsPinnedContext>
       )}
       <View style={styles.editor}>
         <LabeledTextInput
@@ -142,6 +137,15 @@ export function EditCarePlanScreen() {
           onChangeText={changeBody}
           error={isSubmitted || draft ? input.error?.issues[0]?.message : undefined}
         />
+        {draft && (
+          <IsPinnedContext value>
+            <InlineMessage
+              icon="pen"
+              message={DRAFT_MESSAGE}
+              action={{ label: 'Discard', onPress: discardDraft }}
+            />
+          </IsPinnedContext>
+        )}
       </View>
       {openSheet === 'preview' && (
         <ModalSheet
@@ -168,4 +172,6 @@ export function EditCarePlanScreen() {
   );
 }
 
-const styles = StyleSheet.create({ editor: { flex: 1, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  editor: { flex: 1, gap: spacing.sm, paddingBottom: spacing.md },
+});
