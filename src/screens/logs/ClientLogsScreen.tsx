@@ -52,7 +52,8 @@ export function ClientLogsScreen() {
           <LogListItem entry={entry} onCorrect={() => setLogToCorrect(entry.log)} />
         )}
         header={
-          recent.data && (
+          recent.data &&
+          pages.data?.length !== 0 && (
             <TrendCard
               type={type}
               entries={toLogEntries(uniqBy([...recent.data, ...pageLogs], (log) => log.id))}

@@ -9,7 +9,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailableScreen';
 import { describeHealthConcern } from '@/src/domain/logs/healthConcern';
-import { getReadings, toLogEntries, type Reading } from '@/src/domain/logs/logEntries';
+import { getReadings, toLogEntries } from '@/src/domain/logs/logEntries';
 import { canRecordLogs } from '@/src/domain/logs/logInput';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
 import { useNow } from '@/src/hooks/useNow';
@@ -41,10 +41,7 @@ function VisitLogs({ visit, client }: VisitWithClient) {
   );
   const [alertDescription, setAlertDescription] = useState<string | null>(null);
 
-  async function offerAlert(reading: Reading, comment: string | null): Promise<void> {
-    const concern = describeHealthConcern(type, reading, getReadings(toLogEntries(earlierLogs)));
-    if (!concern) return;
-
+  async function offerAlert(concern: string, comment: string | null): Promise<void> {
     const isAccepted = await confirm({
       title: 'Tell a manager?',
       message: `${concern} Your log is saved. This is a prompt, not a diagnosis.`,
@@ -65,10 +62,12 @@ function VisitLogs({ visit, client }: VisitWithClient) {
 
     form.clearFields();
     Keyboard.dismiss();
-    showSnackbar({ message: 'Log saved' });
-    if (input.value !== null) {
-      void offerAlert({ value: input.value, recordedAt: action.createdAt }, input.text);
-    }
+    const readings = getReadings(toLogEntries(earlierLogs));
+    const concern =
+      input.value !== null &&
+      describeHealthConcern(type, { value: input.value, recordedAt: action.createdAt }, readings);
+    if (concern) void offerAlert(concern, input.text);
+    else showSnackbar({ message: 'Log saved' });
   }
 
   return (
