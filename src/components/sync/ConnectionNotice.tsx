@@ -24,7 +24,7 @@ export function ConnectionNotice() {
   if (queuedAlert) {
     return (
       <InlineMessage
-        tone="warning"
+        tone="danger"
         message={`${status} · your ${queuedAlert.category === 'sos' ? 'SOS' : 'alert'} hasn’t arrived yet`}
         action={{ label: 'View', onPress: () => router.push(`/my-alerts/${queuedAlert.id}`) }}
       />

@@ -34,7 +34,7 @@ export function DaySchedule({ schedule, progressLabel, now }: DayScheduleProps) 
 
   return (
     <>
-      {plannedVisits.length > 0 && (
+      {plannedVisits.length > 1 && (
         <StepProgressBar steps={plannedVisits.map(getProgressStep)} label={progressLabel} />
       )}
       <RotaChangesCard now={now} />

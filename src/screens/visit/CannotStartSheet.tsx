@@ -38,7 +38,7 @@ export function CannotStartSheet({ visit, onClose }: { visit: Visit; onClose: ()
   return (
     <ModalSheet
       title="I can't start this visit"
-      subtitle="Carry on with care. A manager will correct the record."
+      subtitle="Give care as usual. A manager will correct the record."
       onClose={onClose}
       footer={<Button label="Send alert" onPress={submitForm} />}
     >

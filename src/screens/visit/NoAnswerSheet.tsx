@@ -26,6 +26,7 @@ export function NoAnswerSheet({
       onClose={onClose}
       footer={<Button label="Send alert" onPress={submitForm} />}
     >
+      <EmergencyAdvice />
       <ClientPhoneNumbers client={client} />
       <ControlledTextInput
         multiline
@@ -34,7 +35,6 @@ export function NoAnswerSheet({
         name="description"
         label="What have you tried? (optional)"
       />
-      <EmergencyAdvice />
     </ModalSheet>
   );
 }
