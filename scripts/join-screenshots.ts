@@ -8,7 +8,9 @@ import { parseArgs } from 'node:util';
 
 import { Resvg } from '@resvg/resvg-js';
 
-const SCREENSHOTS_DIRECTORY = path.resolve(__dirname, '../screenshots');
+import { PROJECT_DIRECTORY } from './projectDirectory';
+
+const SCREENSHOTS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const CELL_WIDTH = 390;
 const CELL_HEIGHT = 844;
 const GAP = 22;
