@@ -5,13 +5,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes, subHours } from 'date-fns';
 
 import { createAgency, writeEntities, type Agency } from '@/dev/fixtures/agency';
-import { buildChargeRate, buildPayRate } from '@/dev/fixtures/payBuilders';
+import { buildChargeRate, buildLine, buildPayRate } from '@/dev/fixtures/payBuilders';
 import type { Phone } from '@/dev/fixtures/phone';
 import { startExport } from '@/functions/src/pay/writeExport';
 import { writeTimesheetLine } from '@/functions/src/timesheets/writeTimesheetLine';
 import type { Client } from '@/src/domain/clients/client';
 import { getWeekPeriod } from '@/src/domain/pay/period';
 import { CHARGE_RATES, PAY_RATES } from '@/src/domain/pay/rates';
+import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import type { Staff } from '@/src/domain/staff/staff';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 
@@ -110,6 +111,37 @@ describe('Timesheets', () => {
     expect(
       await screen.findByRole('button', { name: 'Create export', disabled: true }),
     ).toBeOnTheScreen();
+  });
+
+  it('does not offer to start an export while offline', async () => {
+    const phone = await launchAppAs(agency.manager, '/timesheets');
+    await screen.findByText('No hours on these dates');
+
+    await act(() => phone.setAirplaneMode(true));
+
+    expect(
+      await screen.findByRole('button', { name: 'Export for payroll', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('sets a missing rate from the earliest visit and returns to the export', async () => {
+    const laterRate = buildPayRate({ effectiveFrom: '2099-01-01' });
+    await Promise.all([
+      writeEntities(agency.database.getCollection(PAY_RATES), [laterRate]),
+      writeEntities(agency.database.getCollection(TIMESHEET_LINES), [
+        buildLine({ staffId: carer.id, clientId: client.id, date: '2025-01-06' }),
+      ]),
+    ]);
+    await launchAppAs(agency.manager, '/timesheets');
+    await pressButton('Export for payroll');
+
+    await pressButton('Set one');
+    await enterText('Care per hour', '12');
+    await enterText('Travel per hour', '12');
+    await pressButton('Save rate');
+    await pressButton('Create export');
+
+    expect(await screen.findByText('£9.00')).toBeOnTheScreen();
   });
 
   it('finishes an interrupted export', async () => {

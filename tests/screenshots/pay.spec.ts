@@ -10,7 +10,7 @@ import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 
 import { expect, test } from '../e2e/support/fixture';
-import { captureRoutes, captureWhenVisible, LONG_NAME } from './support/steps';
+import { captureRoutes, captureWhenVisible, LONG_NAME, pressButton } from './support/steps';
 
 test('timesheets', async ({ openPhone }) => {
   const demo = await seedDemoCopy();
@@ -65,12 +65,14 @@ test('payroll export', async ({ openPhone }) => {
   await phone.goToRoute('/timesheets/exports');
   await captureWhenVisible(phone, 'Unfinished', 'exports');
 
-  const capture = Promise.withResolvers<undefined>();
-  await page.route('**/continuePayExport', (route) => capture.promise.then(() => route.continue()));
+  const captureCompletion = Promise.withResolvers<undefined>();
+  await page.route('**/continuePayExport', (route) =>
+    captureCompletion.promise.then(() => route.continue()),
+  );
   await page.getByText('Unfinished').click();
   await expect(page.getByRole('progressbar', { name: 'Exporting' })).toBeVisible();
   await phone.capture('export-progress');
-  capture.resolve(undefined);
+  captureCompletion.resolve(undefined);
   await captureWhenVisible(phone, 'Ready to share', 'export');
 
   await phone.goToRoute('/timesheets/rates');
@@ -116,20 +118,38 @@ test('a new agency', async ({ openPhone }) => {
     ['/invoicing/exports/new', 'Nothing new to export', 'empty-invoice-form'],
     ['/my-hours', 'No hours on these dates', 'empty-my-hours'],
   ]);
+
+  await phone.goToRoute('/timesheets');
+  await pressButton(phone, 'Export for payroll');
+  await captureWhenVisible(phone, 'Nothing new to export', 'empty-export-sheet');
 });
 
-test('a client without a charge', async ({ openPhone }) => {
+test('a visit without a charge or a pay rate', async ({ openPhone }) => {
   const agency = await createAgency();
+  const carer = await agency.addStaff();
   const client = await agency.addClient({ name: LONG_NAME });
   const date = toLocalDate(new Date(), agency.organisation.timeZone);
   await writeEntities(agency.database.getCollection(TIMESHEET_LINES), [
-    buildLine({ clientId: client.id, date }),
+    buildLine({ staffId: carer.id, clientId: client.id, date }),
   ]);
   const phone = await openPhone();
   await phone.signIn(agency.manager.email);
 
   await phone.goToRoute('/invoicing');
   await captureWhenVisible(phone, 'No charge set', 'invoicing-no-charge');
+  await pressButton(phone, 'Export for Xero');
+  await captureWhenVisible(phone, /^No standard charge/, 'invoice-form-no-charge');
+
+  await phone.goToRoute('/timesheets');
+  await pressButton(phone, 'Export for payroll');
+  await captureWhenVisible(phone, /^No standard pay rate/, 'export-sheet-no-rate');
+  await pressButton(phone, 'Set one');
+  await captureWhenVisible(phone, 'Care per hour', 'rate-form-new');
+
+  await phone.page.getByLabel('Care per hour').fill('12.50');
+  await phone.page.getByLabel('Travel per hour').fill('12.50');
+  await pressButton(phone, 'Save rate');
+  await captureWhenVisible(phone, 'Create export', 'export-sheet-rate-set');
 });
 
 test('my hours', async ({ openPhone }) => {

@@ -3,28 +3,37 @@ import { router } from 'expo-router';
 import type { ExportKind } from '@/src/domain/pay/payExport';
 import { findRate, RATE_COLLECTIONS } from '@/src/domain/pay/rates';
 import type { LocalDate } from '@/src/domain/schema/fields';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { formatDateWithYear } from '@/src/domain/time/format';
 
 import { InlineMessage } from '../shared/InlineMessage';
 import { useRates } from './payQueries';
-import { getRatesRoute } from './payRoutes';
+import { getNewRateRoute } from './payRoutes';
+
+const NOTICE_TEXTS: Record<ExportKind, { noun: string; message: string }> = {
+  payroll: {
+    noun: 'pay rate',
+    message: 'The files will show time and miles but no pay, unless a carer has their own rate.',
+  },
+  invoice: {
+    noun: 'charge',
+    message: 'You need one to create invoices, unless every client has their own charge.',
+  },
+};
 
 /** Warns if no default rate is in effect on `date`. */
 export function MissingRateNotice({ kind, date }: { kind: ExportKind; date: LocalDate }) {
   const rates = useRates(RATE_COLLECTIONS[kind]).data;
   if (!rates || findRate(rates, null, date)) return null;
 
-  const day = formatDateWithYear(date);
+  const { noun, message } = NOTICE_TEXTS[kind];
   return (
     <InlineMessage
-      tone="info"
+      tone="warning"
       icon="sterling-sign"
-      message={
-        kind === 'payroll'
-          ? `There is no rate for all carers on ${day}. Lines without a rate show time and miles only.`
-          : `There is no charge for all clients on ${day}. Every visit needs one.`
-      }
-      action={{ label: 'Set one', onPress: () => router.push(getRatesRoute(kind)) }}
+      title={`No standard ${noun} for ${preventLineBreaks(formatDateWithYear(date))}`}
+      message={message}
+      action={{ label: 'Set one', onPress: () => router.push(getNewRateRoute(kind, date)) }}
     />
   );
 }

@@ -10,6 +10,11 @@ export function getRatesRoute(kind: ExportKind): string {
   return `${SECTION_ROUTES[kind]}/rates`;
 }
 
+/** Opens the form for a new rate that starts on `effectiveFrom`. Closing the form navigates back. */
+export function getNewRateRoute(kind: ExportKind, effectiveFrom: LocalDate): string {
+  return `${getRatesRoute(kind)}?effectiveFrom=${effectiveFrom}`;
+}
+
 export function getExportListRoute(kind: ExportKind): string {
   return `${SECTION_ROUTES[kind]}/exports`;
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { PeriodScreen } from '@/src/components/pay/PeriodScreen';
 import { useRoutePeriod } from '@/src/components/pay/useRoutePeriod';
-import { Button } from '@/src/components/shared/Button';
 
 import { ClientSummaryList } from './ClientSummaryList';
 
@@ -15,9 +15,11 @@ export function InvoicingScreen() {
       period={period}
       onChangePeriod={setPeriod}
       footer={
-        <Button
+        <SubmitButton
           icon="arrow-up-from-bracket"
           label="Export for Xero"
+          failure={null}
+          offlineMessage="Exporting needs a connection."
           onPress={() => router.push({ pathname: '/invoicing/exports/new', params: { ...period } })}
         />
       }

@@ -74,7 +74,7 @@ function InvoiceExportForm({ settings }: { settings: InvoiceSettings }) {
         ) : null
       }
     >
-      <PendingEntries pending={pending} period={period} />
+      <PendingEntries kind="invoice" pending={pending} period={period} />
       {earliestDate ? (
         <>
           <MissingRateNotice kind="invoice" date={earliestDate} />

@@ -2,11 +2,12 @@ import { Avatar } from '@/src/components/shared/Avatar';
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
-import { Column, Row } from '@/src/design-system/layout';
+import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Tone } from '@/src/design-system/themes';
 import { formatMoney } from '@/src/domain/pay/money';
 import type { Rate, RateStatus } from '@/src/domain/pay/rates';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { formatDateWithYear } from '@/src/domain/time/format';
 
 import type { RateItemProps } from './RateListScreen';
@@ -33,14 +34,12 @@ export function RateListItem({
 }: RateListItemProps) {
   const { prefix, tone } = STATUS_APPEARANCES[status];
   const isNarrowLayout = useIsNarrowLayout();
-  const hourlyAmount = (
-    <>
-      <Text variant="section" color={status === 'replaced' ? 'muted' : 'text'}>
-        {formatMoney(pencePerHour)}
-      </Text>
-      <Text variant="meta">an hour</Text>
-    </>
+  const amountText = (
+    <Text variant="section" color={status === 'replaced' ? 'muted' : 'text'}>
+      {formatMoney(pencePerHour)}
+    </Text>
   );
+  const unitText = <Text variant="meta">an hour</Text>;
 
   return (
     <ListItem
@@ -54,22 +53,26 @@ export function RateListItem({
       title={name}
       subtitle={
         <>
-          <Text
-            variant="metaStrong"
-            tone={tone}
-          >{`${prefix} ${formatDateWithYear(rate.effectiveFrom)}`}</Text>
+          {isNarrowLayout && (
+            <Text variant="section">
+              {amountText} {unitText}
+            </Text>
+          )}
+          <Text variant="metaStrong" tone={tone}>
+            {prefix} {preventLineBreaks(formatDateWithYear(rate.effectiveFrom))}
+          </Text>
           <Text variant="meta">{details}</Text>
         </>
       }
       trailing={
-        isNarrowLayout ? (
-          <Row gap="xs" align="baseline" wrap>
-            {hourlyAmount}
-          </Row>
-        ) : (
-          <Column align="end">{hourlyAmount}</Column>
+        !isNarrowLayout && (
+          <Column align="end">
+            {amountText}
+            {unitText}
+          </Column>
         )
       }
+      hasChevron={false}
       onPress={onPress}
     />
   );

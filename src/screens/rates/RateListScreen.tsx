@@ -1,8 +1,10 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType } from 'react';
 
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { usePendingSummary, useRates } from '@/src/components/pay/payQueries';
+import { navigateBack } from '@/src/components/shared/BackButton';
 import { Button } from '@/src/components/shared/Button';
 import { CardList } from '@/src/components/shared/CardList';
 import { EmptyState } from '@/src/components/shared/EmptyState';
@@ -11,7 +13,7 @@ import { Text } from '@/src/design-system/Text';
 import type { ExportKind } from '@/src/domain/pay/payExport';
 import { getRateStatus, type Rate, type RateStatus } from '@/src/domain/pay/rates';
 import type { CollectionDefinition } from '@/src/domain/schema/collection';
-import type { LocalDate } from '@/src/domain/schema/fields';
+import { localDateSchema, type LocalDate } from '@/src/domain/schema/fields';
 import { useToday } from '@/src/hooks/useNow';
 
 import { RATE_TEXTS } from './rateTexts';
@@ -45,7 +47,10 @@ export function RateListScreen<Entity extends Rate>({
   const today = useToday();
   const ratesQuery = useRates(collection);
   const earliestPendingDate = usePendingSummary(kind, today).data?.earliestDate;
-  const [form, setForm] = useState<Omit<RateFormProps<Entity>, 'onClose'> | null>(null);
+  const requestedDate = localDateSchema.safeParse(useLocalSearchParams().effectiveFrom).data;
+  const [form, setForm] = useState<Omit<RateFormProps<Entity>, 'onClose'> | null>(
+    requestedDate ? { rate: null, initialDate: requestedDate } : null,
+  );
   const rates = ratesQuery.data;
   const texts = RATE_TEXTS[kind];
 
@@ -60,6 +65,11 @@ export function RateListScreen<Entity extends Rate>({
 
   function changeRate(rate: Entity): void {
     setForm({ rate, initialDate: rate.effectiveFrom > today ? rate.effectiveFrom : today });
+  }
+
+  function closeForm(): void {
+    setForm(null);
+    if (requestedDate) navigateBack();
   }
 
   return (
@@ -97,7 +107,7 @@ export function RateListScreen<Entity extends Rate>({
       ) : (
         <QueryPlaceholder queries={[ratesQuery]} />
       )}
-      {form && <Form {...form} onClose={() => setForm(null)} />}
+      {form && <Form {...form} onClose={closeForm} />}
     </Screen>
   );
 }

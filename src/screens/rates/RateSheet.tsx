@@ -11,6 +11,7 @@ import type { Rate } from '@/src/domain/pay/rates';
 import type { RefusalDetails } from '@/src/domain/schema/callable';
 import { formatDateWithYear } from '@/src/domain/time/format';
 import { useCallable } from '@/src/hooks/useCallable';
+import { useIsOnline } from '@/src/hooks/useSyncState';
 
 import { RATE_TEXTS } from './rateTexts';
 
@@ -35,6 +36,7 @@ export function RateSheet({
 }: RateSheetProps) {
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const isOnline = useIsOnline();
   const deletion = useCallable(DELETE_RATE);
   const { noun, addLabel, removedMessage } = RATE_TEXTS[kind];
 
@@ -68,6 +70,7 @@ export function RateSheet({
         <Button
           variant="dangerText"
           label={`Remove this ${noun}`}
+          isDisabled={!isOnline}
           onPress={() => removeRate(rate)}
         />
       )}

@@ -32,11 +32,16 @@ export function PayrollExportSheet({ period, onClose }: { period: Period; onClos
       onClose={onClose}
       footer={
         earliestDate ? (
-          <SubmitButton label="Create export" failure={failure} onPress={createExport} />
+          <SubmitButton
+            label="Create export"
+            failure={failure}
+            offlineMessage="Exporting needs a connection."
+            onPress={createExport}
+          />
         ) : null
       }
     >
-      <PendingEntries pending={pending} period={period} />
+      <PendingEntries kind="payroll" pending={pending} period={period} />
       {earliestDate ? <MissingRateNotice kind="payroll" date={earliestDate} /> : null}
     </ModalSheet>
   );

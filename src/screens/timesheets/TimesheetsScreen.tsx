@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { AdjustmentSheet } from '@/src/components/pay/AdjustmentSheet';
 import { PeriodScreen } from '@/src/components/pay/PeriodScreen';
 import { useRoutePeriod } from '@/src/components/pay/useRoutePeriod';
-import { Button } from '@/src/components/shared/Button';
 
 import { CarerSummaryList } from './CarerSummaryList';
 import { PayrollExportSheet } from './PayrollExportSheet';
@@ -19,9 +19,11 @@ export function TimesheetsScreen() {
       period={period}
       onChangePeriod={setPeriod}
       footer={
-        <Button
+        <SubmitButton
           icon="arrow-up-from-bracket"
           label="Export for payroll"
+          failure={null}
+          offlineMessage="Exporting needs a connection."
           onPress={() => setOpenSheet('export')}
         />
       }
