@@ -11,7 +11,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { useSession } from '@/src/context/SessionContext';
 import type { ExportKind, PayExport } from '@/src/domain/pay/payExport';
 import { formatPeriodWithYear } from '@/src/domain/pay/period';
-import { formatCount } from '@/src/domain/text/format';
+import { formatCount, preventLineBreaks } from '@/src/domain/text/format';
 import { useFormatByline } from '@/src/hooks/useFormatByline';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { buildExportsQuery } from '@/src/services/firestore/queries/pay';
@@ -57,9 +57,10 @@ function ExportItem({ payExport }: { payExport: PayExport }) {
   return (
     <ListItem
       leading={<IconCircle icon="file-lines" tone={isComplete ? 'success' : 'warning'} />}
-      title={formatPeriodWithYear(period)}
+      title={preventLineBreaks(formatPeriodWithYear(period))}
       subtitle={`${formatCount(entryCount, 'line')}\n${formatByline({ recordedAt: createdAt, authorId })}`}
       trailing={!isComplete && <Chip tone="warning" label="Unfinished" />}
+      hasChevron
       onPress={() => router.push(getExportRoute(payExport))}
     />
   );

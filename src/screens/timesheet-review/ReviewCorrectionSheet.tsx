@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array/compact';
+
 import { QueryPlaceholder } from '@/src/components/data/QueryPlaceholder';
 import { AdjustmentSheet } from '@/src/components/pay/AdjustmentSheet';
 import { ModalSheet } from '@/src/components/shared/ModalSheet';
@@ -9,7 +11,9 @@ import {
   getSuggestedMinutes,
   type TimesheetReview,
 } from '@/src/domain/pay/timesheetReview';
+import { formatShortDay } from '@/src/domain/time/format';
 import { VISITS } from '@/src/domain/visits/visit';
+import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 
 /** Closes a visit that is in progress, and adjusts any other. */
@@ -21,6 +25,7 @@ export function ReviewCorrectionSheet({
   onClose: () => void;
 }) {
   const { kind, visitId, staffId } = review;
+  const carerName = useGetStaffName()(staffId);
   const visit = useLiveDocument(VISITS, kind === 'in_progress' ? visitId : null);
   const line = useLiveDocument(TIMESHEET_LINES, kind === 'rejection' ? visitId : null);
 
@@ -34,13 +39,12 @@ export function ReviewCorrectionSheet({
   }
 
   const existingLine = line.data?.staffId === staffId ? line.data : null;
+  const recordedTime = existingLine
+    ? `${formatHours(existingLine.workedMinutes)} is already on the timesheet`
+    : formatRecordedTime(getRecordedMinutes(review), review.plannedMinutes);
   return (
     <AdjustmentSheet
-      subtitle={
-        existingLine
-          ? `${formatHours(existingLine.workedMinutes)} is already on the timesheet`
-          : formatRecordedTime(getRecordedMinutes(review), review.plannedMinutes)
-      }
+      subtitle={compact([`${carerName} · ${formatShortDay(review.date)}`, recordedTime]).join('\n')}
       staffId={staffId}
       visit={review}
       reviewKind={kind}

@@ -10,6 +10,7 @@ import { ListItem } from '@/src/components/shared/ListItem';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { spacing } from '@/src/design-system/tokens';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import { formatRecordedTime, formatReviewTimes, getReviewLabels } from '@/src/domain/pay/formatPay';
 import { getRecordedMinutes, type TimesheetReview } from '@/src/domain/pay/timesheetReview';
 import { REJECTION_MESSAGES } from '@/src/domain/sync/rejection';
@@ -31,12 +32,15 @@ interface ReviewItemProps {
 }
 
 export function ReviewItem({ review, onAccept, onCorrect }: ReviewItemProps) {
+  const isLargeText = useIsLargeText();
   const timeZone = useTimeZone();
   const carerName = useGetStaffName()(review.staffId);
   const client = useClientById(review.clientId);
   const labels = BUTTON_LABELS[review.kind];
   const times = formatReviewTimes(review, timeZone);
-  const dayAndTimes = compact([formatShortDay(review.date), times]).join(' · ');
+  const dayAndTimes = compact([formatShortDay(review.date), times]).join(
+    isLargeText ? '\n' : ' · ',
+  );
 
   return (
     <Column gap="md" style={styles.item}>
