@@ -22,7 +22,7 @@ const CLIENTS_FILE = buildCsvFile([
 const VISITS_FILE = buildCsvFile([
   'Client,Carer,Second carer,Days,Start,End,Tasks',
   'Margaret Ellis,Amy Khan,,Daily,9am,9.45am,Wash and dress; Make breakfast',
-  'Stanley Hirst,Amy Khan,Priya Shah,Mon-Fri,12:00,12:30,Hoist to chair',
+  'Stanley Hirst,Amy Khan,Tom Reid,Mon-Fri,12:00,12:30,Hoist to chair',
   'Sian Pritchard,,,Tue & Thu,4:30,5:00,Make tea',
   'Margaret Ellis,Aimee Kahn,,Daily,8pm,8.30pm,Help to bed',
 ]);
@@ -94,7 +94,11 @@ test('importing staff', async ({ openPhone }) => {
 
 test('importing clients and their visits', async ({ openPhone }) => {
   const agency = await createAgency();
-  await Promise.all([agency.addStaff(), agency.addClient()]);
+  await Promise.all([
+    agency.addStaff(),
+    agency.addStaff({ displayName: 'Tom Reid' }),
+    agency.addClient(),
+  ]);
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(agency.manager.email);

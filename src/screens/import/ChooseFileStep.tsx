@@ -1,15 +1,13 @@
 import { partition } from 'es-toolkit/array/partition';
 
+import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { Button } from '@/src/components/shared/Button';
 import { Card } from '@/src/components/shared/Card';
 import { IconCircle } from '@/src/components/shared/IconCircle';
-import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { Screen } from '@/src/components/shared/Screen';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
-import { useSnackbar } from '@/src/components/shared/Snackbar';
-import { useServices } from '@/src/context/ServicesContext';
 import { FILE_LIMITS_TEXT } from '@/src/domain/imports/importFile';
 import type { ImportKind } from '@/src/domain/imports/importPreview';
 import {
@@ -17,9 +15,9 @@ import {
   TEMPLATE_COLUMNS,
   type TemplateColumn,
 } from '@/src/domain/imports/templates';
-import { useIsOnline } from '@/src/hooks/useSyncState';
+import { useShareFile } from '@/src/hooks/useShareFile';
 
-import { IMPORT_APPEARANCES } from './importAppearance';
+import { IMPORT_APPEARANCES, IMPORT_OFFLINE_MESSAGE } from './importAppearance';
 
 interface ChooseFileStepProps {
   kind: ImportKind;
@@ -29,22 +27,16 @@ interface ChooseFileStepProps {
 }
 
 export function ChooseFileStep({ kind, failure, onChooseFile }: ChooseFileStepProps) {
-  const { files } = useServices();
-  const isOnline = useIsOnline();
-  const showSnackbar = useSnackbar();
+  const shareFile = useShareFile();
   const { icon, tone, screenTitle, rowTitle } = IMPORT_APPEARANCES[kind];
   const [requiredColumns, optionalColumns] = partition(
     TEMPLATE_COLUMNS[kind],
     (column) => column.isRequired === true,
   );
 
-  async function shareTemplate(): Promise<void> {
-    try {
-      const text = formatTemplateCsv(kind);
-      await files.shareFile({ name: `homeround-${kind}.csv`, mimeType: 'text/csv', text });
-    } catch {
-      showSnackbar({ tone: 'danger', message: 'The template couldn’t be shared. Try again.' });
-    }
+  function shareTemplate(): Promise<void> {
+    const text = formatTemplateCsv(kind);
+    return shareFile({ name: `homeround-${kind}.csv`, mimeType: 'text/csv', text });
   }
 
   return (
@@ -52,18 +44,13 @@ export function ChooseFileStep({ kind, failure, onChooseFile }: ChooseFileStepPr
       title={screenTitle}
       subtitle={failure?.fileName}
       footer={
-        <>
-          {isOnline && failure && <InlineMessage tone="danger" message={failure.message} />}
-          {!isOnline && (
-            <InlineMessage tone="warning" icon="cloud" message="Importing needs a connection." />
-          )}
-          <Button
-            label={failure ? 'Choose a file again' : 'Choose a file'}
-            icon="folder-open"
-            isDisabled={!isOnline}
-            onPress={onChooseFile}
-          />
-        </>
+        <SubmitButton
+          label={failure ? 'Choose a file again' : 'Choose a file'}
+          icon="folder-open"
+          failure={failure ? { userMessage: failure.message } : null}
+          offlineMessage={IMPORT_OFFLINE_MESSAGE}
+          onPress={onChooseFile}
+        />
       }
     >
       <Card>

@@ -1,9 +1,11 @@
 import { Chip } from '@/src/components/shared/Chip';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { createThemedStyles } from '@/src/design-system/createThemedStyles';
+import { FittedText } from '@/src/design-system/FittedText';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { radius, spacing } from '@/src/design-system/tokens';
+import { useIsLargeText } from '@/src/design-system/useIsLargeText';
 import {
   isPinNeeded,
   type CellError,
@@ -15,12 +17,7 @@ export function PreviewRowItem({ row }: { row: PreviewRow }) {
   const styles = useStyles();
   return (
     <Column accessible gap="xs" style={styles.row}>
-      <Row gap="sm" align="baseline">
-        <Column flex={1}>
-          <Text variant="bodyStrong">{row.title}</Text>
-        </Column>
-        <Text variant="label">Row {row.rowNumber}</Text>
-      </Row>
+      <RowHeading row={row} />
       <Column gap="sm">
         {row.status === 'new' && <NewRowDetails row={row} />}
         {row.status === 'skipped' && <Text variant="meta">{row.reason}</Text>}
@@ -31,10 +28,24 @@ export function PreviewRowItem({ row }: { row: PreviewRow }) {
   );
 }
 
+function RowHeading({ row }: { row: PreviewRow }) {
+  const isLargeText = useIsLargeText();
+  const rowLabel = <Text variant="label">Row {row.rowNumber}</Text>;
+  return (
+    <Row gap="sm" align="baseline">
+      <Column flex={1}>
+        {isLargeText && rowLabel}
+        <FittedText variant="bodyStrong">{row.title}</FittedText>
+      </Column>
+      {!isLargeText && rowLabel}
+    </Row>
+  );
+}
+
 function NewRowDetails({ row }: { row: NewRow }) {
   return (
     <>
-      <Text variant="meta">{row.summary}</Text>
+      <FittedText variant="meta">{row.summary}</FittedText>
       {isPinNeeded(row.record) && (
         <Row>
           <Chip tone="warning" icon="location-dot" label="Needs a pin" />

@@ -18,7 +18,7 @@ import {
 } from '@/src/domain/imports/importPreview';
 import { formatCount } from '@/src/domain/text/format';
 
-import { IMPORT_APPEARANCES } from './importAppearance';
+import { IMPORT_APPEARANCES, IMPORT_OFFLINE_MESSAGE } from './importAppearance';
 import { PreviewRowItem } from './PreviewRowItem';
 
 type RowStatus = PreviewRow['status'];
@@ -97,6 +97,7 @@ export function PreviewStep({
             <SubmitButton
               label={`Add ${formatRecordCount(records.length)}`}
               failure={null}
+              offlineMessage={IMPORT_OFFLINE_MESSAGE}
               onPress={onConfirm}
             />
           </>
@@ -105,6 +106,7 @@ export function PreviewStep({
             label="Choose another file"
             icon="folder-open"
             failure={null}
+            offlineMessage={IMPORT_OFFLINE_MESSAGE}
             onPress={onChooseFile}
           />
         )

@@ -10,7 +10,7 @@ import type { ImportKind } from '@/src/domain/imports/importPreview';
 import { formatNumber } from '@/src/domain/text/format';
 import { useKeepAwakeWhileFocused } from '@/src/hooks/useKeepAwakeWhileFocused';
 
-import { IMPORT_APPEARANCES } from './importAppearance';
+import { IMPORT_APPEARANCES, IMPORT_OFFLINE_MESSAGE } from './importAppearance';
 import type { ChunkedSave } from './useChunkedSave';
 
 const LEAVE_CONFIRMATION = {
@@ -38,7 +38,12 @@ export function SavingStep({ kind, fileName, save }: SavingStepProps) {
       subtitle={fileName}
       footer={
         hasFailed && (
-          <SubmitButton label="Carry on" failure={save.failure} onPress={save.startSaving} />
+          <SubmitButton
+            label="Carry on"
+            failure={save.failure}
+            offlineMessage={IMPORT_OFFLINE_MESSAGE}
+            onPress={save.startSaving}
+          />
         )
       }
     >

@@ -3,6 +3,8 @@ import type { Tone } from '@/src/design-system/themes';
 import type { ImportKind } from '@/src/domain/imports/importPreview';
 import { formatCount } from '@/src/domain/text/format';
 
+export const IMPORT_OFFLINE_MESSAGE = 'Importing needs a connection.';
+
 interface ImportAppearance {
   icon: IconName;
   tone: Tone;
