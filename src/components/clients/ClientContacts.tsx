@@ -1,7 +1,8 @@
-import { ContactListItem } from './ContactListItem';
+import type { Client } from '@/src/domain/clients/client';
+
 import { ListCard } from '../shared/ListCard';
 import { SectionHeader } from '../shared/SectionHeader';
-import type { Client } from '@/src/domain/clients/client';
+import { ContactListItem } from './ContactListItem';
 
 export function ClientContacts({ client }: { client: Client }) {
   if (client.contacts.length === 0) return null;

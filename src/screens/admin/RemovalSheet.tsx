@@ -46,7 +46,13 @@ export function RemovalSheet({
       onClose={onClose}
       footer={
         <>
-          <SubmitButton variant="danger" failure={failure} isDisabled={!counts.data} {...action} />
+          <SubmitButton
+            variant="danger"
+            failure={failure}
+            offlineMessage="This needs a connection."
+            isDisabled={!counts.data}
+            {...action}
+          />
           <Button variant="text" label="Go back" onPress={onClose} />
         </>
       }

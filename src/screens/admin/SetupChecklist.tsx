@@ -66,7 +66,7 @@ export function SetupChecklist() {
 
   const doneCount = steps.filter((step) => step.isDone).length;
   return (
-    <Card gap="sm">
+    <Card gap={isLargeText ? 'lg' : 'sm'}>
       <SectionHeader title="Set up your agency" detail={`${doneCount} of ${steps.length}`} />
       <ProgressBar label="Set-up progress" progress={doneCount / steps.length} />
       <Column gap={isLargeText ? 'lg' : 'none'}>
@@ -74,7 +74,7 @@ export function SetupChecklist() {
           <SetupStepItem
             key={step.route}
             step={step}
-            number={index + 1}
+            stepNumber={index + 1}
             isNext={step === nextStep}
           />
         ))}
@@ -85,11 +85,11 @@ export function SetupChecklist() {
 
 interface SetupStepItemProps {
   step: SetupStep;
-  number: number;
+  stepNumber: number;
   isNext: boolean;
 }
 
-function SetupStepItem({ step, number, isNext }: SetupStepItemProps) {
+function SetupStepItem({ step, stepNumber, isNext }: SetupStepItemProps) {
   return (
     <ListItem
       isCompact
@@ -98,7 +98,7 @@ function SetupStepItem({ step, number, isNext }: SetupStepItemProps) {
         step.isDone ? (
           <IconCircle size="small" tone="success" icon="check" />
         ) : (
-          <IconCircle size="small" tone={isNext ? 'info' : 'neutral'} text={String(number)} />
+          <IconCircle size="small" tone={isNext ? 'info' : 'neutral'} text={String(stepNumber)} />
         )
       }
       title={step.title}

@@ -12,7 +12,7 @@ const SUBPAGES = [
   { path: 'schedule', label: 'Schedule', icon: 'calendar-days', tone: 'warning' },
 ] as const;
 
-export function ClientLinks({ client: { id, lat, lng } }: { client: Client }) {
+export function ClientLinks({ client: { id, lat, lng, pinPrecision } }: { client: Client }) {
   const externalApps = useExternalApps();
   return (
     <MenuGrid>
@@ -28,12 +28,14 @@ export function ClientLinks({ client: { id, lat, lng } }: { client: Client }) {
         icon="clipboard-check"
         onPress={() => router.push(`/visit-records?clientId=${id}`)}
       />
-      <MenuTile
-        label="Directions"
-        icon="map-location-dot"
-        tone="success"
-        onPress={() => externalApps.openDirections({ lat, lng })}
-      />
+      {pinPrecision !== 'town' && (
+        <MenuTile
+          label="Directions"
+          icon="map-location-dot"
+          tone="success"
+          onPress={() => externalApps.openDirections({ lat, lng })}
+        />
+      )}
     </MenuGrid>
   );
 }

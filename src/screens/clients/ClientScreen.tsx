@@ -102,6 +102,7 @@ function RestoreClientButton({ client }: { client: Client }) {
       icon="rotate-left"
       label="Restore client"
       failure={failure}
+      offlineMessage="Restoring needs a connection."
       onPress={restoreClient}
     />
   );

@@ -33,6 +33,7 @@ export function LostPhoneSheet({ staff, onClose }: { staff: Staff; onClose: () =
             variant="danger"
             label="Sign out every phone"
             failure={failure}
+            offlineMessage="This needs a connection."
             onPress={revokeSessions}
           />
           <Button variant="text" label="Go back" onPress={onClose} />

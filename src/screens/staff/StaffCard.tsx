@@ -6,6 +6,7 @@ import { PersonHeader } from '@/src/components/shared/PersonHeader';
 import { TRAVEL_MODE_ICONS } from '@/src/components/visits/travelModeIcons';
 import { TRAVEL_MODE_LABELS } from '@/src/domain/geo/travel';
 import { ROLE_LABELS, type Staff } from '@/src/domain/staff/staff';
+import { preventLineBreaks } from '@/src/domain/text/format';
 import { formatDateWithYear } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 import { useTimeZone } from '@/src/hooks/useProfile';
@@ -19,7 +20,7 @@ export function StaffCard({ staff }: { staff: Staff }) {
     <Card>
       <PersonHeader
         name={displayName}
-        subtitle={`${ROLE_LABELS[staff.role]} · ${joinedAt ? 'Joined' : 'Invited'} ${date}`}
+        subtitle={`${ROLE_LABELS[staff.role]} · ${joinedAt ? 'Joined' : 'Invited'} ${preventLineBreaks(date)}`}
       />
       <ListItem
         isCompact

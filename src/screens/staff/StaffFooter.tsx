@@ -64,6 +64,7 @@ function RestoreStaffButton({ staff }: { staff: Staff }) {
       icon="rotate-left"
       label="Restore account"
       failure={failure}
+      offlineMessage="Restoring needs a connection."
       onPress={restoreStaff}
     />
   );

@@ -31,7 +31,7 @@ export function describePinState({ status, matchedText }: PinState): PinDescript
       return {
         ...ACTION_REQUIRED,
         title: 'Couldn’t look up the address',
-        instruction: 'Check your connection, or tap the front door on the map',
+        instruction: 'Check your connection and try again',
       };
     case 'not_found':
       return {
