@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 
 import { IconCircle } from '@/src/components/shared/IconCircle';
 import { ListItem } from '@/src/components/shared/ListItem';
-import { Text } from '@/src/design-system/Text';
+import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
+import { FittedText } from '@/src/design-system/FittedText';
 import type { AuditEvent } from '@/src/domain/audit/auditEvent';
 import { CLIENTS } from '@/src/domain/clients/client';
 import { ERASED_CLIENT_NAME } from '@/src/domain/pay/payExport';
@@ -15,6 +16,7 @@ import { useTimeZone } from '@/src/hooks/useProfile';
 import { AUDIT_APPEARANCES } from './auditAppearance';
 
 export function AuditEventItem({ event }: { event: AuditEvent }) {
+  const isNarrowLayout = useIsNarrowLayout();
   const getStaffName = useGetStaffName();
   const client = useLiveDocument(CLIENTS, event.clientId).data;
   const time = formatInTimeZone(event.createdAt, useTimeZone(), 'd MMM yyyy, HH:mm');
@@ -34,11 +36,13 @@ export function AuditEventItem({ event }: { event: AuditEvent }) {
       subtitle={
         <>
           {subjectNames.length > 0 && (
-            <Text variant="meta" color="text">
+            <FittedText variant="meta" color="text">
               {subjectNames.join(' · ')}
-            </Text>
+            </FittedText>
           )}
-          <Text variant="meta">{`${getStaffName(event.actorId)} · ${time}`}</Text>
+          <FittedText variant="meta">
+            {[getStaffName(event.actorId), time].join(isNarrowLayout ? '\n' : ' · ')}
+          </FittedText>
         </>
       }
       onPress={route ? () => router.push(route) : undefined}

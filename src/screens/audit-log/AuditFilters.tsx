@@ -46,6 +46,7 @@ export function AuditFilters({ params }: { params: AuditParams }) {
           label="Made by"
           placeholder="By anyone"
           {...getInputProps('actorId')}
+          isLabelHidden={!params.actorId}
         />
       </FilterCell>
       <FilterCell hasLongValue={params.clientId !== undefined}>
@@ -53,6 +54,7 @@ export function AuditFilters({ params }: { params: AuditParams }) {
           isArchivedListed
           placeholder="All clients"
           {...getInputProps('clientId')}
+          isLabelHidden={!params.clientId}
         />
       </FilterCell>
     </Row>

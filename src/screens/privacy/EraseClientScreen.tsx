@@ -48,12 +48,13 @@ export function EraseClientScreen() {
             <SubmitButton
               label="Carry on"
               failure={{ ...failure, userMessage: INTERRUPTION_MESSAGE }}
+              offlineMessage={INTERRUPTION_MESSAGE}
               onPress={eraseClient}
             />
           )
         }
       >
-        <ErasureProgressCard progress={progress} />
+        <ErasureProgressCard progress={progress} isPaused={failure !== null} />
         <Text variant="meta" align="center">
           If you leave or lose your connection, Homeround finishes by itself in about an hour.
         </Text>
@@ -76,8 +77,14 @@ export function EraseClientScreen() {
   );
 }
 
-function ErasureProgressCard({ progress }: { progress: ErasureProgress | null }) {
-  const title = 'Erasing their records';
+function ErasureProgressCard({
+  progress,
+  isPaused,
+}: {
+  progress: ErasureProgress | null;
+  isPaused: boolean;
+}) {
+  const title = isPaused ? 'Erasing paused' : 'Erasing their records';
   if (!progress)
     return <ProgressCard title={title} detail="Personal details erased" progress={0} />;
 

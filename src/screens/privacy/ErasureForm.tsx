@@ -103,7 +103,7 @@ function UninvoicedVisitsNotice({ clientId }: { clientId: string }) {
     <InlineMessage
       tone="warning"
       icon="file-invoice"
-      message={`${formatCount(visitCount, 'visit isn’t', 'visits aren’t')} invoiced yet, and can’t be afterwards.`}
+      message={`${formatCount(visitCount, 'visit isn’t', 'visits aren’t')} invoiced yet. You can’t invoice an erased client.`}
       action={{ label: 'Invoicing', onPress: () => router.push('/invoicing') }}
     />
   );

@@ -88,6 +88,7 @@ function SubjectExport({ subject, name, detail }: SubjectExportProps) {
           icon="file-export"
           label={download && failure ? 'Carry on' : 'Prepare export'}
           failure={failure}
+          offlineMessage="Exporting needs a connection."
           onPress={runDownload}
         />
       }
