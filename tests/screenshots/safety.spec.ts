@@ -1,5 +1,3 @@
-import { subMinutes } from 'date-fns';
-
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
@@ -21,11 +19,11 @@ async function startVisit(phone: Phone): Promise<void> {
 }
 
 test('the first location prompt, before a late visit', async ({ openPhone }) => {
-  const { carer } = await createVisitScenario({ scheduledStart: subMinutes(new Date(), 20) });
+  const demo = await seedDemoCopy();
   const phone = await openPhone();
   await phone.setControls({ position: 'undetermined' });
-  await phone.signIn(carer.email);
-  await captureWhenVisible(phone, 'Margaret Ellis', 'today-late');
+  await phone.signIn(demo.staff.dan.email);
+  await captureWhenVisible(phone, 'Farida Begum', 'today-late');
 
   await pressButton(phone, 'Start shift');
   await captureWhenVisible(phone, 'Homeround uses your location', 'location-prompt');

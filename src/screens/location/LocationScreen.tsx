@@ -4,6 +4,9 @@ import { useCallback } from 'react';
 import { navigateBack } from '@/src/components/shared/BackButton';
 import { Button } from '@/src/components/shared/Button';
 import { EmptyState } from '@/src/components/shared/EmptyState';
+import { IconCircle } from '@/src/components/shared/IconCircle';
+import { ListCard } from '@/src/components/shared/ListCard';
+import { ListItem } from '@/src/components/shared/ListItem';
 import { Screen } from '@/src/components/shared/Screen';
 import { useSession } from '@/src/context/SessionContext';
 import { PERMISSION_MESSAGES } from '@/src/domain/visits/startRestriction';
@@ -16,10 +19,6 @@ const TITLES = {
   denied: PERMISSION_MESSAGES.denied,
   disabled: 'Location is switched off for this whole phone',
 };
-
-// Google Play requires this disclosure before the system prompt.
-const DISCLOSURE =
-  'Homeround needs it to check that you are at the client’s home, and to find you if you need help. During a visit or a shift your managers can see it, even when the app is closed or not in use. At other times it is shared only if you send an SOS or report that you can’t start a visit.';
 
 /** Explains the use of location, and closes itself once permission is granted. */
 export function LocationScreen() {
@@ -53,8 +52,27 @@ export function LocationScreen() {
         icon="location-dot"
         tone={canPrompt ? 'info' : 'warning'}
         title={TITLES[permission]}
-        message={DISCLOSURE}
+        message="Homeround needs it to check that you are at the client’s home, and to find you if you need help."
       />
+      <SharingDisclosure />
     </Screen>
+  );
+}
+
+/** Google Play requires this disclosure before the system prompt. */
+function SharingDisclosure() {
+  return (
+    <ListCard>
+      <ListItem
+        leading={<IconCircle icon="location-dot" tone="success" />}
+        title="During a shift or a visit"
+        subtitle="Your managers can see your location, even when the app is closed or not in use."
+      />
+      <ListItem
+        leading={<IconCircle icon="moon" tone="info" />}
+        title="In your own time"
+        subtitle="It is shared only if you send an SOS or say that you can’t start a visit."
+      />
+    </ListCard>
   );
 }
