@@ -81,5 +81,5 @@ function formatTiming(visit: Visit, now: Date): string {
   });
   if (minutesUntilStart === 0) return 'Next visit · due now';
   const duration = formatDuration(Math.abs(minutesUntilStart));
-  return minutesUntilStart > 0 ? `Next visit · in ${duration}` : `Next visit · due ${duration} ago`;
+  return minutesUntilStart > 0 ? `Next visit · in ${duration}` : `Due ${duration} ago`;
 }

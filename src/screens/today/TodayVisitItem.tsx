@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { QueuedMarker } from '@/src/components/sync/QueuedMarker';
 import { VisitListItem } from '@/src/components/visits/VisitListItem';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
-import { Column } from '@/src/design-system/layout';
+import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { splitAddress } from '@/src/domain/clients/formatClient';
 import { formatTravel } from '@/src/domain/geo/formatDistance';
@@ -31,12 +31,14 @@ export function TodayVisitItem({ visit, travel, now }: TodayVisitItemProps) {
       title={client?.name ?? 'Visit'}
       subtitle={
         <Column>
-          {client && (
-            <Text variant="meta">
-              {travel ? formatTravel(travel) : splitAddress(client.address).street}
-            </Text>
-          )}
-          <PreviousTimeText visit={visit} />
+          <Row gap="sm" wrap>
+            {client && (
+              <Text variant="meta">
+                {travel ? formatTravel(travel) : splitAddress(client.address).street}
+              </Text>
+            )}
+            <PreviousTimeText visit={visit} />
+          </Row>
           {isPending && <QueuedMarker />}
         </Column>
       }

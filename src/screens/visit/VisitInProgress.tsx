@@ -4,9 +4,9 @@ import { RaiseAlertButton } from '@/src/components/alerts/RaiseAlertButton';
 import { WarningChips } from '@/src/components/clients/WarningChips';
 import { ClientContacts } from '@/src/components/clients/ClientContacts';
 import { Button } from '@/src/components/shared/Button';
-import { ButtonRow } from '@/src/components/shared/ButtonRow';
 import { Screen } from '@/src/components/shared/Screen';
 import { SectionHeader } from '@/src/components/shared/SectionHeader';
+import { Row } from '@/src/design-system/layout';
 import { formatTimeRange } from '@/src/domain/time/format';
 import { useTimeZone } from '@/src/hooks/useProfile';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
@@ -28,10 +28,10 @@ export function VisitInProgress({ visit, client }: VisitWithClient) {
       title={client.name}
       subtitle={formatTimeRange(visit.scheduledStart, visit.scheduledEnd, timeZone)}
       footer={
-        <ButtonRow>
+        <Row gap="sm" wrap>
           <RaiseAlertButton visit={visit} />
           <Button isExpanded label="End visit" onPress={() => setIsEndSheetOpen(true)} />
-        </ButtonRow>
+        </Row>
       }
     >
       <LocationWarningBanner />
