@@ -13,10 +13,11 @@ export default defineConfig({
       use: { deviceScaleFactor: 2 },
     },
   ],
+  globalSetup: './tests/e2e/support/globalSetup.ts',
   testMatch: '*.spec.ts',
   reporter: 'list',
   timeout: 180_000,
-  // An assertion or an action can wait for the function calls that the emulator has queued.
+  // An assertion or an action can wait for the cold start of several functions in the emulator.
   expect: { timeout: 30_000 },
   use: {
     actionTimeout: 30_000,

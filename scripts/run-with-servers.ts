@@ -35,8 +35,7 @@ void superviseProcesses(async (supervisor) => {
   if (!command)
     throw new Error('Usage: run-with-servers.ts [--expo] [--benchmark] -- <command> [argument...]');
 
-  const profile = values.benchmark ? 'benchmark' : 'development';
-  const startups = [ensureEmulators(supervisor, { profile })];
+  const startups = [ensureEmulators(supervisor, { isBenchmark: values.benchmark })];
   if (values.expo) startups.push(ensureExpo(supervisor));
   await Promise.all(startups);
   supervisor.startProcess(command, args);

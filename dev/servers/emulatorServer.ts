@@ -20,27 +20,20 @@ const EMULATOR_ENV = {
   // The next two stop requests that stall without an internet connection.
   METADATA_SERVER_DETECTION: 'none',
   npm_config_offline: 'true',
+  // The emulator starts a process for each concurrent call of each function. With the default of
+  // 50 calls, one batch of writes causes 50 cold starts. `--inspect-functions` would use a single
+  // process, but under load it can deliver a call to the wrong function.
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
   NODE_COMPILE_CACHE: path.join(PROJECT_DIRECTORY, '.cache/node-compile'),
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
 };
 
-const EMULATOR_PROFILES = {
-  development: {
-    // Runs every function in one process, one call at a time, so there is a single cold start.
-    args: ['--inspect-functions'],
-    // On a short run, Java's optimising compiler uses more CPU time than it saves.
-    env: { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' },
-  },
-  benchmark: {
-    args: [],
-    // As in production, calls run concurrently in separate processes. With the default of 50
-    // calls, one batch of writes causes 50 cold starts.
-    env: { FUNCTIONS_EMULATOR_PARALLEL: '4' },
-  },
-};
+/** On a short run, Java's optimising compiler uses more CPU time than it saves. */
+const SHORT_RUN_ENV = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
 
 export interface EmulatorOptions {
-  profile?: keyof typeof EMULATOR_PROFILES;
+  /** Keeps Java's optimising compiler on. */
+  isBenchmark?: boolean;
   /** Listens on every interface instead of loopback. */
   isLanEnabled?: boolean;
 }
@@ -80,7 +73,7 @@ async function areEmulatorsReady(): Promise<boolean> {
 
 export async function startEmulators(
   supervisor: Supervisor,
-  { profile = 'development', isLanEnabled = false }: EmulatorOptions,
+  { isBenchmark = false, isLanEnabled = false }: EmulatorOptions,
 ): Promise<void> {
   console.log(`Starting the Firebase emulators (log: ${path.basename(LOG_PATH)})`);
 
@@ -90,12 +83,11 @@ export async function startEmulators(
     EMULATOR_NAMES.join(','),
     '--project',
     EMULATOR_PROJECT_ID,
-    ...EMULATOR_PROFILES[profile].args,
   ];
   if (isLanEnabled) args.push('--config', writeLanConfig());
   const logFile = openSync(LOG_PATH, 'w');
   supervisor.startProcess('firebase', args, {
-    env: { ...EMULATOR_ENV, ...EMULATOR_PROFILES[profile].env },
+    env: isBenchmark ? EMULATOR_ENV : { ...EMULATOR_ENV, ...SHORT_RUN_ENV },
     stdio: ['ignore', logFile, logFile],
   });
   await waitUntilReady('The Firebase emulators', areEmulatorsReady);

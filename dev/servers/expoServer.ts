@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '@/scripts/projectDirectory';
 
+import { noop } from 'es-toolkit';
+
 import { isPortListening } from './ports';
 import { type Supervisor, waitUntilReady } from './supervisor';
 
@@ -19,7 +21,7 @@ export function isExpoListening(): Promise<boolean> {
 }
 
 /** Requests the preview's bundle, so that the first page load does not wait for Metro. */
-async function buildPreviewBundle(): Promise<void> {
+export async function buildPreviewBundle(): Promise<void> {
   const html = await (await fetch(PREVIEW_URL)).text();
   const bundlePath = /<script src="([^"]+\.bundle[^"]*)"/.exec(html)?.[1];
   if (!bundlePath) throw new Error(`The page at ${PREVIEW_URL} loads no Metro bundle`);
@@ -49,5 +51,6 @@ export async function startExpoForTests(supervisor: Supervisor): Promise<void> {
     stdio: ['ignore', logFile, logFile],
   });
   await waitUntilReady('Expo', isExpoListening);
-  await buildPreviewBundle();
+  // Runs beside the earlier test layers. Playwright's set-up waits for it and reports a failure.
+  buildPreviewBundle().catch(noop);
 }

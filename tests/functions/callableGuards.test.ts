@@ -20,7 +20,8 @@ function isCallable(value: object): value is InProcessCallable {
     .success;
 }
 
-// The callables are discovered, so a new one is covered without a change here.
+// The callables are discovered, so a new one is covered without a change here. They run in this
+// process, because the emulator would start a process for each.
 const areaModules = await Promise.all(
   globSync('functions/src/*/index.ts').map(
     (file) => import(path.resolve(file)) as Promise<Record<string, object>>,

@@ -22,7 +22,7 @@ import {
 import { readStaff } from './support/readRecords';
 import { signInForTest } from './support/signIn';
 
-/** Runs `callable` in this process, because the emulator runs one call at a time. */
+/** Runs `callable` in this process, because a cold start in the emulator would separate two calls. */
 function runCallable(
   callable: InProcessCallable,
   { uid }: SignedInUser,

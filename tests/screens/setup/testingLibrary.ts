@@ -1,7 +1,7 @@
 import { beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 
-// A query can wait for the function calls of other tests, which the emulator runs one at a time.
+// A query can wait for the cold start of several functions in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
 
 // The Firestore emulator can lose a write that races with a new listener. Retries are reported.

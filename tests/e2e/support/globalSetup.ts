@@ -1,0 +1,1 @@
+export { buildPreviewBundle as default } from '@/dev/servers/expoServer';
