@@ -13,15 +13,24 @@ interface TaskResultIconProps {
 
 export function TaskResultIcon({ done, isEditable = false }: TaskResultIconProps) {
   const styles = useStyles();
-  if (done === null)
-    return <View style={[styles.circle, isEditable ? styles.outlined : styles.filled]} />;
+  if (done === null) {
+    return isEditable ? (
+      <View style={styles.ring} />
+    ) : (
+      <IconCircle size="small" icon="minus" tone="neutral" />
+    );
+  }
   return (
     <IconCircle size="small" icon={done ? 'check' : 'xmark'} tone={done ? 'success' : 'warning'} />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  circle: { width: sizes.circle.small, height: sizes.circle.small, borderRadius: radius.full },
-  outlined: { borderWidth: 2, borderColor: colors.outline },
-  filled: { backgroundColor: colors.surfaceVariant },
+  ring: {
+    width: sizes.circle.small,
+    height: sizes.circle.small,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
 }));

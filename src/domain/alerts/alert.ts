@@ -30,7 +30,7 @@ export const ALERT_CATEGORY_LABELS: Record<AlertCategory, string> = {
   safeguarding: 'Safeguarding',
   health_concern: 'Health concern',
   sos: 'Lone-worker SOS',
-  cannot_start: "Can't start visit",
+  cannot_start: 'Can’t start visit',
   no_answer: 'No answer at the door',
   visit_missed: 'Missed visit',
   carer_overdue: 'Carer overdue',

@@ -6,6 +6,7 @@ import { formatAddress, splitAddress } from '../clients/formatClient';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
 import { formatStraightLineDistance } from '../geo/direction';
 import type { Position } from '../geo/positionFix';
+import { preventLineBreaks } from '../text/format';
 import { formatDuration, formatRelativeDateTime } from '../time/format';
 
 /** Describes `position` by the address of `client`, or by coordinates that can be read out. */
@@ -31,7 +32,7 @@ export function formatPhoneStatus(
 ): string {
   return compact([
     position ? formatPositionAge(position, now, timeZone) : 'No position sent',
-    batteryPercent !== null && `battery ${batteryPercent}%`,
+    batteryPercent !== null && preventLineBreaks(`battery ${batteryPercent}%`),
   ]).join(' · ');
 }
 

@@ -30,7 +30,7 @@ describe('formatPhoneStatus', () => {
     const position = buildLatestPosition({ at: subMinutes(NOW, 14) });
 
     expect(formatPhoneStatus(position, 18, NOW, 'Europe/London')).toBe(
-      'Position 14 min old · battery 18%',
+      'Position 14 min old · battery\u00A018%',
     );
   });
 
@@ -41,6 +41,8 @@ describe('formatPhoneStatus', () => {
   });
 
   it('includes a battery level of 0', () => {
-    expect(formatPhoneStatus(null, 0, NOW, 'Europe/London')).toBe('No position sent · battery 0%');
+    expect(formatPhoneStatus(null, 0, NOW, 'Europe/London')).toBe(
+      'No position sent · battery\u00A00%',
+    );
   });
 });
