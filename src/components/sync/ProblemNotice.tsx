@@ -1,4 +1,6 @@
 import { isClockWrong } from '@/src/domain/sync/clockOffset';
+import { describeAction } from '@/src/domain/sync/describeAction';
+import { getActionVisitId } from '@/src/domain/sync/pendingAction';
 import { REJECTION_MESSAGES, type RejectedAction } from '@/src/domain/sync/rejection';
 import { useSyncState } from '@/src/hooks/useSyncState';
 
@@ -31,12 +33,13 @@ export function ProblemNotice() {
   return null;
 }
 
-/** The title names the visit, because this notice also appears on the screens of other visits. */
+/** The title names the visit, or else the kind of `action`, because this notice is on every screen. */
 function RejectionNotice({ action, reason }: RejectedAction) {
+  const subject = useActionSubject(action);
   return (
     <InlineMessage
       tone="danger"
-      title={useActionSubject(action)}
+      title={getActionVisitId(action) ? subject : `${describeAction(action).title} · ${subject}`}
       message={REJECTION_MESSAGES[reason]}
       action={VIEW_SYNC_ACTION}
     />
