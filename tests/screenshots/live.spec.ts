@@ -93,7 +93,7 @@ test('alerts from the banner to their resolution', async ({ openPhone }) => {
   await phone.capture('alert-history');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByText("Can't start visit").click();
+  await page.getByText('Can’t start visit').click();
   await captureWhenVisible(phone, 'Move the pin to the carer', 'alert-remedies');
 
   await page.getByText('Move the pin to the carer').click();
@@ -165,6 +165,32 @@ test('visit records and their remedies', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'New visit' }).click();
   await expect(page.getByRole('button', { name: 'Call Amy' })).toBeEnabled();
   await phone.capture('record-rebooked');
+});
+
+test('a manager who is in a visit', async ({ openPhone }) => {
+  const agency = await createAgency();
+  const [carer, client] = await Promise.all([agency.addStaff(), agency.addClient()]);
+  const [visit, alert] = await Promise.all([
+    agency.addVisit({
+      carerId: agency.manager.id,
+      clientId: client.id,
+      status: 'in_progress',
+      scheduledStart: subMinutes(new Date(), 338),
+      arrivalReceivedAt: new Date(),
+    }),
+    addAlert(agency, { raisedBy: carer.id, clientId: client.id, status: 'acknowledged' }),
+    agency.addVisit({ carerId: null, clientId: client.id }),
+  ]);
+  const phone = await openPhone();
+  await phone.signIn(agency.manager.email);
+  await expect(phone.page.getByRole('button', { name: /SOS/ }).first()).toBeVisible();
+
+  await captureRoutes(phone, [
+    [`/visit-records/${visit.id}`, /Alder Grove/, 'in-visit-record'],
+    [`/alerts/${alert.id}`, 'History', 'in-visit-alert'],
+    ['/planning/cover', 'Best matches', 'in-visit-cover'],
+    [`/planning/carers/${agency.manager.id}`, 'Est. travel', 'in-visit-carer-day'],
+  ]);
 });
 
 test('a new agency', async ({ openPhone }) => {

@@ -10,7 +10,13 @@ import { Card } from '@/src/components/shared/Card';
 import { ListCard } from '@/src/components/shared/ListCard';
 import { Screen } from '@/src/components/shared/Screen';
 import { VisitLinkItem } from '@/src/components/visit-records/VisitLinkItem';
-import { ALERTS, isUnresolvedSos, type Alert } from '@/src/domain/alerts/alert';
+import { useHasSosButton } from '@/src/context/SosContext';
+import {
+  ALERT_STATUS_LABELS,
+  ALERTS,
+  isUnresolvedSos,
+  type Alert,
+} from '@/src/domain/alerts/alert';
 import { formatRelativeDateTime } from '@/src/domain/time/format';
 import { VISITS } from '@/src/domain/visits/visit';
 import { useClientById } from '@/src/hooks/useClientsById';
@@ -41,12 +47,15 @@ function AlertDetails({ alert }: { alert: Alert }) {
   const visit = useLiveDocument(VISITS, alert.visitId).data;
   const [isResolving, setIsResolving] = useState(false);
   const isUnresolved = alert.status !== 'resolved';
+  const time = formatRelativeDateTime(alert.createdAt, now, timeZone);
+  // The title bar has no width for both the status chip and the SOS button.
+  const hasSosButton = useHasSosButton();
 
   return (
     <Screen
       title="Alert"
-      subtitle={formatRelativeDateTime(alert.createdAt, now, timeZone)}
-      headerActions={<AlertStatusChip status={alert.status} />}
+      subtitle={hasSosButton ? `${time} · ${ALERT_STATUS_LABELS[alert.status]}` : time}
+      headerActions={!hasSosButton && <AlertStatusChip status={alert.status} />}
       footer={isUnresolved && <AlertActions alert={alert} onResolve={() => setIsResolving(true)} />}
     >
       <Card variant={isUnresolvedSos(alert) ? 'danger' : 'plain'}>

@@ -12,11 +12,12 @@ import { SectionHeader } from '@/src/components/shared/SectionHeader';
 import { ListSkeleton } from '@/src/components/shared/Skeleton';
 import { RemedySheet } from '@/src/components/visit-records/RemedySheet';
 import { VisitStatusChip } from '@/src/components/visits/VisitStatusChip';
+import { useHasSosButton } from '@/src/context/SosContext';
 import { Text } from '@/src/design-system/Text';
 import { formatVisitDay } from '@/src/domain/visit-records/formatVisitTime';
 import { getRecordActions, type Remedy } from '@/src/domain/visit-records/recordActions';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
-import { getVisitStatus } from '@/src/domain/visits/visitStatus';
+import { getVisitStatus, VISIT_STATUS_LABELS } from '@/src/domain/visits/visitStatus';
 import { useClientById } from '@/src/hooks/useClientsById';
 import { useNow } from '@/src/hooks/useNow';
 import { useTimeZone } from '@/src/hooks/useProfile';
@@ -43,12 +44,16 @@ function VisitRecord({ visit }: { visit: Visit }) {
   const client = useClientById(visit.clientId);
   const [remedy, setRemedy] = useState<Remedy | null>(null);
   const actions = getRecordActions(visit, now);
+  const status = getVisitStatus(visit, now);
+  const day = formatVisitDay(visit, now, timeZone);
+  // The title bar has no width for both the status chip and the SOS button.
+  const hasSosButton = useHasSosButton();
 
   return (
     <Screen
       title="Visit record"
-      subtitle={formatVisitDay(visit, now, timeZone)}
-      headerActions={<VisitStatusChip status={getVisitStatus(visit, now)} />}
+      subtitle={hasSosButton ? `${day} · ${VISIT_STATUS_LABELS[status]}` : day}
+      headerActions={!hasSosButton && <VisitStatusChip status={status} />}
       footer={
         actions.length > 0 && <RecordFooter visit={visit} actions={actions} onSelect={setRemedy} />
       }
