@@ -216,6 +216,17 @@ describe('Visit form', () => {
     expect(await screen.findByText('Also with Amy Khan')).toBeOnTheScreen();
   });
 
+  it('warns that an unassigned second visit is not cancelled', async () => {
+    const { agency, addVisit } = await createScenario();
+    const secondVisit = await addVisit({ carerId: null });
+    const visit = await addVisit({ pairedVisitId: secondVisit.id });
+    await launchAppAs(agency.manager, `/planning/visits/${visit.id}`);
+
+    await pressButton(/Cancel this visit/);
+
+    expect(await screen.findByText(/The second carer’s visit stays/)).toBeOnTheScreen();
+  });
+
   it('cancels a visit with a reason', async () => {
     const { agency, addVisit } = await createScenario();
     const visit = await addVisit();

@@ -78,7 +78,7 @@ test("planning and pausing a client's visits", async ({ openPhone }) => {
   await captureWhenVisible(phone, 'Choose later', 'second-carer');
   await pressButton(phone, 'Add second carer');
   await pressButton(phone, /^Cancel this visit/);
-  await captureWhenVisible(phone, 'Why is it cancelled?', 'cancel-sheet');
+  await captureWhenVisible(phone, /visit stays until/, 'cancel-sheet');
   await pressButton(phone, 'Cancel visit');
   await captureWhenVisible(phone, 'This visit was cancelled', 'cancelled');
   await pressButton(phone, 'Done');
@@ -87,7 +87,7 @@ test("planning and pausing a client's visits", async ({ openPhone }) => {
   await captureWhenVisible(phone, 'First day away', 'pause-sheet');
   await pressButton(phone, 'Confirm pause');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureWhenVisible(phone, 'Resume visits', 'client-paused');
+  await captureWhenVisible(phone, 'No visits while paused', 'client-paused');
 });
 
 test('a new agency', async ({ openPhone }) => {

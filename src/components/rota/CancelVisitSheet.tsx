@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { formatSeriesEditResult } from '@/src/domain/rota/formatSeries';
+import { isActivePartner } from '@/src/domain/rota/pairVisits';
 import { CANCEL_VISIT, cancellationSchema } from '@/src/domain/rota/rotaCallables';
 import { formatLongDay, formatTimeRange } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
-import type { Visit } from '@/src/domain/visits/visit';
+import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
+import { useLiveDocument } from '@/src/hooks/useLiveDocument';
 import { useTimeZone } from '@/src/hooks/useProfile';
 
 import { SubmitButton } from '../data/SubmitButton';
@@ -27,6 +29,7 @@ export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
   const getStaffName = useGetStaffName();
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(CANCEL_VISIT);
+  const partner = useLiveDocument(VISITS, visit.pairedVisitId).data;
   const [initialRevision] = useState(visit.revision);
   const { control, handleSubmit, setValue } = useForm({
     resolver: createSchemaResolver(cancellationSchema),
@@ -62,6 +65,12 @@ export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
         </>
       }
     >
+      {isActivePartner(partner) && (
+        <InlineMessage
+          icon="user-group"
+          message={`${partner.carerId ? getStaffName(partner.carerId) : 'The second carer'}’s visit stays until you cancel it too.`}
+        />
+      )}
       {visit.seriesId !== null && (
         <EditScopeInput
           value={scope}
@@ -81,12 +90,6 @@ export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
         label="Reason (optional)"
         placeholder="Or type your own"
       />
-      {visit.pairedCarerId !== null && (
-        <InlineMessage
-          icon="user-group"
-          message={`${getStaffName(visit.pairedCarerId)} is the other carer. Their visit stays until you cancel it too.`}
-        />
-      )}
     </ModalSheet>
   );
 }
