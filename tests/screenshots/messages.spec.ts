@@ -96,6 +96,7 @@ test('a manager’s messages', async ({ openPhone }) => {
   });
   const formerCarerRow = page.getByRole('button', { name: /^Nina Patel, private/ });
   await expect(formerCarerRow).toBeVisible();
+  await expect(page.getByText('Sent you a message.')).toBeHidden();
   await phone.capture('manager-list');
 
   await formerCarerRow.click();

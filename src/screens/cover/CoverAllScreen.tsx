@@ -45,9 +45,18 @@ export function CoverAllScreen() {
 
   if (!proposals?.length) {
     return (
-      <Screen title="Cover all" subtitle={formatLongDay(date)}>
+      <Screen
+        title="Cover all"
+        subtitle={formatLongDay(date)}
+        footer={proposals && <Button label="Done" onPress={navigateBack} />}
+      >
         {proposals ? (
-          <EmptyState icon="check" tone="success" title="Nothing left to cover" />
+          <EmptyState
+            icon="check"
+            tone="success"
+            title="Nothing left to cover"
+            message="None of these visits needs a carer now."
+          />
         ) : (
           <QueryPlaceholder queries={[...queries, pastVisits]} />
         )}
@@ -116,16 +125,18 @@ export function CoverAllScreen() {
           title="Choose a carer"
           subtitle={formatVisit(openProposal.visit)}
           onClose={() => setOpenVisitId(undefined)}
+          footer={
+            <Button
+              variant="secondary"
+              label="Leave uncovered"
+              onPress={() => chooseCarer(openProposal.visit.id, null)}
+            />
+          }
         >
           <CandidateCards
             candidates={openProposal.freeCandidates}
             selectedStaffId={openProposal.candidate?.staff.id}
             onSelect={(staffId) => chooseCarer(openProposal.visit.id, staffId)}
-          />
-          <Button
-            variant="secondary"
-            label="Leave uncovered"
-            onPress={() => chooseCarer(openProposal.visit.id, null)}
           />
         </ModalSheet>
       )}

@@ -45,7 +45,8 @@ export function NewMessageScreen() {
         <EmptyState
           icon="user-plus"
           title="Nobody to write to yet"
-          message="Invite your team under Admin, then Staff."
+          message="Invite your team, and they will be listed here."
+          action={{ label: 'Invite a carer', onPress: () => router.push('/staff/new') }}
         />
       );
     }
