@@ -1,3 +1,4 @@
+import { useSession } from '@/src/context/SessionContext';
 import { ROLE_LABELS } from '@/src/domain/staff/staff';
 import { useRecord } from '@/src/hooks/useRecords';
 
@@ -10,6 +11,7 @@ import { MessageStaffButton } from './MessageStaffButton';
 
 export function CarerContactCard({ staffId }: { staffId: string | null }) {
   const staff = useRecord('staffDirectory', staffId);
+  const isViewer = useSession().staffId === staffId;
   if (!staff) return null;
 
   return (
@@ -20,10 +22,12 @@ export function CarerContactCard({ staffId }: { staffId: string | null }) {
         title={staff.displayName}
         subtitle={ROLE_LABELS[staff.role]}
       />
-      <ButtonRow>
-        <CallStaffButton isCompact isExpanded variant="secondary" staffId={staff.id} />
-        {staff.active && <MessageStaffButton isCompact isExpanded staffId={staff.id} />}
-      </ButtonRow>
+      {!isViewer && (
+        <ButtonRow>
+          <CallStaffButton isCompact isExpanded variant="secondary" staffId={staff.id} />
+          {staff.active && <MessageStaffButton isCompact isExpanded staffId={staff.id} />}
+        </ButtonRow>
+      )}
     </Card>
   );
 }

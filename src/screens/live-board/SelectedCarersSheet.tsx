@@ -40,7 +40,7 @@ export function SelectedCarersSheet({
       options={carers.map((carer) => ({
         value: carer.staffId,
         label: getStaffName(carer.staffId),
-        description: `${carer.visit ? 'In a visit' : 'Between visits'} · ${formatCarerStatus(carer, now)}`,
+        description: describeCarer(carer, now),
         leading: (
           <Avatar name={getStaffName(carer.staffId)} tone={CARER_STATUS_TONES[carer.status]} />
         ),
@@ -49,4 +49,11 @@ export function SelectedCarersSheet({
       onClose={clearSelection}
     />
   );
+}
+
+/** "In a visit · seen 2 min ago" or "Between visits · SOS". */
+function describeCarer(carer: ActiveCarer, now: Date): string {
+  const activity = carer.visit ? 'In a visit' : 'Between visits';
+  const status = formatCarerStatus(carer, now);
+  return `${activity} · ${carer.status === 'current' ? `seen ${status.toLowerCase()}` : status}`;
 }

@@ -1,6 +1,7 @@
 import { WeekPicker } from '@/src/components/calendar/WeekPicker';
 import { Button } from '@/src/components/shared/Button';
 import { IconButton } from '@/src/components/shared/IconButton';
+import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
 import { useSession } from '@/src/context/SessionContext';
 import { Column, Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
@@ -20,6 +21,7 @@ export function WeekSelector({ date, onSelect }: WeekSelectorProps) {
   const { database } = useSession();
   const timeZone = useTimeZone();
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
   const weekStart = getWeekStart(date);
   const visitCounts = useFetchedData({
     queryKey: ['weekVisitCounts', weekStart, timeZone],
@@ -30,7 +32,7 @@ export function WeekSelector({ date, onSelect }: WeekSelectorProps) {
     <Column>
       <Row>
         <Text variant="label" flex={1}>
-          {formatLocalDate(date, 'MMMM yyyy')}
+          {formatLocalDate(date, isNarrow ? 'MMM yyyy' : 'MMMM yyyy')}
         </Text>
         {weekStart !== getWeekStart(today) && (
           <Button variant="text" label="Today" onPress={() => onSelect(today)} />
