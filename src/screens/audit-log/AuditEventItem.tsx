@@ -19,6 +19,7 @@ export function AuditEventItem({ event }: { event: AuditEvent }) {
   const isNarrowLayout = useIsNarrowLayout();
   const getStaffName = useGetStaffName();
   const client = useLiveDocument(CLIENTS, event.clientId).data;
+  const actorName = getStaffName(event.actorId);
   const time = formatInTimeZone(event.createdAt, useTimeZone(), 'd MMM yyyy, HH:mm');
 
   const { icon, tone } = AUDIT_APPEARANCES[event.category];
@@ -41,7 +42,7 @@ export function AuditEventItem({ event }: { event: AuditEvent }) {
             </FittedText>
           )}
           <FittedText variant="meta">
-            {[getStaffName(event.actorId), time].join(isNarrowLayout ? '\n' : ' · ')}
+            {isNarrowLayout ? `By ${actorName}\n${time}` : `${actorName} · ${time}`}
           </FittedText>
         </>
       }
