@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Alert } from '@/src/domain/alerts/alert';
 import { getAlertDeliveries, type AlertDelivery } from '@/src/domain/alerts/alertDelivery';
 
 import { useSyncState } from './useSyncState';
@@ -20,4 +21,12 @@ export function useAlertDeliveries(): AlertDelivery[] {
 
 export function useAlertDelivery(alertId: string): AlertDelivery | undefined {
   return useAlertDeliveries().find(({ alert }) => alert.id === alertId);
+}
+
+/** Returns the most urgent alert that is waiting for a connection: an SOS, or else the newest. */
+export function useQueuedAlert(): Alert | undefined {
+  const alerts = useAlertDeliveries()
+    .filter(({ status }) => status === 'queued')
+    .map(({ alert }) => alert);
+  return alerts.find(({ category }) => category === 'sos') ?? alerts[0];
 }

@@ -164,7 +164,7 @@ describe('Alerts inbox', () => {
 
     phone.setAirplaneMode(true);
 
-    expect(await screen.findByText('Alerts can’t reach you')).toBeOnTheScreen();
+    expect(await screen.findByText('There may be new alerts')).toBeOnTheScreen();
   });
 
   it('resolves an alert with a note', async () => {

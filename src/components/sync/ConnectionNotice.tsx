@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
-
 import { formatCount } from '@/src/domain/text/format';
-import { useAlertDeliveries } from '@/src/hooks/useAlertDeliveries';
+import { useQueuedAlert } from '@/src/hooks/useAlertDeliveries';
+import { useIsManager } from '@/src/hooks/useProfile';
 import { useIsOnline, useSyncState, useUnsentUpdates } from '@/src/hooks/useSyncState';
 
 import { InlineMessage } from '../shared/InlineMessage';
+import { QueuedAlertNotice } from './QueuedAlertNotice';
 import { VIEW_SYNC_ACTION } from './viewSyncAction';
 
 /** Reports a lost connection. An unsent alert is named instead of being counted as an update. */
@@ -14,22 +14,12 @@ export function ConnectionNotice() {
   const isDelayed = useSyncState((state) =>
     state.pendingActions.some(({ attempts }) => attempts > 0),
   );
-  const queuedAlerts = useAlertDeliveries()
-    .filter(({ status }) => status === 'queued')
-    .map(({ alert }) => alert);
-  const queuedAlert = queuedAlerts.find(({ category }) => category === 'sos') ?? queuedAlerts[0];
+  const queuedAlert = useQueuedAlert();
+  const isManager = useIsManager();
   if (isOnline && !(isDelayed && unsentCount > 0)) return null;
+  if (queuedAlert) return <QueuedAlertNotice alert={queuedAlert} />;
 
   const status = isOnline ? 'Sending' : 'Offline';
-  if (queuedAlert) {
-    return (
-      <InlineMessage
-        tone="danger"
-        message={`${status} · your ${queuedAlert.category === 'sos' ? 'SOS' : 'alert'} hasn’t arrived yet`}
-        action={{ label: 'View', onPress: () => router.push(`/my-alerts/${queuedAlert.id}`) }}
-      />
-    );
-  }
   if (unsentCount > 0) {
     return (
       <InlineMessage
@@ -41,6 +31,12 @@ export function ConnectionNotice() {
     );
   }
   return (
-    <InlineMessage tone="warning" icon="cloud" message="Offline · showing saved information" />
+    <InlineMessage
+      tone="warning"
+      icon="cloud"
+      message={
+        isManager ? 'Offline · alerts can’t reach you' : 'Offline · you can still record care'
+      }
+    />
   );
 }

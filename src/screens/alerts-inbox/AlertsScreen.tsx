@@ -41,7 +41,7 @@ const EMPTY_STATES: Record<Alert['status'], ComponentProps<typeof EmptyState>> =
 const OFFLINE_STATE: ComponentProps<typeof EmptyState> = {
   icon: 'cloud',
   tone: 'warning',
-  title: 'Alerts can’t reach you',
+  title: 'There may be new alerts',
   message: 'Any that are raised now will appear when you are back online.',
 };
 

@@ -18,6 +18,12 @@ export function ResumeButton({ client }: { client: Client }) {
   }
 
   return (
-    <SubmitButton icon="play" label="Resume visits" failure={failure} onPress={resumeVisits} />
+    <SubmitButton
+      icon="play"
+      label="Resume visits"
+      failure={failure}
+      offlineMessage="Resuming needs a connection."
+      onPress={resumeVisits}
+    />
   );
 }

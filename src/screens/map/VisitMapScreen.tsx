@@ -8,7 +8,9 @@ import { Button } from '@/src/components/shared/Button';
 import { IconButton } from '@/src/components/shared/IconButton';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListItem } from '@/src/components/shared/ListItem';
+import { QueuedAlertNotice } from '@/src/components/sync/QueuedAlertNotice';
 import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailableScreen';
+import { useQueuedAlert } from '@/src/hooks/useAlertDeliveries';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useIsOnline } from '@/src/hooks/useSyncState';
 import { useVisitWithClient, type VisitWithClient } from '@/src/hooks/useVisitWithClient';
@@ -29,6 +31,7 @@ export function VisitMapScreen() {
 function VisitMap({ visit, client }: VisitWithClient) {
   const externalApps = useExternalApps();
   const isOnline = useIsOnline();
+  const queuedAlert = useQueuedAlert();
   const origin = useRouteOrigin();
   const { region, recentreMap } = useRouteRegion(client, origin);
 
@@ -77,6 +80,7 @@ function VisitMap({ visit, client }: VisitWithClient) {
         title={client.name}
         subtitle={client.address}
       />
+      {queuedAlert && <QueuedAlertNotice alert={queuedAlert} />}
       {isTownPin && (
         <InlineMessage
           tone="warning"
