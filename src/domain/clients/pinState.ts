@@ -2,6 +2,7 @@ import type { Coordinates } from '../geo/coordinates';
 import type { GeocodeResult } from '../geo/geocoding';
 import { normaliseText } from '../text/search';
 import type { ClientPin } from './clientDetails';
+import { normalisePostcode } from './formatClient';
 
 export const PIN_REQUIRED_MESSAGE = 'Place the pin on their front door before you save.';
 
@@ -34,9 +35,9 @@ export interface PinState {
   matchedText?: string;
 }
 
-/** Ignores case, accents and punctuation. */
+/** Ignores case, accents, punctuation and the spacing of the postcode. */
 export function isSameAddress(left: string, right: string): boolean {
-  return normaliseText(left) === normaliseText(right);
+  return normaliseText(normalisePostcode(left)) === normaliseText(normalisePostcode(right));
 }
 
 /** Decides which pin the client form shows for `address`, and whether it may be saved. */

@@ -11,6 +11,7 @@ import {
   type ClientWarning,
 } from '@/src/domain/clients/client';
 import { clientDetailsSchema, type ClientDetails } from '@/src/domain/clients/clientDetails';
+import { normalisePostcode } from '@/src/domain/clients/formatClient';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import { normaliseText } from '@/src/domain/text/search';
 
@@ -44,7 +45,7 @@ export function getFullAddress(cells: ClientCells): string {
 
   const lines = [address, addressLine2, addressLine3, town, county].join(',').split(/[,\n]/);
   const text = compact(lines.map((line) => line.trim())).join(', ');
-  return text.endsWith(postcode) ? text : `${text} ${postcode.toUpperCase()}`;
+  return normalisePostcode(text.endsWith(postcode) ? text : `${text} ${postcode.toUpperCase()}`);
 }
 
 export function createClientRowSchema(today: LocalDate) {

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import type { GeocodeResult } from '../../geo/geocoding';
 import { getPinError, getPinState, type AddressLookup, type ConfirmedPin } from '../pinState';
@@ -73,3 +73,9 @@ it.each(['searching', 'lookup_failed', 'not_found', 'town', 'address_changed'] a
     expect(getPinError(status)).toContain('pin');
   },
 );
+
+describe('isSameAddress', () => {
+  it('ignores the spacing of the postcode', () => {
+    expect(isSameAddress('1 Mill Lane, ls82pq', '1 Mill Lane, LS8 2PQ')).toBe(true);
+  });
+});

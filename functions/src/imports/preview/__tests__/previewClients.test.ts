@@ -29,6 +29,15 @@ function previewCell(heading: string, text: string) {
 }
 
 describe('previewClients', () => {
+  it.each(['2 Oak Road, Leeds;ls73ab', '2 Oak Road, Leeds ls7  3ab;'])(
+    'locates "%s" and stores its postcode in the standard form',
+    async (cells) => {
+      const row = await previewLastLine('Name;Address;Postcode', `Joan Firth;${cells}`);
+
+      expect(row).toMatchObject({ record: { details: { address: '2 Oak Road, Leeds LS7 3AB' } } });
+    },
+  );
+
   it('reads every column of the template', async () => {
     const row = await previewLastLine(
       formatTemplateCsv('clients'),
