@@ -21,5 +21,7 @@ const SHARING_STATUSES: Record<UpdateStatus | 'offline', SharingStatus> = {
 /** Returns what an on-duty user is told about their position. */
 export function useSharingStatus(): SharingStatus {
   const updateStatus = useLocationUpdateStatus();
-  return SHARING_STATUSES[useIsOnline() ? updateStatus : 'offline'];
+  const isOnline = useIsOnline();
+  const isTracking = updateStatus !== 'not_permitted' && updateStatus !== 'other_phone';
+  return SHARING_STATUSES[isTracking && !isOnline ? 'offline' : updateStatus];
 }

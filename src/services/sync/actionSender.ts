@@ -8,7 +8,7 @@ import type { Clock } from '@/src/platform/clock';
 import { getBackoffDelayMs, MAX_RETRY_DELAY_MS } from '../backoff';
 import type { LocalState } from './localState';
 import { createQueueSender, type QueueSender } from './queueSender';
-import { updateRecords } from './syncStore';
+import { estimateServerTime, updateRecords } from './syncStore';
 
 /** Resolves once the server holds the action's receipt, with a reason if it rejected the action. */
 export type SubmitAction = (action: PendingAction) => Promise<RejectionReason | null>;
@@ -23,7 +23,7 @@ export function startActionSender(
 
   async function sendAction(queuedAction: PendingAction): Promise<void> {
     const { timeZone } = store.getState().profile.organisation;
-    const action = removePastAvailability(queuedAction, clock.getNow(), timeZone);
+    const action = removePastAvailability(queuedAction, estimateServerTime(store, clock), timeZone);
     const rejectionReason = await submitAction(action).catch((error: unknown) => {
       countFailedAttempt(action.id);
       throw error;

@@ -105,6 +105,10 @@ export function startTracker(
     await pingQueue.flush();
   }
 
+  function hasQueuedVisitEnd(): boolean {
+    return syncStore.getState().pendingActions.some(({ kind }) => kind === 'endVisit');
+  }
+
   async function refreshUpdates(): Promise<void> {
     const isTracking = getTrackedDuty() !== null;
     const { shiftStartedAt, isVisitOnOtherPhone } = shift.store.getState();
@@ -118,7 +122,7 @@ export function startTracker(
     shift.store.subscribe(({ duty }, previous) => {
       // The next fix is sent at once, with the new visitId and shiftEndsAt.
       lastPingAt = null;
-      if (!duty && !previous.isVisitOnOtherPhone) void hidePosition();
+      if (!duty && (!previous.isVisitOnOtherPhone || hasQueuedVisitEnd())) void hidePosition();
       void refreshUpdates();
     }),
     syncStore.subscribe(({ isOnline }, previous) => {

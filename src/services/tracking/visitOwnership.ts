@@ -9,8 +9,8 @@ import type { SyncStore } from '../sync/syncStore';
 const OWNED_VISIT_KEY = 'tracking/ownedVisitId';
 
 /**
- * Decides which of a carer's phones is at the visit. A phone owns a visit in progress once it has
- * queued any action for it, so a replacement phone takes over with its first task, log or SOS.
+ * Decides whether this phone is at the carer's visit. A phone owns a visit in progress once it has
+ * queued any action for it, so a replacement phone shares from its first task, log or SOS.
  */
 export interface VisitOwnership {
   /** Call after every change to `pendingActions`. */

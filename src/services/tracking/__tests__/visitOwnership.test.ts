@@ -1,11 +1,17 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildAlertRequest, buildNoteRequest } from '@/dev/fixtures/requests';
+import { createEndRequest } from '@/src/domain/sync/visitRequests';
 import type { Visit } from '@/src/domain/visits/visit';
 
 import { buildFix, createTrackingSimulation, VISIT } from './trackingSimulation';
 
-const STARTED_VISIT: Visit = { ...VISIT, status: 'in_progress' };
+const STARTED_VISIT: Visit = {
+  ...VISIT,
+  status: 'in_progress',
+  arrivedAt: VISIT.scheduledStart,
+  startActionId: 'start',
+};
 
 describe('a visit that another phone started', () => {
   async function createSecondPhone() {
@@ -58,6 +64,15 @@ describe('a visit that another phone started', () => {
     await tracker.sendPendingPings();
 
     expect(writes).toEqual([]);
+  });
+
+  it('hides the position when this phone ends it', async () => {
+    const { queue, tracker, writes } = await createSecondPhone();
+
+    await queue.enqueueAction(createEndRequest(STARTED_VISIT, null, VISIT.scheduledEnd));
+    await tracker.sendPendingPings();
+
+    expect(writes).toMatchObject([{ kind: 'hide' }]);
   });
 
   it.each([
