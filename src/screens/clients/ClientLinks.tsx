@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { MenuGrid } from '@/src/components/shared/MenuGrid';
 import { MenuTile } from '@/src/components/shared/MenuTile';
 import type { Client } from '@/src/domain/clients/client';
+import { getDestination } from '@/src/domain/clients/destination';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 
 const SUBPAGES = [
@@ -12,7 +13,7 @@ const SUBPAGES = [
   { path: 'schedule', label: 'Schedule', icon: 'calendar-days', tone: 'warning' },
 ] as const;
 
-export function ClientLinks({ client: { id, lat, lng, pinPrecision } }: { client: Client }) {
+export function ClientLinks({ client }: { client: Client }) {
   const externalApps = useExternalApps();
   return (
     <MenuGrid>
@@ -20,22 +21,20 @@ export function ClientLinks({ client: { id, lat, lng, pinPrecision } }: { client
         <MenuTile
           key={path}
           {...appearance}
-          onPress={() => router.push(`/clients/${id}/${path}`)}
+          onPress={() => router.push(`/clients/${client.id}/${path}`)}
         />
       ))}
       <MenuTile
         label="Visit records"
         icon="clipboard-check"
-        onPress={() => router.push(`/visit-records?clientId=${id}`)}
+        onPress={() => router.push(`/visit-records?clientId=${client.id}`)}
       />
-      {pinPrecision !== 'town' && (
-        <MenuTile
-          label="Directions"
-          icon="map-location-dot"
-          tone="success"
-          onPress={() => externalApps.openDirections({ lat, lng })}
-        />
-      )}
+      <MenuTile
+        label="Directions"
+        icon="map-location-dot"
+        tone="success"
+        onPress={() => externalApps.openDirections(getDestination(client))}
+      />
     </MenuGrid>
   );
 }

@@ -10,6 +10,7 @@ import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { ListItem } from '@/src/components/shared/ListItem';
 import { QueuedAlertNotice } from '@/src/components/sync/QueuedAlertNotice';
 import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailableScreen';
+import { getDestination } from '@/src/domain/clients/destination';
 import { useQueuedAlert } from '@/src/hooks/useAlertDeliveries';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useIsOnline } from '@/src/hooks/useSyncState';
@@ -36,7 +37,7 @@ function VisitMap({ visit, client }: VisitWithClient) {
   const { region, recentreMap } = useRouteRegion(client, origin);
 
   const { position } = origin;
-  const destination = { lat: client.lat, lng: client.lng };
+  const pinPosition = { lat: client.lat, lng: client.lng };
   const isTownPin = client.pinPrecision === 'town';
 
   return (
@@ -44,12 +45,12 @@ function VisitMap({ visit, client }: VisitWithClient) {
       map={
         <AdaptiveMap
           region={region}
-          geofence={{ center: destination, radiusMeters: client.geofenceMeters }}
-          route={position ? { from: position, to: destination } : undefined}
+          geofence={{ center: pinPosition, radiusMeters: client.geofenceMeters }}
+          route={position ? { from: position, to: pinPosition } : undefined}
           markers={compact([
             {
               id: 'client',
-              position: destination,
+              position: pinPosition,
               icon: <ClientPin />,
               accessibilityLabel: `Home of ${client.name}`,
             },
@@ -67,7 +68,7 @@ function VisitMap({ visit, client }: VisitWithClient) {
           variant={isOnline ? 'primary' : 'secondary'}
           icon="diamond-turn-right"
           label="Open in Maps"
-          onPress={() => externalApps.openDirections(isTownPin ? client.address : destination)}
+          onPress={() => externalApps.openDirections(getDestination(client))}
         />
       }
       headerActions={
