@@ -27,7 +27,7 @@ export function formatClash(
     return `With ${clientName} ${formatTimeRange(scheduledStart, scheduledEnd, timeZone)}`;
   }
   const gap = clash.gapMinutes === 0 ? 'no' : formatDuration(clash.gapMinutes);
-  return `Needs ${formatDuration(clash.travelMinutes)} to get ${clash.direction} ${clientName} (${gap} gap)`;
+  return `Needs about ${formatDuration(clash.travelMinutes)} to get ${clash.direction} ${clientName} (${gap} gap)`;
 }
 
 /** "4 visits · 3 h", or why there are none. */
@@ -55,5 +55,5 @@ export function formatPastVisits(pastVisitCount: number): string {
 }
 
 export function formatAddedTravel(minutes: number): string {
-  return minutes === 0 ? 'No extra travel' : `+${formatDuration(minutes)} travel`;
+  return minutes === 0 ? 'No extra travel' : `+${formatDuration(minutes)} est. travel`;
 }

@@ -35,14 +35,16 @@ describe('clashes', () => {
     const visits = [planVisit('amy', '09:00', '09:48', { clientId: 'distant' })];
 
     expect(getWarnings(visit, { visits })).toEqual([
-      'Needs 13 min to get from Alan Firth (12 min gap)',
+      'Needs about 13 min to get from Alan Firth (12 min gap)',
     ]);
   });
 
   it('warns of too little time to travel to the next visit', () => {
     const visits = [planVisit('amy', '10:45', '11:15', { clientId: 'distant' })];
 
-    expect(getWarnings(visit, { visits })).toEqual(['Needs 13 min to get to Alan Firth (no gap)']);
+    expect(getWarnings(visit, { visits })).toEqual([
+      'Needs about 13 min to get to Alan Firth (no gap)',
+    ]);
   });
 
   it('accepts a gap equal to the travel time', () => {
