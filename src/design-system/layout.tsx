@@ -1,28 +1,12 @@
-import { View, type ViewProps } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type Spacing } from './tokens';
-
-const ALIGN_ITEMS = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  stretch: 'stretch',
-  baseline: 'baseline',
-} as const;
-
-const JUSTIFY_CONTENT = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  between: 'space-between',
-  around: 'space-around',
-} as const;
 
 interface LayoutProps extends ViewProps {
   gap?: Spacing;
   padding?: Spacing;
-  align?: keyof typeof ALIGN_ITEMS;
-  justify?: keyof typeof JUSTIFY_CONTENT;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
   wrap?: boolean;
   flex?: number;
 }
@@ -30,8 +14,8 @@ interface LayoutProps extends ViewProps {
 export function Column({
   gap = 'none',
   padding,
-  align = 'stretch',
-  justify = 'start',
+  align,
+  justify,
   wrap = false,
   flex,
   style,
@@ -45,8 +29,8 @@ export function Column({
           flexWrap: wrap ? 'wrap' : 'nowrap',
           gap: spacing[gap],
           padding: padding && spacing[padding],
-          alignItems: ALIGN_ITEMS[align],
-          justifyContent: JUSTIFY_CONTENT[justify],
+          alignItems: align,
+          justifyContent: justify,
         },
         style,
       ]}

@@ -1,7 +1,7 @@
 const ZERO_WIDTH_SPACE = '\u200B';
 
 /** Matches the characters between two break opportunities. A hyphen stays on the first line. */
-const SEGMENT_PATTERN = /[^\s\u200B-]+-?/g;
+const SEGMENT_PATTERN = /[^ \t\n\u200B-]+-?/g;
 
 /** Inserts zero-width spaces, so that an e-mail address wraps before a dot or the at sign. */
 export function addEmailBreakHints(text: string): string {

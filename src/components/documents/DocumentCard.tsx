@@ -31,7 +31,7 @@ export function DocumentCard({ body }: { body: string }) {
 
 function TextLine({ marker, label, text, startsParagraph }: DocumentLine) {
   return (
-    <Row gap="xs" align="start" style={startsParagraph && styles.paragraph}>
+    <Row gap="xs" align="flex-start" style={startsParagraph && styles.paragraph}>
       {marker !== null && (
         <Text variant="bodyStrong" color="primary" style={styles.marker}>
           {marker}

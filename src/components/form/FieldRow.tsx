@@ -9,7 +9,7 @@ export function FieldRow({ children }: PropsWithChildren) {
   if (isLargeText) return <Column gap="md">{children}</Column>;
 
   return (
-    <Row gap="md" align="start">
+    <Row gap="md" align="flex-start">
       {Children.map(children, (child) => child && <Column flex={1}>{child}</Column>)}
     </Row>
   );

@@ -40,7 +40,7 @@ export function LogListItem({ entry: { log, correction }, onCorrect }: LogListIt
   }
 
   return (
-    <Row gap="md" align="start" style={styles.row}>
+    <Row gap="md" align="flex-start" style={styles.row}>
       {type === 'pain' ? (
         <IconCircle tone={getTone()} text={String(value)} />
       ) : (

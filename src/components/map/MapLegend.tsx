@@ -17,7 +17,7 @@ export function MapLegend({ viewport }: { viewport: Viewport }) {
   const { meters, length } = getScaleBar(viewport);
   const bottom = use(PanelOverlapContext) + spacing.md;
   return (
-    <Row aria-hidden justify="between" align="end" style={[styles.legend, { bottom }]}>
+    <Row aria-hidden justify="space-between" align="flex-end" style={[styles.legend, { bottom }]}>
       <Row gap="xs">
         <Text variant="metaStrong" color="muted" allowFontScaling={false}>
           N

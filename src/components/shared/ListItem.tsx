@@ -19,7 +19,7 @@ interface ListItemProps extends Pick<
   titleTone?: Tone;
   subtitle?: ReactNode;
   leading?: ReactNode;
-  /** Non-interactive content, such as a `Chip`. It moves under the subtitle when width is short. */
+  /** A `Chip`, or a control if there is no `onPress`. It moves under the subtitle when width is short. */
   trailing?: ReactNode;
   /** A control at the end of the row, outside the area that `onPress` covers. */
   action?: ReactNode;

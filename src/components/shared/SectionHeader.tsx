@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
   return (
-    <Row gap="xs" justify="between" wrap>
+    <Row gap="xs" justify="space-between" wrap>
       <Text role="heading" variant="section">
         {title}
       </Text>

@@ -32,7 +32,7 @@ export function Statistic({ label, value, tone, legendColor }: StatisticProps) {
 
 export function StatisticRow({ children }: PropsWithChildren) {
   return (
-    <Row gap="md" align="start" wrap>
+    <Row gap="md" align="flex-start" wrap>
       {children}
     </Row>
   );

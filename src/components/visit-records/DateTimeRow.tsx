@@ -13,7 +13,7 @@ interface DateTimeRowProps {
 export function DateTimeRow({ dateInput, timeInput }: DateTimeRowProps) {
   const isLargeText = useIsLargeText();
   return (
-    <Row gap="md" align="start" wrap>
+    <Row gap="md" align="flex-start" wrap>
       <View style={isLargeText ? styles.fullWidth : styles.date}>{dateInput}</View>
       <View style={styles.time}>{timeInput}</View>
     </Row>

@@ -21,7 +21,7 @@ export function PainInput({ value, onChangeText, error }: FieldBinding) {
   const Header = isLargeText ? Column : Row;
   return (
     <>
-      <Header gap="sm" justify="between">
+      <Header gap="sm" justify="space-between">
         <Text role="heading" variant="section">
           How bad is the pain?
         </Text>

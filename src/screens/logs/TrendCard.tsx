@@ -30,7 +30,7 @@ export function TrendCard({ type, entries, isTruncated }: TrendCardProps) {
   const values = trend.points.map(({ label, value }) => `${label} ${formatLogValue(type, value)}`);
   return (
     <Card gap="sm">
-      <Row gap="xs" justify="between" wrap>
+      <Row gap="xs" justify="space-between" wrap>
         <Text variant="label">{trend.period}</Text>
         <Text variant={type === 'pain' ? 'meta' : 'bodyStrong'}>{trend.summary}</Text>
       </Row>

@@ -66,7 +66,7 @@ export function RateListItem({
       }
       trailing={
         !isNarrowLayout && (
-          <Column align="end">
+          <Column align="flex-end">
             {amountText}
             {unitText}
           </Column>

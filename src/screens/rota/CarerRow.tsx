@@ -31,7 +31,7 @@ export function CarerRow({ carerDay, scale, onPress }: CarerRowProps) {
     <Touchable onPress={onPress} style={styles.row}>
       <Row gap="md">
         <Avatar name={displayName} size="small" />
-        <Row flex={1} justify="between" wrap>
+        <Row flex={1} justify="space-between" wrap>
           <Column style={isNarrow ? styles.fullWidthName : styles.name}>
             <FittedText variant="bodyStrong">{displayName}</FittedText>
           </Column>

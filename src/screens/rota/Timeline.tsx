@@ -75,7 +75,7 @@ export function Timeline({ carerDay, scale }: { carerDay: CarerDay; scale: Timel
 
 export function TimelineAxis({ scale }: { scale: TimelineScale }) {
   return (
-    <Row aria-hidden justify="between">
+    <Row aria-hidden justify="space-between">
       {scale.labels.map((label) => (
         <Text
           key={label}

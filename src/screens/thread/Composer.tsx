@@ -29,7 +29,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
   return (
     <>
       {remainingCount <= COUNTER_THRESHOLD && <LengthCounter remainingCount={remainingCount} />}
-      <Row gap="sm" align="end">
+      <Row gap="sm" align="flex-end">
         <Column flex={1}>
           <LabeledTextInput
             multiline

@@ -39,10 +39,10 @@ function ThreadSkeleton() {
       aria-busy
       flex={1}
       gap="md"
-      justify="end"
+      justify="flex-end"
     >
       <Skeleton width="70%" height={66} />
-      <Row justify="end">
+      <Row justify="flex-end">
         <Skeleton width="55%" height={44} />
       </Row>
       <Skeleton width="45%" height={44} />

@@ -24,7 +24,7 @@ export function MessageRow({ row, today }: { row: ThreadRow; today: LocalDate })
   return (
     <Column gap="md" style={isGroupStart ? styles.groupStart : styles.groupContinuation}>
       <ThreadSeparator row={row} today={today} />
-      <Column gap="xs" align={isIncoming ? 'start' : 'end'}>
+      <Column gap="xs" align={isIncoming ? 'flex-start' : 'flex-end'}>
         {isIncoming && isGroupStart && (
           <Text variant="meta">
             {getStaffName(message.senderId)} · {time}

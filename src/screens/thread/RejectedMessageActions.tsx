@@ -30,7 +30,7 @@ export function RejectedMessageActions({ message }: { message: Message }) {
   }
 
   return (
-    <Column align="end">
+    <Column align="flex-end">
       <Row gap="xs">
         <Icon name="circle-exclamation" size="tiny" tone="danger" />
         <Text role="alert" aria-live="polite" variant="meta" tone="danger">
@@ -38,7 +38,7 @@ export function RejectedMessageActions({ message }: { message: Message }) {
         </Text>
         <ErrorAnnouncement message="Message not sent" />
       </Row>
-      <Row gap="lg" justify="end" wrap>
+      <Row gap="lg" justify="flex-end" wrap>
         <Button variant="dangerText" label="Discard" onPress={discardMessage} />
         <Button variant="text" label="Send again" onPress={resendMessage} />
       </Row>

@@ -33,7 +33,7 @@ export function CurrentVisitCard({ visit, plannedTravel, now }: CurrentVisitCard
 
   return (
     <HeroCard>
-      <Row gap="sm" justify="between" wrap>
+      <Row gap="sm" justify="space-between" wrap>
         <Text variant="label">{formatTiming(visit, now)}</Text>
         <VisitStatusChip status={getVisitStatus(visit, now)} />
       </Row>

@@ -41,7 +41,7 @@ export function RecordTimes({ visit, client, now }: RecordTimesProps) {
 
   return (
     <Card>
-      <Row wrap gap="sm" align="start" justify="between">
+      <Row wrap gap="sm" align="flex-start" justify="space-between">
         <ActualAndPlanned
           label="Arrived"
           actual={formatTime(arrivedAt)}

@@ -13,7 +13,7 @@ export function ArrivalProblemLinks({ visit, client }: VisitWithClient) {
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <Row justify="around" wrap>
+    <Row justify="space-around" wrap>
       <Button
         variant="text"
         label="I can't start this visit"

@@ -18,12 +18,12 @@ export function ElapsedTimeCard({ visit }: { visit: Visit }) {
 
   return (
     <HeroCard gap="sm">
-      <Row gap="sm" justify="between" wrap>
+      <Row gap="sm" justify="space-between" wrap>
         <Column>
           <Text variant="label">In progress</Text>
           <Text variant="display">{formatDuration(elapsedMinutes)}</Text>
         </Column>
-        <Column align={isLargeText ? 'start' : 'end'}>
+        <Column align={isLargeText ? 'flex-start' : 'flex-end'}>
           <Text variant="meta">Arrived {toLocalTime(visit.arrivedAt ?? now, timeZone)}</Text>
           <Text variant="meta" tone={isOverdue ? 'warning' : undefined}>
             {isOverdue ? 'Was due' : 'Due'} to end {toLocalTime(visit.scheduledEnd, timeZone)}

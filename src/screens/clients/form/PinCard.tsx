@@ -35,7 +35,7 @@ export function PinCard({ control, editor }: ClientFieldsProps & { editor: PinEd
         />
       </Column>
       <Divider />
-      <Row justify="around" wrap>
+      <Row justify="space-around" wrap>
         <PinActions editor={editor} />
       </Row>
     </Card>
