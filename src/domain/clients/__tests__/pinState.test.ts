@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import type { GeocodeResult } from '../../geo/geocoding';
-import { getPinError, getPinState, type AddressLookup, type ConfirmedPin } from '../pinState';
+import {
+  getPinError,
+  getPinState,
+  isSameAddress,
+  type AddressLookup,
+  type ConfirmedPin,
+} from '../pinState';
 
 const ADDRESS = '14 Alder Grove, Leeds LS8 2PQ';
 const NEW_ADDRESS = '3 Larch Close, Leeds LS8 1AP';
