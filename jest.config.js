@@ -16,8 +16,11 @@ const ESBUILD_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'jose',
+  'react-native-gesture-handler',
   'react-native-gifted-charts',
   'react-native-reanimated',
+  'react-native-screens',
+  'react-native-svg',
   'react-native-worklets',
 ];
 
