@@ -15,6 +15,8 @@ export default defineConfig({
   ],
   globalSetup: './tests/e2e/support/globalSetup.ts',
   testMatch: '*.spec.ts',
+  // The default on two cores is one worker.
+  workers: 2,
   reporter: 'list',
   timeout: 180_000,
   // An assertion or an action can wait for the cold start of several functions in the emulator.

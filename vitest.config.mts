@@ -5,8 +5,8 @@ const ADAPTER_TESTS = 'src/platform/native/__tests__/*.test.ts';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    // The default on two cores is one worker.
-    maxWorkers: 2,
+    // The default on two cores is one worker, which would spend most of its time waiting.
+    maxWorkers: 4,
     // Test files share their modules, because loading them takes longer than most files' tests.
     isolate: false,
     projects: [

@@ -20,19 +20,16 @@ const EMULATOR_ENV = {
   // The next two stop requests that stall without an internet connection.
   METADATA_SERVER_DETECTION: 'none',
   npm_config_offline: 'true',
+  // The emulator starts a process for each concurrent call of each function. With the default of
+  // 50 calls, one batch of writes causes 50 cold starts. `--inspect-functions` would use a single
+  // process, but under load it can deliver a call to the wrong function.
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
   NODE_COMPILE_CACHE: path.join(PROJECT_DIRECTORY, '.cache/node-compile'),
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
 };
 
-// The emulator starts a process for each concurrent call of each function. With the default of 50
-// calls, one batch of writes causes 50 cold starts. `--inspect-functions` would use a single
-// process, but under load it can deliver a call to the wrong function.
-const BENCHMARK_ENV = { FUNCTIONS_EMULATOR_PARALLEL: '4' };
-const SHORT_RUN_ENV = {
-  FUNCTIONS_EMULATOR_PARALLEL: '2',
-  // On a short run, Java's optimising compiler uses more CPU time than it saves.
-  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
-};
+/** On a short run, Java's optimising compiler uses more CPU time than it saves. */
+const SHORT_RUN_ENV = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
 
 export interface EmulatorOptions {
   isBenchmark?: boolean;
@@ -89,7 +86,7 @@ export async function startEmulators(
   if (isLanEnabled) args.push('--config', writeLanConfig());
   const logFile = openSync(LOG_PATH, 'w');
   supervisor.startProcess('firebase', args, {
-    env: { ...EMULATOR_ENV, ...(isBenchmark ? BENCHMARK_ENV : SHORT_RUN_ENV) },
+    env: isBenchmark ? EMULATOR_ENV : { ...EMULATOR_ENV, ...SHORT_RUN_ENV },
     stdio: ['ignore', logFile, logFile],
   });
   await waitUntilReady('The Firebase emulators', areEmulatorsReady);

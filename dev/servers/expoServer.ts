@@ -51,6 +51,6 @@ export async function startExpoForTests(supervisor: Supervisor): Promise<void> {
     stdio: ['ignore', logFile, logFile],
   });
   await waitUntilReady('Expo', isExpoListening);
-  // Runs beside the unit tests. Playwright's set-up waits for it and reports a failure.
+  // Runs beside the earlier test layers. Playwright's set-up waits for it and reports a failure.
   buildPreviewBundle().catch(noop);
 }
