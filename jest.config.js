@@ -23,6 +23,9 @@ const ESBUILD_PACKAGES = [
   'react-native-svg',
   'react-native-worklets',
 ];
+const NON_UI_SOURCE_PATTERN =
+  '^(?!.*/node_modules/).*/(src/domain|src/services|functions/src|dev/(demo|fakes|fixtures))/.+\\.ts$';
+const ESBUILD_TRANSFORMER = '<rootDir>/tests/screens/setup/esbuildTransformer.js';
 
 // `watchPlugins` and `passWithNoTests` are global options, which Jest rejects in a project.
 function createProject({ watchPlugins, passWithNoTests, ...preset }, screenTestPattern) {
@@ -40,8 +43,8 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, screenTestP
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/screens/setup/testingLibrary.ts'],
     transform: {
-      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.[jt]sx?$`]:
-        '<rootDir>/tests/screens/setup/esbuildTransformer.js',
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.[jt]sx?$`]: ESBUILD_TRANSFORMER,
+      [NON_UI_SOURCE_PATTERN]: ESBUILD_TRANSFORMER,
       ...preset.transform,
     },
     transformIgnorePatterns: [

@@ -1,12 +1,20 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const ADAPTER_TESTS = 'src/platform/native/__tests__/*.test.ts';
+const EMULATOR_OPTIONS = {
+  env: { METADATA_SERVER_DETECTION: 'none' },
+  // The Firestore emulator can lose a write that races with a new listener. Retries are reported.
+  retry: 2,
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+};
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     // The default on two cores is one worker, which would spend most of its time waiting.
-    maxWorkers: 4,
+    maxWorkers: 3,
     // Test files share their modules, because loading them takes longer than most files' tests.
     isolate: false,
     projects: [
@@ -25,15 +33,15 @@ export default defineConfig({
       },
       {
         extends: true,
+        // Projects start in alphabetical order, so the long access matrix does not run alone at the end.
+        test: { name: 'access-rules', include: ['tests/rules/*.test.ts'], ...EMULATOR_OPTIONS },
+      },
+      {
+        extends: true,
         test: {
           name: 'emulator',
-          include: ['tests/{rules,functions,sync}/**/*.test.ts'],
-          env: { METADATA_SERVER_DETECTION: 'none' },
-          // The Firestore emulator can lose a write that races with a new listener. Retries are reported.
-          retry: 2,
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 20_000 } },
+          include: ['tests/{functions,sync}/**/*.test.ts'],
+          ...EMULATOR_OPTIONS,
         },
       },
     ],

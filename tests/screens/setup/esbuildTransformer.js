@@ -1,6 +1,6 @@
 const { transformSync } = require('esbuild');
 
-/** A Jest transformer for packages that need only their types, JSX and ES modules compiled. */
+/** A Jest transformer for modules that need only their types, JSX and ES modules compiled. */
 module.exports = {
   process(sourceText, sourcePath) {
     return transformSync(sourceText, {
