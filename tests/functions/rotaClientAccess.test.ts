@@ -21,6 +21,30 @@ describe('clientAccess', () => {
     });
   });
 
+  it('keeps its start when a later visit extends it', async () => {
+    const { visit, carerId, clientId } = await addVisit();
+
+    const laterVisitId = await createVisit({ carerId, clientId, date: getDate(20) });
+
+    const laterVisit = await agency.readVisit(laterVisitId);
+    expect(await readAccess(carerId, clientId)).toMatchObject({
+      validFrom: addHours(visit.scheduledStart, -14 * 24),
+      validUntil: addHours(laterVisit.scheduledStart, 7 * 24),
+    });
+  });
+
+  it('reaches a distant visit once a new visit closes the gap', async () => {
+    const { carerId, clientId } = await addVisit();
+    const distantVisitId = await createVisit({ carerId, clientId, date: getDate(40) });
+
+    await createVisit({ carerId, clientId, date: getDate(20) });
+
+    const distantVisit = await agency.readVisit(distantVisitId);
+    expect((await readAccess(carerId, clientId))?.validUntil).toEqual(
+      addHours(distantVisit.scheduledStart, 7 * 24),
+    );
+  });
+
   it('moves to the new carer of a reassigned visit', async () => {
     const { visit, carerId, clientId } = await addVisit();
     const newCarer = await agency.addStaff();

@@ -1,10 +1,11 @@
-import { groupBy, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   CLIENT_ACCESS,
   getAccessInterval,
   getAccessWindow,
+  type AccessInterval,
+  type ClientAccess,
 } from '@/src/domain/clients/clientAccess';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
@@ -14,73 +15,17 @@ import { getEntities } from '../shared/snapshots';
 
 const EXPIRED_ACCESS_PAGE_SIZE = 200;
 
-interface Assignment {
+export interface Assignment {
   carerId: string;
   clientId: string;
 }
 
-/**
- * Returns each assignment that is affected when `nextVisits` replace `previousVisits`, with all the
- * visits that it then has.
- */
-export async function readChangedAssignments(
-  transaction: Transaction,
-  context: OrgContext,
-  previousVisits: readonly Visit[],
-  nextVisits: readonly Visit[],
-): Promise<{ assignment: Assignment; visits: Visit[] }[]> {
-  const assignments = getAssignments([...previousVisits, ...nextVisits]);
-  const assignmentsWithAccess = await filterAssignmentsWithAccess(
-    transaction,
-    context,
-    assignments,
-  );
-  const replacedIds = new Set(previousVisits.map((visit) => visit.id));
-  const nextVisitsByKey = groupBy(nextVisits, toAssignmentKey);
-
-  return Promise.all(
-    assignments.map(async (assignment) => {
-      // Without a clientAccess document, no stored visit grants access, so the query is skipped.
-      const storedVisits = assignmentsWithAccess.includes(assignment)
-        ? await readAssignmentVisits(transaction, context, assignment)
-        : [];
-      const visits = [
-        ...storedVisits.filter((visit) => !replacedIds.has(visit.id)),
-        ...(nextVisitsByKey[toAssignmentKey(assignment)] ?? []),
-      ];
-      return { assignment, visits };
-    }),
-  );
-}
-
-function getAssignments(visits: readonly Visit[]): Assignment[] {
-  const assignments = visits.flatMap(({ carerId, clientId }) =>
-    carerId ? [{ carerId, clientId }] : [],
-  );
-  return uniqBy(assignments, toAssignmentKey);
-}
-
-function toAssignmentKey({ carerId, clientId }: Pick<Visit, 'carerId' | 'clientId'>): string {
-  return [carerId, clientId].join('/');
-}
-
-/** Returns those of `assignments` that have a `clientAccess` document. */
-async function filterAssignmentsWithAccess(
-  transaction: Transaction,
-  { database }: OrgContext,
-  assignments: readonly Assignment[],
-): Promise<Assignment[]> {
-  if (assignments.length === 0) return [];
-  const snapshots = await transaction.getAll(
-    ...assignments.map(({ carerId, clientId }) =>
-      database.getSubcollection(CLIENT_ACCESS, carerId).doc(clientId),
-    ),
-  );
-  return assignments.filter((_, index) => snapshots[index]?.exists);
+export function toAssignment(access: ClientAccess): Assignment {
+  return { carerId: access.staffId, clientId: access.id };
 }
 
 /** Reads the visits that can still grant the carer access to the client. */
-async function readAssignmentVisits(
+export async function readAssignmentVisits(
   transaction: Transaction,
   { database, now }: OrgContext,
   { carerId, clientId }: Assignment,
@@ -93,15 +38,14 @@ async function readAssignmentVisits(
   return getEntities(await transaction.get(query));
 }
 
-/** Writes or deletes the `clientAccess` document so that it matches the assignment's `visits`. */
+/** Writes the assignment's `clientAccess` document, or deletes it if `interval` is null. */
 export function writeClientAccess(
   transaction: Transaction,
-  { database, now }: OrgContext,
+  { database }: OrgContext,
   { carerId, clientId }: Assignment,
-  visits: readonly Visit[],
+  interval: AccessInterval | null,
 ): void {
   const accessRef = database.getSubcollection(CLIENT_ACCESS, carerId).doc(clientId);
-  const interval = getAccessInterval(visits, now);
   if (interval) {
     transaction.set(accessRef, {
       id: clientId,
@@ -129,10 +73,10 @@ export async function refreshExpiredAccess(context: OrgContext): Promise<void> {
     .get();
 
   for (const access of getEntities(expired)) {
-    const assignment = { carerId: access.staffId, clientId: access.id };
+    const assignment = toAssignment(access);
     await firestore.runTransaction(async (transaction) => {
       const visits = await readAssignmentVisits(transaction, context, assignment);
-      writeClientAccess(transaction, context, assignment, visits);
+      writeClientAccess(transaction, context, assignment, getAccessInterval(visits, context.now));
     });
   }
 }

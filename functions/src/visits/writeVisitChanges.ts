@@ -5,7 +5,8 @@ import type { VisitChange } from '@/src/domain/visits/rotaChange';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 
 import type { OrgContext } from '../shared/context';
-import { readChangedAssignments, writeClientAccess } from './clientAccess';
+import { writeClientAccess } from './clientAccess';
+import { readAccessChanges } from './readAccessChanges';
 import { writeRotaNotifications } from './rotaNotifications';
 
 /**
@@ -22,12 +23,7 @@ export async function writeVisitChanges(
   const visitCollection = context.database.getCollection(VISITS);
   const previousVisits = compact(changes.map((change) => change.before));
   const nextVisits = compact(changes.map((change) => change.after));
-  const assignments = await readChangedAssignments(
-    transaction,
-    context,
-    previousVisits,
-    nextVisits,
-  );
+  const accessChanges = await readAccessChanges(transaction, context, previousVisits, nextVisits);
   const partners = await readOtherPartners(transaction, context, [
     ...previousVisits,
     ...nextVisits,
@@ -47,8 +43,8 @@ export async function writeVisitChanges(
   for (const partner of partners.filter((visit) => visit.status !== 'completed')) {
     transaction.set(visitCollection.doc(partner.id), addPairedCarerId(partner, visitsById));
   }
-  for (const { assignment, visits } of assignments) {
-    writeClientAccess(transaction, context, assignment, visits);
+  for (const { assignment, interval } of accessChanges) {
+    writeClientAccess(transaction, context, assignment, interval);
   }
   writeRotaNotifications(transaction, context, changes);
 }

@@ -19,12 +19,15 @@ export const clientAccessSchema = z.object({
   staffId: idSchema,
   validFrom: instantSchema,
   validUntil: instantSchema,
+  /** Whether a visit may grant access again after a gap. Release 1.0.0 did not store it. */
+  hasLaterInterval: z.boolean().default(true),
 });
 export type ClientAccess = z.infer<typeof clientAccessSchema>;
 
 export const CLIENT_ACCESS = defineSubcollection(STAFF, 'clientAccess', clientAccessSchema);
 
-type AccessInterval = Pick<ClientAccess, 'validFrom' | 'validUntil'>;
+type Validity = Pick<ClientAccess, 'validFrom' | 'validUntil'>;
+export type AccessInterval = Validity & Pick<ClientAccess, 'hasLaterInterval'>;
 
 /** Returns the range of `scheduledStart` that a carer may read. As in the rules, a day is 24 hours. */
 export function getAccessWindow(now: Date): TimeRange {
@@ -34,30 +37,36 @@ export function getAccessWindow(now: Date): TimeRange {
   };
 }
 
-/** Returns the current or next continuous interval that one carer's `visits` to one client grant. */
+/**
+ * Returns the current or next continuous interval that one carer's `visits` to one client grant.
+ * `grantedInterval` stands for other visits of theirs, which then need not be passed.
+ */
 export function getAccessInterval(
   visits: readonly Pick<Visit, 'status' | 'scheduledStart'>[],
   now: Date,
+  grantedInterval?: Validity,
 ): AccessInterval | null {
   const intervals = visits
     .filter((visit) => visit.status !== 'cancelled')
     .map((visit) => ({
       validFrom: subHours(visit.scheduledStart, ACCESS_DAYS_AHEAD * 24),
       validUntil: addHours(visit.scheduledStart, ACCESS_DAYS_BACK * 24),
-    }))
-    .filter((interval) => interval.validUntil > now);
+    }));
+  if (grantedInterval) intervals.push(grantedInterval);
 
-  const [first, ...later] = sortBy(intervals, ['validFrom']);
+  const unexpiredIntervals = intervals.filter((interval) => interval.validUntil > now);
+  const [first, ...later] = sortBy(unexpiredIntervals, ['validFrom']);
   if (!first) return null;
 
   let { validUntil } = first;
   for (const interval of later) {
     if (interval.validFrom > validUntil) break;
-    validUntil = interval.validUntil;
+    if (interval.validUntil > validUntil) validUntil = interval.validUntil;
   }
-  return { validFrom: first.validFrom, validUntil };
+  const hasLaterInterval = later.some((interval) => interval.validFrom > validUntil);
+  return { validFrom: first.validFrom, validUntil, hasLaterInterval };
 }
 
-export function isAccessValid(access: AccessInterval, now: Date): boolean {
+export function isAccessValid(access: Validity, now: Date): boolean {
   return access.validFrom <= now && now < access.validUntil;
 }

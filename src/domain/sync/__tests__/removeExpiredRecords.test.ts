@@ -10,7 +10,14 @@ const now = new Date('2027-01-12T10:00Z');
 const client = buildClient();
 
 function buildRecords(validFrom: Date, validUntil: Date): Records {
-  const access = { id: client.id, orgId: 'org', staffId: 'carer', validFrom, validUntil };
+  const access = {
+    id: client.id,
+    orgId: 'org',
+    staffId: 'carer',
+    validFrom,
+    validUntil,
+    hasLaterInterval: false,
+  };
   return {
     ...createEmptyRecords(),
     clientAccess: { [client.id]: access },
