@@ -8,6 +8,7 @@ import type { Unsubscribe } from '@/src/platform/unsubscribe';
 import { listenToServerQuery } from '../../firestore/listenToServerQuery';
 import { listenWithRetry } from '../../firestore/listenWithRetry';
 import type { SubscriptionContext } from './context';
+import { getResumeTime } from './resumeTime';
 import { getTable, updateTable } from './updateTable';
 
 interface FeedOptions<Name extends TableName> {
@@ -37,18 +38,20 @@ export function followFeed<Name extends TableName>(
     return sortRecords(records, [timeField], ['desc']);
   }
 
-  function buildQuery(): Query<RecordOf<Name>> {
-    const [newest] = isCacheIntact ? mergeNewestFirst([]) : [];
+  function getTime(record: RecordOf<Name>): Date {
+    return record[timeField] as Date;
+  }
+
+  function buildQuery(startTime: Date): Query<RecordOf<Name>> {
     return query(
       source,
-      where(timeField, '>', newest?.[timeField] ?? new Date(0)),
+      where(timeField, '>', startTime),
       orderBy(timeField, 'desc'),
       limit(maxCount),
     );
   }
 
   function applyResult(records: RecordOf<Name>[]): void {
-    if (records.length === 0) return;
     const surplus = mergeNewestFirst(records).slice(maxCount);
     updateTable(
       store,
@@ -58,5 +61,25 @@ export function followFeed<Name extends TableName>(
     );
   }
 
-  return listenWithRetry((onError) => listenToServerQuery(buildQuery(), applyResult, onError));
+  return listenWithRetry((onError) => {
+    const [newestCached] = isCacheIntact ? mergeNewestFirst([]) : [];
+    const startTime = newestCached ? getTime(newestCached) : new Date(0);
+    let unsubscribe = listenToServerQuery(buildQuery(startTime), handleResult, onError);
+
+    function handleResult(records: RecordOf<Name>[]): void {
+      if (records.length === 0) return;
+      // On every change, the SDK visits each document of each open query, so results are kept small.
+      const resumeTime = getResumeTime(records.map(getTime));
+      if (resumeTime) {
+        unsubscribe();
+        unsubscribe = listenToServerQuery(buildQuery(resumeTime), handleResult, onError);
+      }
+      // Last, because a subscriber of the store can stop this feed.
+      applyResult(records);
+    }
+
+    return () => {
+      unsubscribe();
+    };
+  });
 }
