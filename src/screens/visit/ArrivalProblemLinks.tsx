@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/src/components/shared/Button';
+import { useIsNarrowLayout } from '@/src/components/shared/useIsNarrowLayout';
 import { Row } from '@/src/design-system/layout';
 import { ALERT_CATEGORY_LABELS } from '@/src/domain/alerts/alert';
 import type { VisitWithClient } from '@/src/hooks/useVisitWithClient';
@@ -11,17 +12,18 @@ import { NoAnswerSheet } from './NoAnswerSheet';
 export function ArrivalProblemLinks({ visit, client }: VisitWithClient) {
   const [openSheet, setOpenSheet] = useState<'cannotStart' | 'noAnswer' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Row justify="space-around" wrap>
       <Button
         variant="text"
-        label="I can't start this visit"
+        label={isNarrow ? "I can't start" : "I can't start this visit"}
         onPress={() => setOpenSheet('cannotStart')}
       />
       <Button
         variant="text"
-        label={ALERT_CATEGORY_LABELS.no_answer}
+        label={isNarrow ? 'No answer' : ALERT_CATEGORY_LABELS.no_answer}
         onPress={() => setOpenSheet('noAnswer')}
       />
       {openSheet === 'cannotStart' && <CannotStartSheet visit={visit} onClose={closeSheet} />}
