@@ -1,17 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/src/design-system/Text';
 import { brandColors } from '@/src/design-system/themes';
-import { FIXED_CONTROL_MAX_FONT_SCALE, radius } from '@/src/design-system/tokens';
+import { FIXED_CONTROL_MAX_FONT_SCALE, radius, typography } from '@/src/design-system/tokens';
 
 const MAX_DISPLAYED_COUNT = 99;
+const VERTICAL_PADDING = 2;
 
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_CONTROL_MAX_FONT_SCALE);
   if (count <= 0) return null;
 
+  const height = typography.microStrong.lineHeight * fontScale + 2 * VERTICAL_PADDING;
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, { minWidth: height }]}>
       <Text
         variant="microStrong"
         color="onSos"
@@ -25,10 +28,9 @@ export function CountBadge({ count }: { count: number }) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: 5,
-    paddingVertical: 2,
+    paddingVertical: VERTICAL_PADDING,
     borderRadius: radius.full,
     backgroundColor: brandColors.sos,
   },
