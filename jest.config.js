@@ -14,6 +14,7 @@ const BABEL_PACKAGE_PREFIXES = [
 const ESBUILD_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
+  'expo-router',
   'gifted-charts-core',
   'jose',
   'react-native-gesture-handler',
@@ -23,8 +24,8 @@ const ESBUILD_PACKAGES = [
   'react-native-svg',
   'react-native-worklets',
 ];
-const NON_UI_SOURCE_PATTERN =
-  '^(?!.*/node_modules/).*/(src/domain|src/services|functions/src|dev/(demo|fakes|fixtures))/.+\\.ts$';
+/** The project's own modules. Tests keep Babel, which hoists their `jest.mock` calls. */
+const SOURCE_PATTERN = '^(?!.*/(node_modules|tests|__tests__)/).+\\.tsx?$';
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/screens/setup/esbuildTransformer.js';
 
 // `watchPlugins` and `passWithNoTests` are global options, which Jest rejects in a project.
@@ -44,7 +45,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, screenTestP
     setupFilesAfterEnv: ['<rootDir>/tests/screens/setup/testingLibrary.ts'],
     transform: {
       [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.[jt]sx?$`]: ESBUILD_TRANSFORMER,
-      [NON_UI_SOURCE_PATTERN]: ESBUILD_TRANSFORMER,
+      [SOURCE_PATTERN]: ESBUILD_TRANSFORMER,
       ...preset.transform,
     },
     transformIgnorePatterns: [
@@ -58,7 +59,7 @@ module.exports = {
   projects: [
     createProject(iosPreset, '*'),
     // Screens have no platform branches, so Android repeats only every route and the visit and SOS flows.
-    createProject(androidPreset, '{routes,startVisit,completeVisit,safety}'),
+    createProject(androidPreset, '{routes,startVisit,completeVisit,sos}'),
   ],
   maxWorkers: 2,
   // The first test of a file also transforms every lazily loaded module when the cache is cold.

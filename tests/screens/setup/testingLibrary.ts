@@ -1,5 +1,9 @@
 import { beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+// Babel inlines this variable, and the modules that esbuild compiles read it.
+process.env.EXPO_OS = Platform.OS;
 
 // A query can wait for the cold start of several functions in the emulator.
 configure({ asyncUtilTimeout: 20_000 });
