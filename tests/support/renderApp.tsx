@@ -5,7 +5,6 @@ import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
 import { createPhone, type Phone } from '@/dev/fixtures/phone';
-import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { AppProviders } from '@/src/AppProviders';
 import { DrawnMap } from '@/src/components/map/DrawnMap';
 import type { Staff } from '@/src/domain/staff/staff';
@@ -30,8 +29,7 @@ export async function openPhone(staff?: Staff): Promise<Phone> {
   openPhones.push(phone);
   if (staff) {
     await phone.signIn(staff);
-    // A test's own writes must not race with the start of the listeners.
-    await waitUntil(() => staff.id in phone.getSyncState().records.staffDirectory);
+    await phone.waitForListeners();
   }
   return phone;
 }
@@ -53,6 +51,7 @@ export async function renderApp(phone: Phone, route = '/'): Promise<void> {
 export async function launchAppAs(staff: Staff, route = '/'): Promise<Phone> {
   const phone = await openPhone(staff);
   await renderApp(phone, route);
+  await phone.waitForListeners();
   return phone;
 }
 

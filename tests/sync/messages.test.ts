@@ -16,6 +16,7 @@ async function openPhone(staff: Staff): Promise<Phone> {
   const phone = await createPhone();
   onTestFinished(() => phone.close());
   await phone.signIn(staff);
+  await phone.waitForListeners();
   return phone;
 }
 

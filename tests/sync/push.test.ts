@@ -23,6 +23,7 @@ async function openManagerPhone(agency: Agency, clockOffsetMs = 0): Promise<Phon
   phone.device.clock.setOffsetMs(clockOffsetMs);
   await phone.signIn(agency.manager);
   await phone.device.pushGateway.pollNotifications();
+  await phone.waitForListeners();
   return phone;
 }
 

@@ -29,6 +29,7 @@ export async function openCarerPhone({ carer, client, visit }: VisitScenario): P
       keys.some((key) => key.endsWith(suffix)),
     );
   });
+  await phone.waitForListeners();
   return phone;
 }
 
