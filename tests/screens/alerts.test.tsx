@@ -4,14 +4,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addAlert } from '@/dev/fixtures/safetyRecords';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 
-import { DESCRIPTION, openVisit, waitForServerAlert } from '../support/alertScenario';
+import { ALERT_DESCRIPTION, openVisit, waitForServerAlert } from '../support/alertScenario';
 import { launchAppAs, openPhone, renderApp, restartApp } from '../support/renderApp';
 import { enterText, pressButton, pressControl } from '../support/userSteps';
 
 async function sendFallAlert(): Promise<void> {
   await pressButton('Raise alert');
   await pressControl('radio', 'Fall');
-  await enterText('What happened?', DESCRIPTION);
+  await enterText('What happened?', ALERT_DESCRIPTION);
   await pressButton('Send alert');
 }
 
@@ -30,7 +30,7 @@ describe('Alerts', () => {
       expect(pushGateway.getSentNotifications()).toMatchObject([{ route: `/alerts/${alert.id}` }]);
     });
     await renderApp(managerPhone, '/alerts');
-    expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
+    expect(await screen.findByText(ALERT_DESCRIPTION)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeOnTheScreen();
   });
 
@@ -49,12 +49,12 @@ describe('Alerts', () => {
   it('keeps a typed description after the app is killed', async () => {
     const { phone, visit } = await openVisit('scheduled');
     await pressButton('Raise alert');
-    await enterText('What happened?', DESCRIPTION);
+    await enterText('What happened?', ALERT_DESCRIPTION);
 
     await restartApp(phone, `/visits/${visit.id}`);
     await pressButton('Raise alert');
 
-    expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue(ALERT_DESCRIPTION)).toBeOnTheScreen();
   });
 
   it('shows an offline alert as queued, with the text fallback', async () => {
@@ -81,7 +81,7 @@ describe('Alerts', () => {
   it('sends the reason and the position of a visit that cannot be started', async () => {
     const { agency, visit } = await openVisit('scheduled');
 
-    await pressButton("I can't start this visit");
+    await pressButton(/^I can't start/);
     await pressControl('radio', 'The map pin is wrong');
     await screen.findByText(/^Includes your location/);
     await pressButton('Send alert');
@@ -97,7 +97,7 @@ describe('Alerts', () => {
   it("shows the client's contacts after no answer at the door", async () => {
     await openVisit('scheduled');
 
-    await pressButton('No answer at the door');
+    await pressButton(/^No answer/);
     await pressButton('Send alert');
 
     await screen.findByText('Sent to your managers');

@@ -9,7 +9,7 @@ import { ServicesContext } from '@/src/context/ServicesContext';
 import { SessionContext } from '@/src/context/SessionContext';
 import { SosProvider } from '@/src/screens/sos/SosProvider';
 
-import { DESCRIPTION, openVisit, waitForServerAlert } from '../support/alertScenario';
+import { ALERT_DESCRIPTION, openVisit, waitForServerAlert } from '../support/alertScenario';
 import { COMPONENTS } from '../support/renderApp';
 import { fillRoutePattern, listRoutePatterns } from '../support/routes';
 import { enterText, pressButton } from '../support/userSteps';
@@ -50,12 +50,12 @@ describe('SOS', () => {
   it('returns to an open sheet with its text after Cancel', async () => {
     await openVisit('in_progress');
     await pressButton('Raise alert');
-    await enterText('What happened?', DESCRIPTION);
+    await enterText('What happened?', ALERT_DESCRIPTION);
 
     await pressButton('SOS');
     await pressButton('Cancel');
 
-    expect(screen.getByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(ALERT_DESCRIPTION)).toBeOnTheScreen();
   });
 
   it('hides the address with isClientDataHidden, and needs no navigator', async () => {

@@ -8,7 +8,7 @@ import type { VisitStatus } from '@/src/domain/visits/visit';
 
 import { launchAppAs } from './renderApp';
 
-export const DESCRIPTION = 'Slipped getting out of her chair';
+export const ALERT_DESCRIPTION = 'Slipped getting out of her chair';
 const NEXT_OF_KIN = { kind: 'next_of_kin', name: 'Susan Ellis', phone: '07700 900214' } as const;
 
 export async function openVisit(status: VisitStatus) {

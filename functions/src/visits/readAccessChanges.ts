@@ -17,7 +17,8 @@ import { readAssignmentVisits, toAssignment, type Assignment } from './clientAcc
  * access interval that it then has.
  *
  * An assignment's stored visits are read only if one of them changes or lies beyond the stored
- * interval. Otherwise that interval stands for them all, and without one, none grants access.
+ * interval. Otherwise that interval is extended. Without a `clientAccess` document, no stored visit
+ * grants access.
  */
 export async function readAccessChanges(
   transaction: Transaction,

@@ -18,7 +18,7 @@ export const messageSchema = z.object({
   sentAt: instantSchema,
   /** Null until the server's copy is cached. */
   receivedAt: instantSchema.nullable(),
-  /** Written by the server from the read receipts. */
+  /** Written by the server from the read receipts. A cached copy can be stale, so screens use `readUpTo`. */
   readBy: z.array(idSchema),
 });
 export type Message = z.infer<typeof messageSchema>;

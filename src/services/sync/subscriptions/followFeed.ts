@@ -38,7 +38,7 @@ export function followFeed<Name extends TableName>(
     return sortRecords(records, [timeField], ['desc']);
   }
 
-  function getTime(record: RecordOf<Name>): Date {
+  function getRecordTime(record: RecordOf<Name>): Date {
     return record[timeField] as Date;
   }
 
@@ -63,13 +63,13 @@ export function followFeed<Name extends TableName>(
 
   return listenWithRetry((onError) => {
     const [newestCached] = isCacheIntact ? mergeNewestFirst([]) : [];
-    const startTime = newestCached ? getTime(newestCached) : new Date(0);
+    const startTime = newestCached ? getRecordTime(newestCached) : new Date(0);
     let unsubscribe = listenToServerQuery(buildQuery(startTime), handleResult, onError);
 
     function handleResult(records: RecordOf<Name>[]): void {
       if (records.length === 0) return;
       // On every change, the SDK visits each document of each open query, so results are kept small.
-      const resumeTime = getResumeTime(records.map(getTime));
+      const resumeTime = getResumeTime(records.map(getRecordTime));
       if (resumeTime) {
         unsubscribe();
         unsubscribe = listenToServerQuery(buildQuery(resumeTime), handleResult, onError);
