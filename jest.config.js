@@ -1,3 +1,4 @@
+const { escapeRegExp } = require('es-toolkit');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -25,7 +26,7 @@ const ESBUILD_PACKAGES = [
   'react-native-worklets',
 ];
 /** The project's own modules. Tests keep Babel, which hoists their `jest.mock` calls. */
-const SOURCE_PATTERN = '^(?!.*/(node_modules|tests|__tests__)/).+\\.tsx?$';
+const SOURCE_PATTERN = `^${escapeRegExp(__dirname)}(?!.*/(node_modules|tests|__tests__)/).+\\.tsx?$`;
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/screens/setup/esbuildTransformer.js';
 
 // `watchPlugins` and `passWithNoTests` are global options, which Jest rejects in a project.
@@ -62,6 +63,7 @@ module.exports = {
     createProject(androidPreset, '{routes,startVisit,completeVisit,sos}'),
   ],
   maxWorkers: 2,
+  testSequencer: '<rootDir>/tests/screens/setup/testSequencer.js',
   // The first test of a file also transforms every lazily loaded module when the cache is cold.
   testTimeout: 300_000,
 };

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import type { Query } from 'firebase-admin/firestore';
 
 import type { DemoAgency } from '@/dev/demo/demoAgency';
@@ -7,15 +8,18 @@ import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { NEXT_VISIT_ID } from '@/dev/demo/todayVisits';
 import { createPhone, type Phone } from '@/dev/fixtures/phone';
 import { addAlert } from '@/dev/fixtures/safetyRecords';
+import { deleteMatching } from '@/functions/src/privacy/deleteMatching';
 import { ASSESSMENTS } from '@/src/domain/clients/assessment';
 import { AVAILABILITY } from '@/src/domain/availability/availability';
 import { getManagementConversationId } from '@/src/domain/messages/conversation';
 import { EXPORT_COLLECTIONS } from '@/src/domain/pay/payExport';
+import { VISITS } from '@/src/domain/visits/visit';
 
 import { openPhone, renderApp } from '../support/renderApp';
 import { fillRoutePattern, listRoutePatterns } from '../support/routes';
 
 const FAILURE_TEXT = /stopped working|couldn’t load|doesn’t lead anywhere|no longer exists/;
+const PRIVACY_HEADING = 'How we use your data';
 
 const patterns = listRoutePatterns();
 let demo: DemoAgency;
@@ -51,6 +55,9 @@ beforeAll(async () => {
   };
 });
 
+// The emulator would scan these visits in every later test's queries.
+afterAll(() => deleteMatching(demo.database.getCollection(VISITS)));
+
 describe.each([
   { role: 'carer', staffKey: 'amy' },
   { role: 'manager', staffKey: 'priya' },
@@ -67,9 +74,13 @@ describe.each([
 
   it.each(patterns[role])('%s loads', async (pattern) => {
     const exportParameters = pattern.startsWith('/invoicing') && { exportId: invoiceExportId };
+    const path = fillRoutePattern(pattern, { ...parameters, ...exportParameters });
+    // A launch at `path` would also load the Live board beneath it, which doubles the test's time.
+    await renderApp(phone, '/your-data');
 
-    await renderApp(phone, fillRoutePattern(pattern, { ...parameters, ...exportParameters }));
+    await act(() => router.push(path));
 
+    expect(screen.queryByRole('heading', { name: PRIVACY_HEADING })).not.toBeOnTheScreen();
     await screen.findAllByRole('button');
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
     expect(screen.queryByText(FAILURE_TEXT)).not.toBeOnTheScreen();
@@ -81,7 +92,7 @@ describe('signed out', () => {
     ['/', 'Welcome'],
     ['/sign-in', 'Welcome'],
     ['/today', 'Welcome'],
-    ['/your-data', 'How we use your data'],
+    ['/your-data', PRIVACY_HEADING],
     ['/no-such-screen', 'Not found'],
   ])('%s shows "%s"', async (route, heading) => {
     await renderApp(await openPhone(), route);
