@@ -25,6 +25,7 @@ const EMULATOR_ENV = {
   // process, but under load it can deliver a call to the wrong function.
   FUNCTIONS_EMULATOR_PARALLEL: '4',
   NODE_COMPILE_CACHE: path.join(PROJECT_DIRECTORY, '.cache/node-compile'),
+  NODE_OPTIONS: `--require "${path.join(__dirname, 'flushCompileCache.js')}"`,
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
 };
 
