@@ -81,7 +81,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['src/**'],
+    files: ['src/**', 'dev/{browser,fakes,systemUi}/**'],
     ignores: [UNIT_TESTS],
     rules: { 'no-restricted-imports': ['error', { paths: PACKAGE_INDEXES }] },
   },

@@ -1,5 +1,5 @@
-import { minutesToMilliseconds } from 'date-fns';
-import { isEqual } from 'es-toolkit';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 

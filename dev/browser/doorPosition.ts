@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { Coordinates } from '@/src/domain/geo/coordinates';
 import { getDayRange, toLocalDate } from '@/src/domain/time/zonedTime';

@@ -1,4 +1,5 @@
-import { sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { KeyValuePair, KeyValueStore } from '@/src/platform/keyValueStore';
 

@@ -1,4 +1,10 @@
-import { format, getDaysInMonth, parse, parseISO, set, setMonth, addYears } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { setMonth } from 'date-fns/setMonth';
 import { useState } from 'react';
 
 import { Row } from '@/src/design-system/layout';

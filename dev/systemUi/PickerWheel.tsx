@@ -1,4 +1,5 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import { type ComponentRef, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
