@@ -28,13 +28,20 @@ const ESBUILD_PACKAGES = [
 /** The project's own modules. Tests keep Babel, which hoists their `jest.mock` calls. */
 const SOURCE_PATTERN = `^${escapeRegExp(__dirname)}(?!.*/(node_modules|tests|__tests__)/).+\\.tsx?$`;
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/screens/setup/esbuildTransformer.js';
+/** A directory's `group.ts` runs all of its test files on one load of the app. */
+const SCREEN_TEST_FILE_PATTERN = process.env.GROUP_SCREEN_TESTS ? 'group.ts' : '*.test.tsx';
 
 // `watchPlugins` and `passWithNoTests` are global options, which Jest rejects in a project.
-function createProject({ watchPlugins, passWithNoTests, ...preset }, screenTestPattern) {
+function createProject({ watchPlugins, passWithNoTests, ...preset }, directoryPattern) {
   return {
     ...preset,
     roots: ['<rootDir>/src', '<rootDir>/tests/screens'],
-    testMatch: [`<rootDir>/tests/screens/${screenTestPattern}.test.tsx`, '**/__tests__/*.test.tsx'],
+    testMatch: [
+      `<rootDir>/tests/screens/${directoryPattern}/${SCREEN_TEST_FILE_PATTERN}`,
+      '**/__tests__/*.test.tsx',
+    ],
+    // The presets' mocks would keep the arguments of every call until the file ends.
+    clearMocks: true,
     resolver: '<rootDir>/tests/screens/setup/resolver.js',
     setupFiles: [
       '<rootDir>/tests/screens/setup/environmentVariables.ts',
@@ -60,7 +67,7 @@ module.exports = {
   projects: [
     createProject(iosPreset, '*'),
     // Screens have no platform branches, so Android repeats only every route and the visit and SOS flows.
-    createProject(androidPreset, '{routes,startVisit,completeVisit,sos}'),
+    createProject(androidPreset, 'both-platforms'),
   ],
   maxWorkers: 2,
   testSequencer: '<rootDir>/tests/screens/setup/testSequencer.js',

@@ -2,11 +2,11 @@ const DefaultSequencer = require('@jest/test-sequencer').default;
 const { partition } = require('es-toolkit');
 
 /**
- * Starts with the two presets' route tests, which load every module. With a cold cache, each worker
+ * Starts with the tests that both presets run, which load every module. With a cold cache, each worker
  * then compiles for one preset, instead of both compiling the same modules for the first.
  */
 module.exports = class RoutesFirstSequencer extends DefaultSequencer {
   sort(tests) {
-    return partition(super.sort(tests), (test) => test.path.endsWith('routes.test.tsx')).flat();
+    return partition(super.sort(tests), (test) => test.path.includes('/both-platforms/')).flat();
   }
 };

@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userSteps';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userSteps';
 
 /** Returns the carer's phone before the app renders, so that a test can set its permissions. */
 async function openCarerPhone() {

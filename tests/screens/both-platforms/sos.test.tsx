@@ -9,10 +9,10 @@ import { ServicesContext } from '@/src/context/ServicesContext';
 import { SessionContext } from '@/src/context/SessionContext';
 import { SosProvider } from '@/src/screens/sos/SosProvider';
 
-import { ALERT_DESCRIPTION, openVisit, waitForServerAlert } from '../support/alertScenario';
-import { COMPONENTS } from '../support/renderApp';
-import { fillRoutePattern, listRoutePatterns } from '../support/routes';
-import { enterText, pressButton } from '../support/userSteps';
+import { ALERT_DESCRIPTION, openVisit, waitForServerAlert } from '../../support/alertScenario';
+import { COMPONENTS } from '../../support/renderApp';
+import { fillRoutePattern, listRoutePatterns } from '../../support/routes';
+import { enterText, pressButton } from '../../support/userSteps';
 
 describe('SOS', () => {
   it('has exactly one button on every carer screen during a visit', async () => {

@@ -13,8 +13,8 @@ import {
 } from '@/src/domain/messages/conversation';
 import { MESSAGES, READ_RECEIPTS, RECENT_MESSAGE_COUNT } from '@/src/domain/messages/message';
 
-import { launchAppAs, openPhone, restartApp } from '../support/renderApp';
-import { enterText, pressButton } from '../support/userSteps';
+import { launchAppAs, openPhone, restartApp } from '../../support/renderApp';
+import { enterText, pressButton } from '../../support/userSteps';
 
 async function createScenario() {
   const agency = await createAgency();

@@ -9,8 +9,8 @@ import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { VISITS } from '@/src/domain/visits/visit';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { confirmSignOut, pressButton } from '../support/userSteps';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
+import { confirmSignOut, pressButton } from '../../support/userSteps';
 
 async function openSignIn(email: string) {
   const phone = await openPhone();

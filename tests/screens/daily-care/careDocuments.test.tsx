@@ -7,9 +7,9 @@ import { createVisitScenario, type VisitScenario } from '@/dev/fixtures/visitSce
 import { ASSESSMENTS, type Assessment } from '@/src/domain/clients/assessment';
 import { CARE_PLANS, type CarePlan } from '@/src/domain/clients/carePlan';
 
-import { openAsCarer, openAsManager } from '../support/openClientRecords';
-import { restartApp } from '../support/renderApp';
-import { enterText, expectText, pressButton } from '../support/userSteps';
+import { openAsCarer, openAsManager } from '../../support/openClientRecords';
+import { restartApp } from '../../support/renderApp';
+import { enterText, expectText, pressButton } from '../../support/userSteps';
 
 function addCarePlan({ agency, client }: VisitScenario, plan: Partial<CarePlan> = {}) {
   return addClientRecords(agency, CARE_PLANS, [buildCarePlan({ clientId: client.id, ...plan })]);

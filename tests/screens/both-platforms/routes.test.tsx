@@ -15,8 +15,8 @@ import { getManagementConversationId } from '@/src/domain/messages/conversation'
 import { EXPORT_COLLECTIONS } from '@/src/domain/pay/payExport';
 import { VISITS } from '@/src/domain/visits/visit';
 
-import { openPhone, renderApp } from '../support/renderApp';
-import { fillRoutePattern, listRoutePatterns } from '../support/routes';
+import { openPhone, renderApp } from '../../support/renderApp';
+import { fillRoutePattern, listRoutePatterns } from '../../support/routes';
 
 const FAILURE_TEXT = /stopped working|couldn’t load|doesn’t lead anywhere|no longer exists/;
 const PRIVACY_HEADING = 'How we use your data';

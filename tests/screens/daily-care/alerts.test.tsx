@@ -4,9 +4,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addAlert } from '@/dev/fixtures/safetyRecords';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 
-import { ALERT_DESCRIPTION, openVisit, waitForServerAlert } from '../support/alertScenario';
-import { launchAppAs, openPhone, renderApp, restartApp } from '../support/renderApp';
-import { enterText, pressButton, pressControl } from '../support/userSteps';
+import { ALERT_DESCRIPTION, openVisit, waitForServerAlert } from '../../support/alertScenario';
+import { launchAppAs, openPhone, renderApp, restartApp } from '../../support/renderApp';
+import { enterText, pressButton, pressControl } from '../../support/userSteps';
 
 async function sendFallAlert(): Promise<void> {
   await pressButton('Raise alert');

@@ -16,8 +16,8 @@ import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import type { Staff } from '@/src/domain/staff/staff';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 
-import { launchAppAs } from '../support/renderApp';
-import { enterText, pressButton, pressControl } from '../support/userSteps';
+import { launchAppAs } from '../../support/renderApp';
+import { enterText, pressButton, pressControl } from '../../support/userSteps';
 
 let agency: Agency;
 let carer: Staff;

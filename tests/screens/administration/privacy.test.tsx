@@ -11,8 +11,8 @@ import { AUDIT_EVENTS } from '@/src/domain/audit/auditEvent';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import type { VisitStatus } from '@/src/domain/visits/visit';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { enterText, pickValue, pressButton, pressControl } from '../support/userSteps';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
+import { enterText, pickValue, pressButton, pressControl } from '../../support/userSteps';
 
 describe('How we use your data', () => {
   it('opens from Sign-in', async () => {

@@ -6,9 +6,9 @@ import { addClientRecords, buildLog, readClientRecords } from '@/dev/fixtures/ca
 import { createVisitScenario, type VisitScenario } from '@/dev/fixtures/visitScenario';
 import { OBSERVATION_LOGS, type ObservationLog } from '@/src/domain/logs/observationLog';
 
-import { openAsCarer, openAsManager } from '../support/openClientRecords';
-import { restartApp } from '../support/renderApp';
-import { enterText, expectText, pressButton, pressControl } from '../support/userSteps';
+import { openAsCarer, openAsManager } from '../../support/openClientRecords';
+import { restartApp } from '../../support/renderApp';
+import { enterText, expectText, pressButton, pressControl } from '../../support/userSteps';
 
 function addLogs({ agency, client, carer }: VisitScenario, ...logs: Partial<ObservationLog>[]) {
   const records = logs.map((log) => buildLog({ clientId: client.id, authorId: carer.id, ...log }));

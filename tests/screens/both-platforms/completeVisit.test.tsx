@@ -8,8 +8,8 @@ import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { toInstant, toLocalDate } from '@/src/domain/time/zonedTime';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { enterText, pressButton, pressControl } from '../support/userSteps';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
+import { enterText, pressButton, pressControl } from '../../support/userSteps';
 
 const NOTE_LABEL = 'Note for the next carer (optional)';
 

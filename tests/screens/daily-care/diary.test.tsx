@@ -16,8 +16,8 @@ import {
 } from '@/src/domain/time/zonedTime';
 import type { VisitChange } from '@/src/domain/visits/rotaChange';
 
-import { launchAppAs, renderApp } from '../support/renderApp';
-import { pickValue, pressButton, pressControl } from '../support/userSteps';
+import { launchAppAs, renderApp } from '../../support/renderApp';
+import { pickValue, pressButton, pressControl } from '../../support/userSteps';
 
 async function readEntries({ database }: Agency): Promise<Availability[]> {
   return getEntities(await database.getCollection(AVAILABILITY).orderBy('date').get());

@@ -17,8 +17,8 @@ import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { PAGE_SIZE } from '@/src/hooks/usePagedQuery';
 
-import { launchAppAs } from '../support/renderApp';
-import { enterText, pickValue, pressButton, pressControl } from '../support/userSteps';
+import { launchAppAs } from '../../support/renderApp';
+import { enterText, pickValue, pressButton, pressControl } from '../../support/userSteps';
 
 /** Creates a 45-minute visit whose `scheduledStart` was `elapsedMinutes` ago. */
 function createDueVisit(elapsedMinutes: number, status: Visit['status'] = 'scheduled') {

@@ -10,8 +10,8 @@ import { AppProviders } from '@/src/AppProviders';
 import type { PlatformComponents } from '@/src/platform/services';
 import { RootErrorFallback } from '@/src/screens/crash/RootErrorFallback';
 
-import { COMPONENTS, openPhone } from '../support/renderApp';
-import { pressButton } from '../support/userSteps';
+import { COMPONENTS, openPhone } from '../../support/renderApp';
+import { pressButton } from '../../support/userSteps';
 
 const ERROR_HEADING = 'This screen stopped working';
 

@@ -5,8 +5,8 @@ import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import type { Phone } from '@/dev/fixtures/phone';
 import { MAX_FILE_BYTES } from '@/src/domain/imports/importFile';
 
-import { launchAppAs } from '../support/renderApp';
-import { pressButton } from '../support/userSteps';
+import { launchAppAs } from '../../support/renderApp';
+import { pressButton } from '../../support/userSteps';
 
 const CLIENTS_CSV = [
   'Name;Address;Tel',

@@ -5,9 +5,9 @@ import { range } from 'es-toolkit';
 
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 
-import { createPlanningScenario, readVisits } from '../support/planningScenario';
-import { launchAppAs } from '../support/renderApp';
-import { pressButton, pressControl } from '../support/userSteps';
+import { createPlanningScenario, readVisits } from '../../support/planningScenario';
+import { launchAppAs } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/userSteps';
 
 describe('Rota', () => {
   it('warns of too little travel time once the clients have loaded', async () => {

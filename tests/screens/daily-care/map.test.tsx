@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 
-import { openAsCarer } from '../support/openClientRecords';
-import { launchAppAs, restartApp } from '../support/renderApp';
-import { expectText, pressButton } from '../support/userSteps';
+import { openAsCarer } from '../../support/openClientRecords';
+import { launchAppAs, restartApp } from '../../support/renderApp';
+import { expectText, pressButton } from '../../support/userSteps';
 
 describe('Map', () => {
   it('shows the pin, the address and the offline note with no signal (acceptance check 11)', async () => {

@@ -9,8 +9,8 @@ import { getEntities } from '@/functions/src/shared/snapshots';
 import { CLIENTS } from '@/src/domain/clients/client';
 import type { Settings } from '@/src/domain/organisation/settings';
 
-import { launchAppAs } from '../support/renderApp';
-import { enterText, pickValue, pressButton, pressControl } from '../support/userSteps';
+import { launchAppAs } from '../../support/renderApp';
+import { enterText, pickValue, pressButton, pressControl } from '../../support/userSteps';
 
 let agency: Agency;
 

@@ -6,8 +6,8 @@ import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 import type { Visit } from '@/src/domain/visits/visit';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/userSteps';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userSteps';
 
 /** Opens Visit detail with the carer `distanceMeters` from the client. */
 async function openVisit(visitOverrides: Partial<Visit> = {}, distanceMeters = 0) {

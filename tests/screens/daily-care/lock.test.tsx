@@ -7,8 +7,8 @@ import { buildNoteRequest } from '@/dev/fixtures/requests';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
 import type { VisitStatus } from '@/src/domain/visits/visit';
 
-import { launchAppAs, openPhone, renderApp } from '../support/renderApp';
-import { confirmSignOut, enterText, pressButton } from '../support/userSteps';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
+import { confirmSignOut, enterText, pressButton } from '../../support/userSteps';
 
 const LOCK_HEADING = 'Welcome back, Amy';
 

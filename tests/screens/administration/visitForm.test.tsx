@@ -7,9 +7,9 @@ import { formatShortDay } from '@/src/domain/time/format';
 import { addLocalDays } from '@/src/domain/time/zonedTime';
 import { VISITS } from '@/src/domain/visits/visit';
 
-import { createPlanningScenario, readVisits } from '../support/planningScenario';
-import { launchAppAs } from '../support/renderApp';
-import { enterText, pickValue, pressButton, pressControl } from '../support/userSteps';
+import { createPlanningScenario, readVisits } from '../../support/planningScenario';
+import { launchAppAs } from '../../support/renderApp';
+import { enterText, pickValue, pressButton, pressControl } from '../../support/userSteps';
 
 async function selectOption(label: string, option: string): Promise<void> {
   await pressButton(new RegExp(`^${label}`));

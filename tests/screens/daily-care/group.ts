@@ -1,0 +1,3 @@
+import { loadTestFiles } from '../../support/loadTestFiles';
+
+loadTestFiles(__dirname);
