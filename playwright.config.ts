@@ -26,6 +26,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     locale: 'en-GB',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: getChromiumPath() },
+    // Emulating a GPU in software is slower than drawing without one.
+    launchOptions: { executablePath: getChromiumPath(), args: ['--disable-gpu'] },
   },
 });

@@ -14,7 +14,7 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     // The default on two cores is one worker, which would spend most of its time waiting.
-    maxWorkers: 3,
+    maxWorkers: 4,
     // Test files share their modules, because loading them takes longer than most files' tests.
     isolate: false,
     projects: [
