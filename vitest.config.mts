@@ -3,7 +3,7 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 const ADAPTER_TESTS = 'src/platform/native/__tests__/*.test.ts';
 const EMULATOR_OPTIONS = {
   env: { METADATA_SERVER_DETECTION: 'none' },
-  // The Firestore emulator can lose a write that races with a new listener. Retries are reported.
+  // The Firestore emulator can corrupt a stream when a write races with a new listener.
   retry: 2,
   testTimeout: 60_000,
   hookTimeout: 60_000,

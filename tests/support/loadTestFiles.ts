@@ -7,8 +7,8 @@ import { describe, jest } from '@jest/globals';
 import './renderApp';
 
 /**
- * Defines the tests of every file in `directory` in the current one. Jest would load the whole app
- * again for each file, which takes longer than most files' tests.
+ * Defines the tests of every file in `directory` in the calling test file. Jest would load the
+ * whole app again for each file, which takes longer than most files' tests.
  */
 export function loadTestFiles(directory: string): void {
   describe.each(globSync('*.test.tsx', { cwd: directory }).sort())('%s', (fileName) => {

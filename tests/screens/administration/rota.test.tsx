@@ -6,7 +6,7 @@ import { range } from 'es-toolkit';
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 
 import { createPlanningScenario, readVisits } from '../../support/planningScenario';
-import { launchAppAs } from '../../support/renderApp';
+import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
 import { pressButton, pressControl } from '../../support/userSteps';
 
 describe('Rota', () => {
@@ -65,7 +65,7 @@ describe('Rota', () => {
     const { agency, tom, addVisit } = await createPlanningScenario();
     await addVisit();
 
-    await launchAppAs(agency.manager, `/planning/carers/${tom.id}`);
+    await renderApp(await openPhone(agency.manager), `/planning/carers/${tom.id}`);
     await screen.findByText('Est. travel');
 
     expect(screen.getByText('Margaret Ellis')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
@@ -9,8 +9,6 @@ import { ErrorAnnouncement } from '../ErrorAnnouncement';
 const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
 
 describe('ErrorAnnouncement', () => {
-  beforeEach(() => void announceSpy.mockClear());
-
   it('announces the message on iOS only', async () => {
     const expectedCalls = Platform.OS === 'ios' ? [['Enter a name', { queue: true }]] : [];
 

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
@@ -22,10 +22,6 @@ function selectDate(date: Date) {
   const options = jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
   options?.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date);
 }
-
-beforeEach(() => {
-  jest.clearAllMocks();
-});
 
 it('opens the dialog once across renders', async () => {
   await render(<AndroidPickerDialog {...PROPS} />);

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, jest } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Ref } from 'react';
 import { View } from 'react-native';
@@ -33,10 +33,6 @@ async function renderReadyMap(props: Partial<MapViewProps> = {}) {
   await fireEvent(screen.getByTestId('map'), 'mapReady');
   mockAnimateToRegion.mockClear();
 }
-
-beforeEach(() => {
-  mockAnimateToRegion.mockClear();
-});
 
 it('moves the camera to a new region', async () => {
   await renderReadyMap();
