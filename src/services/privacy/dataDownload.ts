@@ -39,7 +39,7 @@ export async function continueDownload(
   functions: Functions,
   { subject, sources }: DataDownload,
 ): Promise<DataDownload> {
-  const nextSources = sources.filter(hasNextPage).slice(0, MAX_CONCURRENT_REQUESTS);
+  const nextSources = selectNextSources(sources);
   const updatedSources = await Promise.all(
     sources.map(async (source) => {
       if (!nextSources.includes(source)) return source;
@@ -54,14 +54,22 @@ export async function continueDownload(
   return { subject, sources: updatedSources };
 }
 
+/** A source's pages are sequential, so the sources with the most unread documents go first. */
+export function selectNextSources(sources: readonly SourceDownload[]): SourceDownload[] {
+  const getUnreadCount = (source: SourceDownload) => source.documentCount - getReadCount(source);
+  return sources
+    .filter(hasNextPage)
+    .sort((left, right) => getUnreadCount(right) - getUnreadCount(left))
+    .slice(0, MAX_CONCURRENT_REQUESTS);
+}
+
 export function isDownloadComplete({ sources }: DataDownload): boolean {
   return !sources.some(hasNextPage);
 }
 
 /** Returns a fraction from 0 to 1. Documents can be added after they were counted. */
 export function getDownloadProgress({ sources }: DataDownload): number {
-  const pages = sources.flatMap((source) => source.pages);
-  const readCount = sumBy(pages, (page) => page.documentCount);
+  const readCount = sumBy(sources, getReadCount);
   return Math.min(1, readCount / sumBy(sources, (source) => source.documentCount));
 }
 
@@ -73,6 +81,10 @@ export function getDataSections({ sources }: DataDownload): DataSection[] {
       return { title, records: sortBy(records, ['sortKey']).map((record) => record.fields) };
     })
     .filter((section) => section.records.length > 0);
+}
+
+function getReadCount({ pages }: SourceDownload): number {
+  return sumBy(pages, (page) => page.documentCount);
 }
 
 function hasNextPage({ pages }: SourceDownload): boolean {

@@ -11,6 +11,8 @@ import { getEntities } from '../../shared/snapshots';
 
 /** Documents per page, by their largest size. A response holds at most about 5 million characters. */
 export const PAGE_SIZES = {
+  /** No typed text: a record is under 200 characters. */
+  locationPing: 5000,
   /** Up to 2,000 characters of text in each of two fields. */
   standard: 1000,
   /** Up to 20,000 characters. */

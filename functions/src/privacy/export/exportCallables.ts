@@ -1,21 +1,19 @@
-import { CLIENTS } from '@/src/domain/clients/client';
+import { parseConversationId, type ConversationKey } from '@/src/domain/messages/conversation';
 import {
   READ_DATA_EXPORT_PAGE,
   START_DATA_EXPORT,
   type DataSubject,
 } from '@/src/domain/privacy/dataExport';
-import { STAFF } from '@/src/domain/staff/staff';
 
 import { writeAuditEvent } from '../../shared/audit';
 import { createManagerCallable } from '../../shared/callable';
 import type { ManagerContext } from '../../shared/context';
 import { createRefusal } from '../../shared/refusal';
-import { requireEntity } from '../../shared/snapshots';
 import { listClientAuditSources, listStaffAuditSources } from './auditSources';
 import { listClientCareSources } from './clientCareSources';
 import { listClientVisitSources } from './clientVisitSources';
 import type { DataSource } from './dataSource';
-import { listMessageSources } from './messageSources';
+import { fetchStaffConversations, listMessageSources } from './messageSources';
 import { listClientPaySources, listStaffPaySources } from './paySources';
 import { listStaffDeviceSources } from './staffDeviceSources';
 import { listStaffWorkSources } from './staffWorkSources';
@@ -24,7 +22,9 @@ import { loadSubjectContext } from './subjectContext';
 export const startDataExport = createManagerCallable(
   START_DATA_EXPORT,
   async ({ subject }, context) => {
-    const sources = await listSources(context, subject);
+    const conversations =
+      subject.kind === 'staff' ? await fetchStaffConversations(context.database, subject.id) : [];
+    const sources = await listSources(context, subject, conversations);
     const summaries = await Promise.all(
       sources.map(async (source) => ({
         id: source.id,
@@ -44,7 +44,10 @@ export const startDataExport = createManagerCallable(
 export const readDataExportPage = createManagerCallable(
   READ_DATA_EXPORT_PAGE,
   async ({ subject, sourceId, cursor }, context) => {
-    const source = (await listSources(context, subject)).find(({ id }) => id === sourceId);
+    // A message source has the id of its conversation, so a page needs no query for conversations.
+    const conversation = parseConversationId(sourceId);
+    const sources = await listSources(context, subject, conversation ? [conversation] : []);
+    const source = sources.find(({ id }) => id === sourceId);
     if (!source) {
       throw createRefusal('not-found', `Subject ${subject.id} has no source ${sourceId}`, {
         userMessage: 'Part of this export is no longer available. Go back and start it again.',
@@ -58,11 +61,11 @@ export const readDataExportPage = createManagerCallable(
 /** Returns the sources in the order of the file's sections. Throws if the subject does not exist. */
 async function listSources(
   managerContext: ManagerContext,
-  { kind, id }: DataSubject,
+  subject: DataSubject,
+  conversations: readonly ConversationKey[],
 ): Promise<DataSource[]> {
-  const context = await loadSubjectContext(managerContext, id);
-  if (kind === 'client') {
-    requireEntity(await context.database.getCollection(CLIENTS).doc(id).get());
+  const context = await loadSubjectContext(managerContext, subject);
+  if (subject.kind === 'client') {
     return [
       ...listClientCareSources(context),
       ...listClientVisitSources(context),
@@ -71,10 +74,9 @@ async function listSources(
     ];
   }
 
-  requireEntity(await context.database.getCollection(STAFF).doc(id).get());
   return [
     ...listStaffWorkSources(context),
-    ...(await listMessageSources(context)),
+    ...listMessageSources(context, conversations),
     ...listStaffPaySources(context),
     ...listStaffAuditSources(context),
     ...listStaffDeviceSources(context),

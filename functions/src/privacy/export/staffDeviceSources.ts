@@ -9,7 +9,7 @@ import {
   type LocationPing,
 } from '@/src/domain/tracking/locationPing';
 
-import { defineSource, type DataRecord, type DataSource } from './dataSource';
+import { defineSource, PAGE_SIZES, type DataRecord, type DataSource } from './dataSource';
 import { formatPosition } from './formatPosition';
 import type { SubjectContext } from './subjectContext';
 
@@ -36,6 +36,7 @@ export function listStaffDeviceSources({ database, subjectId }: SubjectContext):
       id: 'locationPings',
       title: 'Location history',
       query: database.getCollection(LOCATION_PINGS).where('staffId', '==', subjectId),
+      pageSize: PAGE_SIZES.locationPing,
       toRecords: (ping) => [toPingRecord(ping)],
     }),
     defineSource({
