@@ -24,7 +24,7 @@ export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   visit_started_elsewhere: 'This visit was started on another phone',
   visit_completed: 'This visit had already been completed',
   visit_not_started: 'The start of this visit was not accepted',
-  outside_geofence: "The client's map pin was moved",
+  outside_geofence: 'The client’s map pin was moved',
   task_changed: 'This task was changed or removed',
   not_allowed: 'This change is no longer allowed',
 };

@@ -8,6 +8,7 @@ import type { IconName } from '@/src/design-system/Icon';
 import type { Tone } from '@/src/design-system/themes';
 import type { AlertDelivery } from '@/src/domain/alerts/alertDelivery';
 import { DELIVERY_STATUS_LABELS, formatDeliveryStatus } from '@/src/domain/alerts/describeDelivery';
+import { getAlertChannel } from '@/src/domain/sync/sendChannel';
 import { toLocalTime } from '@/src/domain/time/zonedTime';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { useNow } from '@/src/hooks/useNow';
@@ -30,7 +31,7 @@ export function DeliverySteps({ delivery, isClientDataHidden }: DeliveryStepsPro
   return (
     <ListCard>
       <StorageStep {...delivery} />
-      {status === 'queued' ? <QueuedStep /> : <TransferStep {...delivery} />}
+      {status === 'queued' ? <QueuedStep {...delivery} /> : <TransferStep {...delivery} />}
       {alert.status === 'open' && status !== 'failed' && status !== 'no_recipient' && (
         <Step icon="user" tone="neutral" title="Waiting for a manager" />
       )}
@@ -75,9 +76,9 @@ function StorageStep({ alert, status }: AlertDelivery) {
   );
 }
 
-function QueuedStep() {
+function QueuedStep({ alert }: AlertDelivery) {
   const now = useNow(1000);
-  const retryAt = useSyncState((state) => state.nextAlertRetryAt);
+  const retryAt = useSyncState((state) => state.retryTimes[getAlertChannel(alert)]);
   const remainingSeconds = differenceInSeconds(retryAt ?? now, now);
   return (
     <Step

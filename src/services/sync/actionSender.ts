@@ -3,6 +3,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { removePastAvailability } from '@/src/domain/sync/pastAvailability';
 import { isUserUpdate, type PendingAction } from '@/src/domain/sync/pendingAction';
 import type { RejectionReason } from '@/src/domain/sync/rejection';
+import { getSendChannel, SEND_CHANNELS, type SendChannel } from '@/src/domain/sync/sendChannel';
 import type { Clock } from '@/src/platform/clock';
 
 import { getBackoffDelayMs, MAX_RETRY_DELAY_MS } from '../backoff';
@@ -13,7 +14,7 @@ import { estimateServerTime, updateRecords } from './syncStore';
 /** Resolves once the server holds the action's receipt, with a reason if it rejected the action. */
 export type SubmitAction = (action: PendingAction) => Promise<RejectionReason | null>;
 
-/** Sends the pending actions in sequence. Alerts are sent separately, so nothing delays them. */
+/** Sends the pending actions of each channel in sequence. */
 export function startActionSender(
   { store, queue }: Pick<LocalState, 'store' | 'queue'>,
   submitAction: SubmitAction,
@@ -48,23 +49,23 @@ export function startActionSender(
     return store.getState().isOnline ? getBackoffDelayMs(failureCount) : MAX_RETRY_DELAY_MS;
   }
 
-  const alertSender = createQueueSender({
-    getNextItem: () => findNextAlert(store.getState().pendingActions),
-    sendItem: sendAction,
-    getRetryDelayMs,
-    onRetryChange: (delayMs) => {
-      const nextAlertRetryAt = delayMs === null ? null : addMilliseconds(clock.getNow(), delayMs);
-      store.setState({ nextAlertRetryAt });
-    },
-  });
-  const sequenceSender = createQueueSender({
-    getNextItem: () => store.getState().pendingActions.find(({ kind }) => kind !== 'raiseAlert'),
-    sendItem: sendAction,
-    getRetryDelayMs,
-  });
+  function createSender(channel: SendChannel): QueueSender {
+    return createQueueSender({
+      getNextItem: () =>
+        store.getState().pendingActions.find((action) => getSendChannel(action) === channel),
+      sendItem: sendAction,
+      getRetryDelayMs,
+      onRetryChange: (delayMs) => {
+        const retryTime = delayMs === null ? null : addMilliseconds(clock.getNow(), delayMs);
+        store.setState((state) => ({ retryTimes: { ...state.retryTimes, [channel]: retryTime } }));
+      },
+    });
+  }
+
+  const senders = SEND_CHANNELS.map(createSender);
 
   async function flush(): Promise<void> {
-    await Promise.all([alertSender.flush(), sequenceSender.flush()]);
+    await Promise.all(senders.map((sender) => sender.flush()));
   }
 
   const unsubscribe = store.subscribe((state, previous) => {
@@ -79,13 +80,7 @@ export function startActionSender(
     stop() {
       isStopped = true;
       unsubscribe();
-      alertSender.stop();
-      sequenceSender.stop();
+      for (const sender of senders) sender.stop();
     },
   };
-}
-
-function findNextAlert(actions: readonly PendingAction[]): PendingAction | undefined {
-  const alerts = actions.filter((action) => action.kind === 'raiseAlert');
-  return alerts.find((alert) => alert.payload.category === 'sos') ?? alerts[0];
 }

@@ -39,7 +39,7 @@ export async function openLocalState(
     records: applyPendingActions(serverRecords, storedQueue.pendingActions),
     unstoredAlertIds: [],
     isOnline: true,
-    nextAlertRetryAt: null,
+    retryTimes: { sos: null, alert: null, routine: null },
   }));
 
   const cacheWriter = startCacheWriter(store, storage, services.clock, cache.rows);

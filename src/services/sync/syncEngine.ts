@@ -46,7 +46,7 @@ export function startSyncEngine(
 
   function runMaintenance(): void {
     expireRecords(store, clock);
-    // While the listeners are connected, no news means that the cache is current.
+    // Connected listeners that report no change confirm that the cache is current.
     const { isOnline, lastSyncedAt } = store.getState();
     if (isOnline && lastSyncedAt) store.setState({ lastSyncedAt: clock.getNow() });
   }

@@ -7,6 +7,7 @@ import type { PendingAction } from '@/src/domain/sync/pendingAction';
 import type { Records } from '@/src/domain/sync/records';
 import type { RejectedAction } from '@/src/domain/sync/rejection';
 import { removeExpiredRecords } from '@/src/domain/sync/removeExpiredRecords';
+import type { SendChannel } from '@/src/domain/sync/sendChannel';
 import type { Clock } from '@/src/platform/clock';
 
 export interface SyncState {
@@ -27,8 +28,8 @@ export interface SyncState {
   lastSyncedAt: Date | null;
   /** Server time minus device time, as last measured. */
   clockOffsetMs: number;
-  /** The device time of the next attempt to send queued alerts. Null during an attempt. */
-  nextAlertRetryAt: Date | null;
+  /** The device time of each channel's next attempt to send. Null during an attempt. */
+  retryTimes: Record<SendChannel, Date | null>;
 }
 
 export type SyncStore = StoreApi<SyncState>;

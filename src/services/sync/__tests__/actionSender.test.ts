@@ -54,6 +54,19 @@ describe('startActionSender', () => {
     expect(simulation.getReceivedActions()[0]?.id).toBe(sos.id);
   });
 
+  it('sends an SOS while the request for an earlier alert is stalled', async () => {
+    const simulation = await createQueueSimulation();
+    simulation.setNetwork('stalled');
+    await simulation.dispatchAction(buildAlertRequest('fall', VISIT));
+    await vi.advanceTimersByTimeAsync(0);
+
+    simulation.setNetwork('connected');
+    const sos = await simulation.dispatchAction(buildAlertRequest('sos', VISIT));
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(simulation.getReceivedActions()).toEqual([sos]);
+  });
+
   it('sends the next action when a stored row cannot be removed', async () => {
     const simulation = await createDisconnectedSimulation();
     await simulation.dispatchAction(buildNoteRequest(VISIT, 'First'));

@@ -13,7 +13,7 @@ import { openLocalState } from '../localState';
 
 export const REJECTED_TEXT = 'The server rejects a note with this text';
 
-export type SimulatedNetwork = 'connected' | 'droppingRequests' | 'droppingReplies';
+export type SimulatedNetwork = 'connected' | 'stalled' | 'droppingRequests' | 'droppingReplies';
 
 /** WebCrypto completes on another thread, which would make the interleaving depend on timing. */
 const IDENTITY_CIPHER: Cipher = {
@@ -33,6 +33,7 @@ export async function createQueueSimulation() {
 
   function handleRequest(action: PendingAction): Promise<RejectionReason | null> {
     requestCount += 1;
+    if (network === 'stalled') return new Promise(noop);
     if (network === 'droppingRequests') return Promise.reject(new Error('Request lost'));
 
     const reason =
