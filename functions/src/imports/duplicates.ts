@@ -5,7 +5,7 @@ import { splitAddress } from '@/src/domain/clients/formatClient';
 import { getOccurrenceDates, type SeriesDetails } from '@/src/domain/rota/visitSeries';
 import type { LocalDate } from '@/src/domain/schema/fields';
 import { normaliseText } from '@/src/domain/text/search';
-import { addLocalDays, getIsoWeekday } from '@/src/domain/time/zonedTime';
+import { addLocalDays, getIsoWeekday, getLaterDate } from '@/src/domain/time/zonedTime';
 
 import { findPostcodeCandidates } from '../geocoding/postcodeCandidates';
 import { hasHonorificConflict, toNameKey } from './cells/names';
@@ -53,10 +53,7 @@ export function getDuplicateWeekdays(
     left.startTime === right.startTime || (isOverlapping && left.carerId === right.carerId);
   if (!isSameVisit || intersection(left.weekdays, right.weekdays).length === 0) return [];
 
-  const fromDate = [left.startDate, right.startDate].reduce(
-    (latest, date) => (date > latest ? date : latest),
-    today,
-  );
+  const fromDate = [today, left.startDate, right.startDate].reduce(getLaterDate);
   const untilDate = addLocalDays(fromDate, RECURRENCE_PERIOD_DAYS - 1);
   const sharedDates = intersection(
     getOccurrenceDates(left, fromDate, untilDate),

@@ -1,3 +1,4 @@
+import { hasFieldValues } from '@/src/domain/rota/visitEdits';
 import { toInstant } from '@/src/domain/time/zonedTime';
 import { getDepartureError } from '@/src/domain/visit-records/attendanceTimes';
 import { CLOSE_VISIT } from '@/src/domain/visit-records/visitRemedies';
@@ -6,7 +7,7 @@ import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { createManagerCallable } from '../shared/callable';
 import { createRefusal } from '../shared/refusal';
 import { requireEntity } from '../shared/snapshots';
-import { assertNoFieldError, hasFieldValues } from './remedyGuards';
+import { assertNoFieldError } from './remedyGuards';
 import { writeRemedy } from './writeRemedy';
 
 export const closeVisit = createManagerCallable(CLOSE_VISIT, (input, context) => {

@@ -1,11 +1,10 @@
 import { compact } from 'es-toolkit/array/compact';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Client } from '../clients/client';
 import { isDatePaused } from '../clients/clientPause';
 import type { LocalDate } from '../schema/fields';
 import { getNextRevision } from '../schema/revision';
-import { addLocalDays, toLocalDate } from '../time/zonedTime';
+import { addLocalDays, getLaterDate, toLocalDate } from '../time/zonedTime';
 import type { VisitChange } from '../visits/rotaChange';
 import { visitSchema, type Visit } from '../visits/visit';
 import { getVisitStatus, hasStarted } from '../visits/visitStatus';
@@ -14,6 +13,7 @@ import {
   createVisitEdit,
   getCancelledFields,
   getMovedFields,
+  hasFieldValues,
   isUpcoming,
   PAUSED_FIELDS,
   RESUMED_FIELDS,
@@ -115,8 +115,7 @@ function reconcileVisit(
     carerId: series.carerId === visit.pairedCarerId ? null : series.carerId,
     tasks: series.tasks,
   };
-  const isUnchanged = isEqual({ ...visit, ...fields }, visit);
-  return isUnchanged ? [] : [createVisitEdit(visit, fields, series.updatedBy)];
+  return hasFieldValues(visit, fields) ? [] : [createVisitEdit(visit, fields, series.updatedBy)];
 }
 
 function createOccurrence(
@@ -138,8 +137,4 @@ function createOccurrence(
   // A visit that is created late or missed would raise a false alert.
   if (getVisitStatus(visit, now) !== 'scheduled') return [];
   return [{ before: null, after: { ...visit, ...(isDatePaused(pause, date) && PAUSED_FIELDS) } }];
-}
-
-function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
-  return left > right ? left : right;
 }

@@ -1,4 +1,4 @@
-import { isEqual } from 'date-fns/isEqual';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getNextRevision } from '../schema/revision';
 import type { VisitChange } from '../visits/rotaChange';
@@ -29,6 +29,11 @@ export function getMovedFields(visit: Visit, schedule: VisitSchedule): Partial<V
     previousScheduledStart: visit.scheduledStart,
     status: visit.status === 'late' ? 'scheduled' : visit.status,
   };
+}
+
+/** Returns whether `visit` already has the values of `fields`. */
+export function hasFieldValues(visit: Visit, fields: Partial<Visit>): boolean {
+  return isEqual(visit, { ...visit, ...fields });
 }
 
 /** Returns the change that writes `fields` to `visit` and raises its revision. */

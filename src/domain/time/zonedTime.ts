@@ -72,6 +72,10 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
 }
 
+export function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
+}
+
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: LocalDate): number {
   return getISODay(parseISO(date));
