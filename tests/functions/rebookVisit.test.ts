@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addHours, subHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
 import { createAgency } from '@/dev/fixtures/agency';
@@ -12,7 +13,7 @@ import { getVisitStatus } from '@/src/domain/visits/visitStatus';
 import { FAILED_PRECONDITION, NOT_FOUND } from './support/refusals';
 import { createRemedyScenario } from './support/remedyScenario';
 
-const { agency, carer, manager, addMorningVisit } = await createRemedyScenario();
+const { agency, carer, manager, today, addMorningVisit } = await createRemedyScenario();
 
 async function rebookVisit(
   visit: Visit,
@@ -47,6 +48,17 @@ describe('rebookVisit', () => {
       status: 'missed',
       rebookedAsVisitId: newVisit.id,
     });
+  });
+
+  it('marks an overnight visit as missed before its scheduledEnd', async () => {
+    const visit = await addMorningVisit({
+      scheduledStart: subHours(new Date(), 18),
+      scheduledEnd: addHours(new Date(), 1),
+    });
+
+    await rebookVisit(visit);
+
+    expect(await agency.readVisit(visit.id)).toMatchObject({ status: 'missed' });
   });
 
   it.each([
@@ -85,6 +97,37 @@ describe('rebookVisit', () => {
     const request = rebookVisit(await addMorningVisit(), { carerId: formerCarer.id });
 
     await expect(request).rejects.toMatchObject(FAILED_PRECONDITION);
+  });
+
+  it('refuses a paused client', async () => {
+    const client = await agency.addClient({ pause: { startDate: today, endDate: null } });
+
+    const request = rebookVisit(await addMorningVisit({ clientId: client.id }));
+
+    await expect(request).rejects.toThrow('is paused');
+  });
+
+  it('refuses the carer of the paired visit', async () => {
+    const partner = await addMorningVisit();
+    const visit = await addMorningVisit({ carerId: null, pairedVisitId: partner.id });
+
+    await expect(rebookVisit(visit)).rejects.toThrow('already has the paired visit');
+  });
+
+  it("refuses the carer of the paired visit's rebooking", async () => {
+    const partner = await addMorningVisit({ carerId: null });
+    const visit = await addMorningVisit({ pairedVisitId: partner.id });
+    await rebookVisit(partner);
+
+    await expect(rebookVisit(visit)).rejects.toThrow('already has the paired visit');
+  });
+
+  it('accepts a carer whose paired visit was rebooked to another', async () => {
+    const partner = await addMorningVisit();
+    const visit = await addMorningVisit({ carerId: null, pairedVisitId: partner.id });
+    await rebookVisit(partner, { carerId: agency.manager.id });
+
+    expect(await rebookVisit(visit)).toMatchObject({ carerId: carer.id });
   });
 
   it('refuses a newVisitId that would overwrite a visit', async () => {

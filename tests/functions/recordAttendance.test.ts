@@ -71,6 +71,38 @@ describe('recordAttendance', () => {
     expect(await agency.readVisit(visit.id)).toMatchObject({ revision: visit.revision + 1 });
   });
 
+  it('refuses a carer who attended the paired visit at the same time', async () => {
+    const partner = await addMorningVisit({ status: 'completed' });
+    const visit = await addMorningVisit({ carerId: null, pairedVisitId: partner.id });
+
+    await expect(recordAttendance(visit)).rejects.toMatchObject(FAILED_PRECONDITION);
+  });
+
+  it.each<[string, Partial<Visit>]>([
+    ['the same carer did not start', {}],
+    [
+      'the same carer attended earlier',
+      { status: 'completed', scheduledStart: toTodayInstant('08:00') },
+    ],
+    ['another carer attended', { status: 'completed', carerId: agency.manager.id }],
+  ])('completes a visit whose paired visit %s', async (_name, overrides) => {
+    const partner = await addMorningVisit(overrides);
+    const visit = await addMorningVisit({ carerId: null, pairedVisitId: partner.id });
+
+    await recordAttendance(visit);
+
+    expect(await agency.readVisit(visit.id)).toMatchObject({ status: 'completed' });
+  });
+
+  it('completes the visit of a client who has since been paused', async () => {
+    const pausedClient = await agency.addClient({ pause: { startDate: today, endDate: null } });
+    const visit = await addMorningVisit({ clientId: pausedClient.id });
+
+    await recordAttendance(visit);
+
+    expect(await agency.readVisit(visit.id)).toMatchObject({ status: 'completed' });
+  });
+
   it('refuses a departure in the future', async () => {
     const request = recordAttendance(await addMorningVisit(), { departureTime: '18:00' });
 

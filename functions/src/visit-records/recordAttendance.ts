@@ -1,6 +1,11 @@
+import { hasFieldValues } from '@/src/domain/rota/visitEdits';
 import { STAFF } from '@/src/domain/staff/staff';
-import { toInstant } from '@/src/domain/time/zonedTime';
-import { getArrivalError, getDepartureError } from '@/src/domain/visit-records/attendanceTimes';
+import { toInstant, type TimeRange } from '@/src/domain/time/zonedTime';
+import {
+  getArrivalError,
+  getDepartureError,
+  getExpectedDeparture,
+} from '@/src/domain/visit-records/attendanceTimes';
 import { getAttendanceRestriction } from '@/src/domain/visit-records/remedyRestrictions';
 import { RECORD_ATTENDANCE } from '@/src/domain/visit-records/visitRemedies';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
@@ -8,7 +13,8 @@ import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { createManagerCallable } from '../shared/callable';
 import { requireEntity } from '../shared/snapshots';
 import { readPreviousVisit } from '../visits/readPreviousVisit';
-import { assertNoFieldError, assertNoRestriction, hasFieldValues } from './remedyGuards';
+import { readPairedVisit } from './readPairedVisit';
+import { assertNoFieldError, assertNoRestriction } from './remedyGuards';
 import { writeRemedy } from './writeRemedy';
 
 export const recordAttendance = createManagerCallable(RECORD_ATTENDANCE, (input, context) => {
@@ -36,6 +42,15 @@ export const recordAttendance = createManagerCallable(RECORD_ATTENDANCE, (input,
       getDepartureError(visit, { start: arrivedAt, end: departedAt }, now),
     );
 
+    // Unlike a plan, a record is refused only if it would pay one carer twice for the same time.
+    const partner = await readPairedVisit(transaction, database, visit);
+    if (partner?.carerId === input.carerId) {
+      assertNoRestriction(
+        visit,
+        getOverlapRestriction(partner, { start: arrivedAt, end: departedAt }),
+      );
+    }
+
     const previousVisit = await readPreviousVisit(database, { ...visit, ...attendance }, arrivedAt);
     await writeRemedy(transaction, context, {
       visit,
@@ -46,3 +61,11 @@ export const recordAttendance = createManagerCallable(RECORD_ATTENDANCE, (input,
     });
   });
 });
+
+function getOverlapRestriction(partner: Visit, attendance: TimeRange): string | null {
+  if (!partner.arrivedAt) return null;
+  const departedAt = partner.departedAt ?? getExpectedDeparture(partner, partner.arrivedAt);
+  return partner.arrivedAt < attendance.end && departedAt > attendance.start
+    ? 'They are already recorded as the other carer at these times. Choose someone else.'
+    : null;
+}

@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import type { Visit } from '@/src/domain/visits/visit';
 
 import { createRefusal } from '../shared/refusal';
@@ -21,9 +19,4 @@ export function assertNoFieldError(field: string, error: string | null): void {
     userMessage: error,
     field,
   });
-}
-
-/** Returns whether `visit` already has `fields`, as it does when a request is sent again. */
-export function hasFieldValues(visit: Visit, fields: Partial<Visit>): boolean {
-  return isEqual(visit, { ...visit, ...fields });
 }

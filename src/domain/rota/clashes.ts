@@ -57,7 +57,10 @@ export function findTimeClashes(
   const ranges = unavailableRanges.filter((range) => overlapsRange(visit, range));
   const visitRange = { start: visit.scheduledStart, end: visit.scheduledEnd };
   const otherVisits = visits.filter(
-    (otherVisit) => overlapsRange(otherVisit, visitRange) && otherVisit.id !== visit.id,
+    (otherVisit) =>
+      overlapsRange(otherVisit, visitRange) &&
+      otherVisit.id !== visit.id &&
+      otherVisit.rebookedAsVisitId !== visit.id,
   );
   return [
     ...ranges.map((range): Clash => ({ kind: 'unavailable', range })),

@@ -36,8 +36,9 @@ export function getPinMoveRestriction({
 }
 
 export function getRebookRestriction(visit: Visit, now: Date): string | null {
-  const isMissed = getVisitStatus(visit, now) === 'missed';
-  return getOutcomeRestriction(visit) ?? (isMissed ? null : 'This visit can still be started');
+  // From `dayEnd`, an overnight visit cannot be started although it is not yet missed.
+  const canStart = getVisitStatus(visit, now) !== 'missed' && now < visit.dayEnd;
+  return getOutcomeRestriction(visit) ?? (canStart ? 'This visit can still be started' : null);
 }
 
 export function getAttendanceRestriction(visit: Visit, now: Date): string | null {

@@ -28,6 +28,7 @@ export function RecordFooter({ visit, actions, onSelect }: RecordFooterProps) {
       {actions.includes('edit') && (
         <Button
           isExpanded
+          variant={actions.includes('rebook') ? 'secondary' : 'primary'}
           label="Edit visit"
           onPress={() => router.push(`/planning/visits/${visit.id}`)}
         />

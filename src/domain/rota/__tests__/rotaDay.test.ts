@@ -57,6 +57,14 @@ describe('clashes', () => {
     expect(getWarnings(visit, { visits: [planVisit('amy', '10:45', '11:15')] })).toEqual([]);
   });
 
+  it('ignores an overlap with the visit that it was rebooked from', () => {
+    const visits = [
+      planVisit('amy', '09:45', '10:30', { status: 'missed', rebookedAsVisitId: visit.id }),
+    ];
+
+    expect(getWarnings(visit, { visits })).toEqual([]);
+  });
+
   it('ignores a cancelled visit', () => {
     const visits = [planVisit('amy', '10:00', '10:45', { status: 'cancelled' })];
 

@@ -1,10 +1,11 @@
 import { addMinutes, subMinutes } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
+import { buildVisit } from '@/dev/fixtures/builders';
 import { buildAlert } from '@/dev/fixtures/safetyBuilders';
 
 import type { Alert } from '../../alerts/alert';
-import { getPinMoveRestriction } from '../remedyRestrictions';
+import { getPinMoveRestriction, getRebookRestriction } from '../remedyRestrictions';
 
 const createdAt = new Date('2027-01-12T10:00Z');
 const position = { lat: 53.8, lng: -1.5, accuracyM: 100, at: createdAt };
@@ -43,5 +44,22 @@ describe('getPinMoveRestriction', () => {
     });
 
     expect(getPinMoveRestriction(alert)).toBeNull();
+  });
+});
+
+describe('getRebookRestriction', () => {
+  const overnightVisit = buildVisit({
+    scheduledStart: new Date('2027-01-12T23:45Z'),
+    scheduledEnd: new Date('2027-01-13T07:00Z'),
+  });
+
+  it('refuses an overnight visit before midnight', () => {
+    const restriction = getRebookRestriction(overnightVisit, new Date('2027-01-12T23:59Z'));
+
+    expect(restriction).toBe('This visit can still be started');
+  });
+
+  it('allows an overnight visit from midnight', () => {
+    expect(getRebookRestriction(overnightVisit, new Date('2027-01-13T00:00Z'))).toBeNull();
   });
 });
