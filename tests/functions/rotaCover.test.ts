@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
+import { writeEntities } from '@/dev/fixtures/agency';
+import { buildAvailability } from '@/dev/fixtures/rotaBuilders';
 import { getEntities } from '@/functions/src/shared/snapshots';
 import { ALL_DAY, AVAILABILITY, type Availability } from '@/src/domain/availability/availability';
-import { MARK_ABSENCE, REMOVE_ABSENCE } from '@/src/domain/rota/absence';
+import { getAbsenceId, MARK_ABSENCE, REMOVE_ABSENCE } from '@/src/domain/rota/absence';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { ABORTED } from './support/refusals';
@@ -39,17 +41,54 @@ describe('markAbsence', () => {
   });
 });
 
-it('removeAbsence removes the rest of one absence and keeps a later one', async () => {
-  const carer = await agency.addStaff();
-  await markAbsence(carer.id, 1, 3);
-  await markAbsence(carer.id, 5);
+describe('removeAbsence', () => {
+  function removeAbsence(staffId: string, offset: number) {
+    return manager.callFunction(REMOVE_ABSENCE, { staffId, date: getDate(offset) });
+  }
 
-  await manager.callFunction(REMOVE_ABSENCE, { staffId: carer.id, date: getDate(2) });
+  it('removes the rest of one absence and keeps a later one', async () => {
+    const carer = await agency.addStaff();
+    await markAbsence(carer.id, 1, 3);
+    await markAbsence(carer.id, 5);
 
-  expect(await readAvailability(carer.id)).toMatchObject([
-    { date: getDate(1) },
-    { date: getDate(5) },
-  ]);
+    await removeAbsence(carer.id, 2);
+
+    expect(await readAvailability(carer.id)).toMatchObject([
+      { date: getDate(1) },
+      { date: getDate(5) },
+    ]);
+  });
+
+  it('keeps a separate absence that starts on the next day', async () => {
+    const carer = await agency.addStaff();
+    await markAbsence(carer.id, 2, 3);
+    await markAbsence(carer.id, 1);
+
+    await removeAbsence(carer.id, 1);
+
+    expect(await readAvailability(carer.id)).toMatchObject([
+      { date: getDate(2) },
+      { date: getDate(3) },
+    ]);
+  });
+
+  it('removes consecutive entries that have no absenceStartDate', async () => {
+    const { id: staffId } = await agency.addStaff();
+    const entries = [getDate(1), getDate(2)].map((date) =>
+      buildAvailability({
+        id: getAbsenceId(staffId, date),
+        staffId,
+        date,
+        kind: 'unavailable',
+        markedBy: agency.manager.id,
+      }),
+    );
+    await writeEntities(agency.database.getCollection(AVAILABILITY), entries);
+
+    await removeAbsence(staffId, 1);
+
+    expect(await readAvailability(staffId)).toEqual([]);
+  });
 });
 
 describe('assignVisits', () => {

@@ -29,6 +29,7 @@ export const markAbsence = createManagerCallable(
           end,
           kind: 'unavailable',
           markedBy: context.managerId,
+          absenceStartDate: startDate,
         });
       }
       writeAuditEvent(transaction, context, {
@@ -49,7 +50,12 @@ export const removeAbsence = createManagerCallable(REMOVE_ABSENCE, ({ staffId, d
       ),
     );
 
-    for (const { ref } of takeWhile(entries, (entry) => entry.exists)) transaction.delete(ref);
+    const absenceStartDate = entries[0]?.data()?.absenceStartDate;
+    const absenceEntries = takeWhile(
+      entries,
+      (entry) => entry.exists && entry.data()?.absenceStartDate === absenceStartDate,
+    );
+    for (const { ref } of absenceEntries) transaction.delete(ref);
     writeAuditEvent(transaction, context, {
       category: 'staff',
       summary: 'Removed a carer’s absence',

@@ -19,6 +19,11 @@ export const availabilitySchema = z.object({
   kind: z.enum(['available', 'unavailable']),
   /** The manager who marked this absence. Only the server writes such an entry. */
   markedBy: idSchema.nullable(),
+  /**
+   * The first date of the absence that this entry belongs to. Undefined in an absence from version
+   * 1.0.0, and in a carer's own entry, where the rules reject the key.
+   */
+  absenceStartDate: localDateSchema.optional(),
 });
 export type Availability = z.infer<typeof availabilitySchema>;
 

@@ -54,7 +54,7 @@ export const MARK_ABSENCE = defineCallable({
   outputSchema: emptyOutputSchema,
 });
 
-/** Removes the absence on `date` and on the consecutive days after it. */
+/** Removes the absence that includes `date`, from that date onwards. */
 export const REMOVE_ABSENCE = defineCallable({
   name: 'removeAbsence',
   inputSchema: z.object({ staffId: staffIdSchema, date: localDateSchema }),
