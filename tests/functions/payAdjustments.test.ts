@@ -65,3 +65,19 @@ describe('addTimesheetAdjustment', () => {
     expect(await readEntity(TIMESHEET_ADJUSTMENTS, input.id)).toBeUndefined();
   });
 });
+
+describe('a visit with no care time', () => {
+  it('is not chargeable', async () => {
+    const visit = await completeVisit(0);
+
+    expect(await readEntity(TIMESHEET_LINES, visit.id)).toMatchObject({ isChargeable: false });
+  });
+
+  it('is charged its planned time when an adjustment adds care time', async () => {
+    const visit = await completeVisit(0);
+
+    const adjustment = await addAdjustment({ visitId: visit.id, workedMinutes: 40 });
+
+    expect(adjustment).toMatchObject({ isChargeable: true, plannedMinutes: 45 });
+  });
+});

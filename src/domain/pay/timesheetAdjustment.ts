@@ -112,5 +112,6 @@ export function getPlannedMinutesChange(
 ): number {
   if (workedMinutes === 0) return 0;
   const hasCareTime = sumChargeableMinutes(entries) + workedMinutes > 0;
-  return (hasCareTime ? visitPlannedMinutes : 0) - sumBy(entries, (entry) => entry.plannedMinutes);
+  const chargedMinutes = sumBy(entries, (entry) => (entry.isChargeable ? entry.plannedMinutes : 0));
+  return (hasCareTime ? visitPlannedMinutes : 0) - chargedMinutes;
 }

@@ -26,6 +26,7 @@ export function createTimesheetLine(
   if (!carerId || !arrivedAt || !departedAt) {
     throw new Error(`Visit ${visit.id} must have carerId, arrivedAt and departedAt`);
   }
+  const workedMinutes = getRoundedMinutes(arrivedAt, departedAt);
   return timesheetLineSchema.parse({
     id: visit.id,
     visitId: visit.id,
@@ -35,7 +36,9 @@ export function createTimesheetLine(
     arrivedAt,
     departedAt,
     plannedMinutes: getPlannedMinutes(visit),
-    workedMinutes: getRoundedMinutes(arrivedAt, departedAt),
+    workedMinutes,
+    // With no care time to deduct, an adjustment could not waive the planned time.
+    isChargeable: workedMinutes > 0,
     travelMinutes: Math.round(travel.seconds / 60),
     travelMeters: travel.meters,
     travelMode: travel.travelMode,

@@ -62,6 +62,10 @@ describe('getPlannedMinutesChange', () => {
     expect(getPlannedMinutesChange([line, extraPay], -200, 45)).toBe(-45);
   });
 
+  it('does not charge twice for a chargeable line that has no care time', () => {
+    expect(getPlannedMinutesChange([{ ...line, workedMinutes: 0 }], 40, 45)).toBe(0);
+  });
+
   it('adds the planned time of a visit that has no line', () => {
     expect(getPlannedMinutesChange([], 40, 45)).toBe(45);
   });
