@@ -26,9 +26,15 @@ interface CallableState<Input, Output> {
   failure: RefusalDetails | null;
 }
 
+interface CallableOptions {
+  /** A loop of requests sets this to false and invalidates the queries once, when it ends. */
+  shouldInvalidateQueries?: boolean;
+}
+
 /** Calls a function on the server. Unlike a carer's action, this needs a connection. */
 export function useCallable<Input extends z.ZodType, Output extends z.ZodType>(
   definition: CallableDefinition<Input, Output>,
+  { shouldInvalidateQueries = true }: CallableOptions = {},
 ): CallableState<z.output<Input>, z.output<Output>> {
   const { functions } = useServices();
   const queryClient = useQueryClient();
@@ -51,7 +57,7 @@ export function useCallable<Input extends z.ZodType, Output extends z.ZodType>(
     const result = await getResult(input);
     setIsPending(false);
     if (result.isSuccess) {
-      void queryClient.invalidateQueries();
+      if (shouldInvalidateQueries) void queryClient.invalidateQueries();
     } else {
       setFailure(result.failure);
       playErrorHaptic();

@@ -4,8 +4,8 @@ import type { QueryState } from './queryState';
 import { useIsOnline } from './useSyncState';
 
 /**
- * Fetches data that cannot be listened to, such as an aggregate. It is fetched again after every
- * successful `useCallable` call and when the connection returns.
+ * Fetches data that cannot be listened to, such as an aggregate. It is fetched again when
+ * `useCallable` invalidates the queries and when the connection returns.
  */
 export function useFetchedData<Data>(
   options: Pick<

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { playSuccessHaptic } from '@/src/design-system/haptics';
@@ -20,7 +21,10 @@ export interface ChunkedSave {
 
 /** Saves `records` one chunk at a time. Unmounting stops it after the current chunk. */
 export function useChunkedSave(records: readonly ImportRecord[]): ChunkedSave {
-  const { sendRequest, failure } = useCallable(SAVE_IMPORT_CHUNK);
+  const queryClient = useQueryClient();
+  const { sendRequest, failure } = useCallable(SAVE_IMPORT_CHUNK, {
+    shouldInvalidateQueries: false,
+  });
   const [status, setStatus] = useState<ChunkedSave['status']>('idle');
   const [chunks] = useState(() => splitIntoChunks(records));
   const [savedChunks, setSavedChunks] = useState<ImportRecord[][]>([]);
@@ -43,7 +47,10 @@ export function useChunkedSave(records: readonly ImportRecord[]): ChunkedSave {
   function startSaving(): void {
     abortControllerRef.current = new AbortController();
     setStatus('saving');
-    void saveRemainingChunks(abortControllerRef.current.signal).then(setStatus);
+    void saveRemainingChunks(abortControllerRef.current.signal).then((finalStatus) => {
+      setStatus(finalStatus);
+      void queryClient.invalidateQueries();
+    });
   }
 
   return {

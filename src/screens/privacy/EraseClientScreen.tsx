@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -23,16 +24,24 @@ const INTERRUPTION_MESSAGE = 'Erasing has started. Check your connection and car
 export function EraseClientScreen() {
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
   const isClientDeleted = useLiveDocument(CLIENTS, clientId).data === null;
-  const { sendRequest, isPending, failure } = useCallable(ERASE_CLIENT);
+  const queryClient = useQueryClient();
+  const { sendRequest, isPending, failure } = useCallable(ERASE_CLIENT, {
+    shouldInvalidateQueries: false,
+  });
   const [typedName, setTypedName] = useState('');
   const [progress, setProgress] = useState<ErasureProgress | null>(null);
 
-  async function eraseClient(): Promise<void> {
+  async function runRemainingSteps(): Promise<void> {
     const result = await sendRequest({ clientId, typedName });
     if (!result.isSuccess) return;
     setProgress(result.output);
     if (result.output.isComplete) playSuccessHaptic();
-    else await eraseClient();
+    else await runRemainingSteps();
+  }
+
+  async function eraseClient(): Promise<void> {
+    await runRemainingSteps();
+    void queryClient.invalidateQueries();
   }
 
   if (progress?.isComplete) return <ErasureComplete />;

@@ -1,9 +1,11 @@
-import { beforeEach, describe, expect, it } from '@jest/globals';
+import { afterAll, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { QueryClient } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import type { Phone } from '@/dev/fixtures/phone';
 import { MAX_FILE_BYTES } from '@/src/domain/imports/importFile';
+import { RECORDS_PER_CHUNK } from '@/src/domain/imports/importRecords';
 
 import { launchAppAs } from '../../support/renderApp';
 import { pressButton } from '../../support/userSteps';
@@ -14,17 +16,29 @@ const CLIENTS_CSV = [
   'Cyril Haigh;9 Elm Close, Leeds;0113 496',
 ].join('\n');
 
+const invalidationSpy = jest.spyOn(QueryClient.prototype, 'invalidateQueries');
+
 let agency: Agency;
 
 beforeEach(async () => {
   agency = await createAgency();
 });
 
+afterAll(() => invalidationSpy.mockRestore());
+
 async function chooseClientFile(content: string | Uint8Array): Promise<Phone> {
   const phone = await launchAppAs(agency.manager, '/import/clients');
   phone.device.files.setPickedFile({ name: 'clients.csv', content });
   await pressButton('Choose a file');
   return phone;
+}
+
+/** Starts saving one client and cuts the connection before the server replies. */
+async function interruptSaving(phone: Phone): Promise<void> {
+  phone.network.setMode('stalled');
+  await pressButton('Add 1 client');
+  await act(() => phone.setAirplaneMode(true));
+  await screen.findByText('Paused');
 }
 
 describe('Import', () => {
@@ -76,15 +90,37 @@ describe('Import', () => {
   it('resumes after the connection was lost', async () => {
     const phone = await chooseClientFile(CLIENTS_CSV);
     await screen.findByRole('button', { name: 'Add 1 client' });
-    phone.network.setMode('stalled');
-    await pressButton('Add 1 client');
-    await act(() => phone.setAirplaneMode(true));
-    await screen.findByText('Paused');
+    await interruptSaving(phone);
 
     await act(() => phone.setAirplaneMode(false));
     await pressButton('Carry on');
 
     expect(await screen.findByText('1 client added')).toBeOnTheScreen();
+  });
+
+  it('invalidates the queries once for two chunks', async () => {
+    const rows = Array.from(
+      { length: RECORDS_PER_CHUNK + 1 },
+      (_, index) => `Joan Firth;${index + 1} Oak Road, Leeds`,
+    );
+    await chooseClientFile(['Name;Address', ...rows].join('\n'));
+    await screen.findByRole('button', { name: `Add ${rows.length} clients` });
+    invalidationSpy.mockClear();
+
+    await pressButton(`Add ${rows.length} clients`);
+    await screen.findByText(`${rows.length} clients added`);
+
+    expect(invalidationSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('invalidates the queries after a failure', async () => {
+    const phone = await chooseClientFile(CLIENTS_CSV);
+    await screen.findByRole('button', { name: 'Add 1 client' });
+    invalidationSpy.mockClear();
+
+    await interruptSaving(phone);
+
+    expect(invalidationSpy).toHaveBeenCalledTimes(1);
   });
 
   it('shows why the server refused a file', async () => {
