@@ -5,7 +5,9 @@ import { findVisitInProgress } from '@/src/domain/visits/visitStatus';
 import type { DeviceServices } from '@/src/platform/services';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
+import { combineSubscriptions } from '../combineSubscriptions';
 import type { SyncState, SyncStore } from '../sync/syncStore';
+import type { ShiftController } from '../tracking/shiftController';
 
 /** One id for every visit, so a reminder left by an earlier process is replaced or cancelled. */
 const REMINDER_ID = 'visit-end-reminder';
@@ -18,26 +20,41 @@ interface Reminder {
   showAt: Date;
 }
 
-/** Keeps a local notification scheduled for the `scheduledEnd` of the visit in progress. */
-export function startVisitReminder(services: ReminderServices, syncStore: SyncStore): Unsubscribe {
-  let currentReminder = getReminder(syncStore.getState());
+/**
+ * Keeps a local notification scheduled for the `scheduledEnd` of the visit in progress. There is
+ * none during an SOS, because its sound could reveal the user to someone nearby.
+ */
+export function startVisitReminder(
+  services: ReminderServices,
+  syncStore: SyncStore,
+  shift: ShiftController,
+): Unsubscribe {
+  let currentReminder = getReminder(syncStore.getState(), shift);
   void applyReminder(services, currentReminder);
 
-  return syncStore.subscribe((state) => {
-    const reminder = getReminder(state);
+  function updateReminder(): void {
+    const reminder = getReminder(syncStore.getState(), shift);
     if (isEqual(reminder, currentReminder)) return;
     currentReminder = reminder;
     void applyReminder(services, reminder);
-  });
+  }
+
+  return combineSubscriptions(
+    syncStore.subscribe(updateReminder),
+    shift.store.subscribe(updateReminder),
+  );
 }
 
 export function cancelVisitReminder(services: ReminderServices): Promise<void> {
   return applyReminder(services, null);
 }
 
-function getReminder({ records, clockOffsetMs }: SyncState): Reminder | null {
+function getReminder(
+  { records, clockOffsetMs }: SyncState,
+  shift: ShiftController,
+): Reminder | null {
   const visit = findVisitInProgress(Object.values(records.visits));
-  if (!visit) return null;
+  if (!visit || shift.isSosOngoing()) return null;
   return { visitId: visit.id, showAt: subMilliseconds(visit.scheduledEnd, clockOffsetMs) };
 }
 

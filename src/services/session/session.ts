@@ -59,7 +59,7 @@ export async function openSession(
   const sos = createSosController(services, { sync, shift, tracker });
   const recipient = { orgId, staffId, deliveryLog };
   const notifications = startNotificationPresenter(services, recipient, shift.isSosOngoing);
-  const stopVisitReminder = startVisitReminder(services, sync.store);
+  const stopVisitReminder = startVisitReminder(services, sync.store, shift);
 
   return {
     staffId,
