@@ -1,7 +1,10 @@
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
+import { writeStaff } from '@/functions/src/accounts/writeStaff';
+import { requireEntity } from '@/functions/src/shared/snapshots';
 import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
+import { STAFF } from '@/src/domain/staff/staff';
 
 import { expect, test } from '../e2e/support/fixture';
 import type { Phone } from '../e2e/support/phone';
@@ -10,6 +13,13 @@ import { captureWhenVisible, pressButton } from './support/steps';
 async function updateAlerts({ database }: Agency, changes: Partial<Alert>): Promise<void> {
   const alerts = await database.getCollection(ALERTS).get();
   await Promise.all(alerts.docs.map(({ ref }) => ref.update(changes)));
+}
+
+function deactivateStaff({ database }: Agency, staffId: string): Promise<void> {
+  return database.firestore.runTransaction(async (transaction) => {
+    const staff = requireEntity(await transaction.get(database.getCollection(STAFF).doc(staffId)));
+    writeStaff(transaction, database, { ...staff, active: false });
+  });
 }
 
 async function startVisit(phone: Phone): Promise<void> {
@@ -142,6 +152,21 @@ test('an SOS with no signal', async ({ openPhone }) => {
     ackAt: new Date(),
   });
   await captureWhenVisible(phone, 'Priya Shah has seen this', 'sos-acknowledged');
+});
+
+test('a queued SOS from a deactivated carer', async ({ openPhone }) => {
+  const { agency, carer } = await createVisitScenario();
+  const phone = await openPhone();
+  await phone.signIn(carer.email);
+  await startVisit(phone);
+  await phone.setControls({ connection: 'offline' });
+  await pressButton(phone, 'SOS');
+  await expect(phone.page.getByText(/^Trying again in/)).toBeVisible();
+
+  phone.allowConsoleMessage(/403|permission-denied/);
+  await deactivateStaff(agency, carer.id);
+  await phone.setControls({ connection: 'online' });
+  await captureWhenVisible(phone, 'Your SOS was not sent', 'sos-signed-out');
 });
 
 test('an alert off shift that is neither stored nor accepted', async ({ openPhone }) => {

@@ -1,6 +1,7 @@
 import { signOut } from 'firebase/auth';
 import { describe, expect, it } from 'vitest';
 
+import { buildAlertRequest } from '@/dev/fixtures/requests';
 import { waitUntil } from '@/dev/fixtures/waitUntil';
 import { writeStaff } from '@/functions/src/accounts/writeStaff';
 import { requireEntity } from '@/functions/src/shared/snapshots';
@@ -29,14 +30,18 @@ function setCarerActive(
   });
 }
 
+async function deactivateAndReconnect(scenario: SyncScenario): Promise<void> {
+  await setCarerActive(scenario, false);
+  scenario.phone.setAirplaneMode(false);
+  await waitUntil(() => scenario.phone.getProcess().services.auth.currentUser === null);
+}
+
 /** Saves a note and a draft offline, deactivates the carer, and waits until they are signed out. */
 async function deactivateWithQueuedNote(): Promise<SyncScenario> {
   const scenario = await createOfflineScenario();
   await recordNote(scenario);
   await scenario.phone.getSession().drafts.saveDraft('endNote', 'Unsaved text');
-  await setCarerActive(scenario, false);
-  scenario.phone.setAirplaneMode(false);
-  await waitUntil(() => scenario.phone.getProcess().services.auth.currentUser === null);
+  await deactivateAndReconnect(scenario);
   return scenario;
 }
 
@@ -97,6 +102,76 @@ describe('lost credentials', () => {
     await reconnectAndDrain(scenario.phone);
 
     expect(await readLogTexts(scenario)).toEqual([LOG_TEXT]);
+  });
+});
+
+describe('unsentSos', () => {
+  async function loseCredentials({ phone }: SyncScenario): Promise<void> {
+    const { services, sessionManager } = phone.getProcess();
+    await signOut(services.auth);
+    await waitUntil(() => sessionManager.store.getState().status === 'signedOut');
+  }
+
+  async function loseCredentialsDuringCountdown(): Promise<SyncScenario> {
+    const scenario = await createSyncScenario();
+    scenario.phone.getSession().sos.startCountdown();
+    await loseCredentials(scenario);
+    return scenario;
+  }
+
+  function getUnsentSos({ phone }: SyncScenario) {
+    const state = phone.getProcess().sessionManager.store.getState();
+    if (state.status !== 'signedOut')
+      throw new Error(`Expected signedOut, received ${state.status}`);
+    return state.unsentSos;
+  }
+
+  it('is set by a deactivation with a queued SOS', async () => {
+    const scenario = await createOfflineScenario();
+    await scenario.phone.getSession().sync.dispatchAction(buildAlertRequest('sos', scenario.visit));
+
+    await deactivateAndReconnect(scenario);
+
+    expect(getUnsentSos(scenario)).toBeDefined();
+  });
+
+  it('is not set by an SOS that reached the server', async () => {
+    const scenario = await createSyncScenario();
+    await scenario.phone.getSession().sync.dispatchAction(buildAlertRequest('sos', scenario.visit));
+    await reconnectAndDrain(scenario.phone);
+
+    await loseCredentials(scenario);
+
+    expect(getUnsentSos(scenario)).toBeUndefined();
+  });
+
+  it('is kept after a restart', async () => {
+    const scenario = await loseCredentialsDuringCountdown();
+
+    await scenario.phone.restart();
+
+    const { onCallPhone } = scenario.agency.organisation;
+    expect(getUnsentSos(scenario)).toEqual({ onCallPhone });
+  });
+
+  it('is kept after a failed sign-in', async () => {
+    const scenario = await loseCredentialsDuringCountdown();
+    scenario.phone.setAirplaneMode(true);
+
+    await scenario.phone.signIn(scenario.carer);
+
+    expect(getUnsentSos(scenario)).toBeDefined();
+  });
+
+  it('is deleted by a successful sign-in', async () => {
+    const scenario = await loseCredentialsDuringCountdown();
+    const { agency, phone } = scenario;
+
+    await phone.signIn(await agency.addStaff());
+    await phone.getProcess().sessionManager.signOut();
+    await phone.restart();
+
+    expect(getUnsentSos(scenario)).toBeUndefined();
   });
 });
 

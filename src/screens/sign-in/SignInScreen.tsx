@@ -8,6 +8,10 @@ import { Column } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { SignedOutReason } from '@/src/services/session/sessionManager';
 
+import { UnsentSosNotice } from './UnsentSosNotice';
+
+const TAGLINE = 'Your visits, care plans and team, with or without signal.';
+
 const REASON_MESSAGES: Record<SignedOutReason, string> = {
   not_enabled: 'Account not enabled – contact your manager',
   unreachable: 'We couldn’t reach Homeround. Check your connection and try again.',
@@ -20,16 +24,23 @@ export function SignInScreen() {
   const state = useSessionState();
   const reason = state.status === 'signedOut' ? state.reason : null;
   const canRetry = reason === 'unreachable' || reason === 'refused';
+  const unsentSos = 'unsentSos' in state ? state.unsentSos : undefined;
+  // The message for `expired` says that anything unsent is safe, which is untrue of an SOS.
+  const isReasonHidden = reason === 'expired' && unsentSos !== undefined;
 
   return (
-    <BrandScreen tagline="Your visits, care plans and team, with or without signal.">
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          Welcome
-        </Text>
-        <Text variant="meta">Use the work e-mail your manager invited.</Text>
-      </Column>
-      {reason && (
+    <BrandScreen tagline={unsentSos ? undefined : TAGLINE}>
+      {unsentSos ? (
+        <UnsentSosNotice onCallPhone={unsentSos.onCallPhone} />
+      ) : (
+        <Column gap="xs">
+          <Text role="heading" variant="title">
+            Welcome
+          </Text>
+          <Text variant="meta">Use the work e-mail your manager invited.</Text>
+        </Column>
+      )}
+      {reason && !isReasonHidden && (
         <InlineMessage
           tone={reason === 'expired' ? 'warning' : 'danger'}
           message={REASON_MESSAGES[reason]}
@@ -37,6 +48,7 @@ export function SignInScreen() {
       )}
       <Column>
         <Button
+          variant={unsentSos ? 'secondary' : 'primary'}
           label={canRetry ? 'Try again' : 'Sign in'}
           isLoading={state.status === 'signingIn'}
           onPress={() => sessionManager.signIn()}

@@ -13,6 +13,13 @@ import { deleteEncryptedStore, openEncryptedStore } from '../storage/encryptedSt
 import { CACHE_KEY_PREFIX, readCacheMetadata } from '../sync/cacheRows';
 import { authenticateUser, clearCredentials, type SignInFailure } from './authentication';
 import { openSession, type Session } from './session';
+import {
+  deleteUnsentSos,
+  findUnsentSos,
+  readUnsentSos,
+  storeUnsentSos,
+  type UnsentSos,
+} from './unsentSos';
 import { watchAuthorisation, type AuthorisationLoss } from './watchAuthorisation';
 
 /** In the key-value store, because the iOS keychain would keep a user signed in across a reinstall. */
@@ -23,8 +30,8 @@ export type SignedOutReason = SignInFailure | AuthorisationLoss;
 export type SessionState =
   | { status: 'loading' }
   | { status: 'storageError' }
-  | { status: 'signedOut'; reason: SignedOutReason | null }
-  | { status: 'signingIn' }
+  | { status: 'signedOut'; reason: SignedOutReason | null; unsentSos?: UnsentSos }
+  | { status: 'signingIn'; unsentSos?: UnsentSos }
   | { status: 'signedIn'; session: Session };
 
 /** Owns the one session of this process. Its methods run one at a time and never reject. */
@@ -86,6 +93,7 @@ export function createSessionManager(services: CoreServices): SessionManager {
 
   async function openNewSession(profile: Profile): Promise<Session> {
     const storage = await openEncryptedStore(services, profile.staff.id);
+    await deleteUnsentSos(keyValueStore);
     await keyValueStore.setItems([[ACTIVE_STAFF_ID_KEY, profile.staff.id]]);
     return openSession(services, storage, { profile, lastSyncedAt: null, clockOffsetMs: 0 });
   }
@@ -93,7 +101,8 @@ export function createSessionManager(services: CoreServices): SessionManager {
   /** After a `loss` the encrypted queue stays, and is sent when the same person signs in again. */
   async function endSession(session: Session, loss: AuthorisationLoss | null): Promise<void> {
     if (getSession() !== session) return;
-    setState({ status: 'signedOut', reason: loss });
+    const unsentSos = loss ? findUnsentSos(session) : undefined;
+    setState({ status: 'signedOut', reason: loss, unsentSos });
     await session.endBackgroundWork();
     await stopSession(session);
     if (loss) {
@@ -101,6 +110,7 @@ export function createSessionManager(services: CoreServices): SessionManager {
       // A manager's draft holds a whole care plan.
       await session.storage.removeByPrefix(DRAFT_KEY_PREFIX);
       await requireUnlockAfterSignIn(keyValueStore);
+      if (unsentSos) await storeUnsentSos(keyValueStore, unsentSos);
     } else {
       await deleteEncryptedStore(services, session.staffId);
     }
@@ -115,15 +125,21 @@ export function createSessionManager(services: CoreServices): SessionManager {
         const { status } = store.getState();
         if (status !== 'loading' && status !== 'storageError') return;
         const session = await openStoredSession();
-        if (session) activateSession(session);
-        else setState({ status: 'signedOut', reason: null });
+        if (session) {
+          activateSession(session);
+          return;
+        }
+        const unsentSos = await readUnsentSos(keyValueStore);
+        setState({ status: 'signedOut', reason: null, unsentSos });
       });
       return getSession();
     },
     signIn: () =>
       runTransition(async () => {
-        if (store.getState().status !== 'signedOut') return;
-        setState({ status: 'signingIn' });
+        const state = store.getState();
+        if (state.status !== 'signedOut') return;
+        const { unsentSos } = state;
+        setState({ status: 'signingIn', unsentSos });
         const result = await authenticateUser(services);
         if (result.status === 'authenticated') {
           activateSession(await openNewSession(result.profile));
@@ -133,6 +149,7 @@ export function createSessionManager(services: CoreServices): SessionManager {
         setState({
           status: 'signedOut',
           reason: result.status === 'failed' ? result.failure : null,
+          unsentSos,
         });
       }),
     signOut: () =>

@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { signOut } from 'firebase/auth';
 
 import { addAlert } from '@/dev/fixtures/safetyRecords';
 import { SosButton } from '@/src/components/shared/SosButton';
@@ -77,6 +78,20 @@ describe('SOS', () => {
 
     expect(await screen.findByText(/^Raised \d\d:\d\d$/)).toBeOnTheScreen();
     expect(screen.queryByText(/Alder Grove|Margaret/)).not.toBeOnTheScreen();
+  });
+
+  it('offers the on-call number on Sign-in if the session ends before it is sent', async () => {
+    const { agency, phone } = await openVisit('in_progress');
+    await act(() => phone.setAirplaneMode(true));
+    await pressButton('SOS');
+
+    await act(() => signOut(phone.getProcess().services.auth));
+    await screen.findByRole('heading', { name: 'Your SOS was not sent' });
+    await pressButton('Call manager');
+
+    expect(phone.device.externalApps.getRequests()).toEqual([
+      { type: 'call', phoneNumber: agency.organisation.onCallPhone },
+    ]);
   });
 
   it('is offered off shift by the alert sheet', async () => {
