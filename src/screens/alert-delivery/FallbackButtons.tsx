@@ -1,5 +1,6 @@
 import { CallEmergencyButton, CallManagerButton } from '@/src/components/alerts/callButtons';
 import { Button } from '@/src/components/shared/Button';
+import { useSession } from '@/src/context/SessionContext';
 import { Row } from '@/src/design-system/layout';
 import type { Alert } from '@/src/domain/alerts/alert';
 import { formatFallbackSms } from '@/src/domain/alerts/fallbackSms';
@@ -14,9 +15,16 @@ interface FallbackButtonsProps {
 /** The ways to get help that need no data connection. */
 export function FallbackButtons({ alert, address }: FallbackButtonsProps) {
   const externalApps = useExternalApps();
+  const { tracker } = useSession();
   const profile = useProfile();
   const { onCallPhone } = profile.organisation;
   const isSos = alert.category === 'sos';
+
+  function composeSms(): Promise<void> {
+    const { lastPosition } = tracker.store.getState();
+    const body = formatFallbackSms(alert, profile, { address, lastPosition });
+    return externalApps.composeSms(onCallPhone, body);
+  }
 
   return (
     <>
@@ -32,9 +40,7 @@ export function FallbackButtons({ alert, address }: FallbackButtonsProps) {
           variant="secondary"
           icon="comment-sms"
           label="Text manager"
-          onPress={() =>
-            externalApps.composeSms(onCallPhone, formatFallbackSms(alert, profile, address))
-          }
+          onPress={composeSms}
         />
       </Row>
     </>

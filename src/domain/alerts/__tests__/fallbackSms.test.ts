@@ -12,16 +12,42 @@ const FALL = buildAlert({
   description: 'Sore wrist',
   position: { lat: 53.8268, lng: -1.5031, accuracyM: 8, at: CREATED_AT },
 });
+const SOS = { ...FALL, category: 'sos' } as const;
+const LOCATION = { address: '14 Alder Grove', lastPosition: null };
+const LAST_POSITION = { lat: 53.9, lng: -1.6, accuracyM: 8, at: new Date('2027-01-12T10:35Z') };
 
 describe('formatFallbackSms', () => {
   it('says where the raiser of an SOS is', () => {
-    expect(formatFallbackSms({ ...FALL, category: 'sos' }, PROFILE, '14 Alder Grove')).toBe(
-      'SOS from Amy Khan at 10:33. I need help. I am at 14 Alder Grove. https://maps.google.com/?q=53.82680,-1.50310',
+    expect(formatFallbackSms(SOS, PROFILE, LOCATION)).toBe(
+      'SOS from Amy Khan at 10:33. I need help. I am at 14 Alder Grove. My location at 10:33: https://maps.google.com/?q=53.82680,-1.50310',
+    );
+  });
+
+  it.each([
+    ['no position', null],
+    ['an older position', SOS.position],
+  ])('links to lastPosition if the SOS has %s', (_description, position) => {
+    const location = { ...LOCATION, lastPosition: LAST_POSITION };
+
+    expect(formatFallbackSms({ ...SOS, position }, PROFILE, location)).toContain(
+      'My location at 10:35: https://maps.google.com/?q=53.90000,-1.60000',
+    );
+  });
+
+  it('links to the position of the SOS if lastPosition is older', () => {
+    const lastPosition = { ...LAST_POSITION, at: new Date('2027-01-12T10:30Z') };
+
+    expect(formatFallbackSms(SOS, PROFILE, { ...LOCATION, lastPosition })).toContain('q=53.82680');
+  });
+
+  it('has no link without a position', () => {
+    expect(formatFallbackSms({ ...SOS, position: null }, PROFILE, LOCATION)).toBe(
+      'SOS from Amy Khan at 10:33. I need help. I am at 14 Alder Grove.',
     );
   });
 
   it('holds no client data for another category', () => {
-    expect(formatFallbackSms(FALL, PROFILE, '14 Alder Grove')).toBe(
+    expect(formatFallbackSms(FALL, PROFILE, { ...LOCATION, lastPosition: LAST_POSITION })).toBe(
       'This is Amy Khan. I raised an alert in Homeround at 10:33. Please call me.',
     );
   });
