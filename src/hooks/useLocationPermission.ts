@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { useServices } from '@/src/context/ServicesContext';
 import type { LocationPermission } from '@/src/domain/geo/positionFix';
+import { combineSubscriptions } from '@/src/services/combineSubscriptions';
 
 interface LocationPermissionState {
   /** Null until the first check finishes. */
@@ -10,7 +11,7 @@ interface LocationPermissionState {
   requestPermission: () => Promise<void>;
 }
 
-/** Checks again when the screen gains focus and when the user returns from the system settings. */
+/** Checks again when the screen gains focus, and on return from the system or quick settings. */
 export function useLocationPermission(): LocationPermissionState {
   const { location, appLifecycle } = useServices();
   const [permission, setPermission] = useState<LocationPermission | null>(null);
@@ -19,7 +20,10 @@ export function useLocationPermission(): LocationPermissionState {
     useCallback(() => {
       const checkPermission = () => void location.getPermission().then(setPermission);
       checkPermission();
-      return appLifecycle.subscribe(checkPermission);
+      return combineSubscriptions(
+        appLifecycle.subscribe(checkPermission),
+        appLifecycle.subscribeToFocus(checkPermission),
+      );
     }, [appLifecycle, location]),
   );
 

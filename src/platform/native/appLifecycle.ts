@@ -1,4 +1,5 @@
-import { AppState } from 'react-native';
+import { noop } from 'es-toolkit/function/noop';
+import { AppState, Platform } from 'react-native';
 
 import type { AppLifecycle, AppLifecycleState } from '../appLifecycle';
 
@@ -14,6 +15,12 @@ export function createNativeAppLifecycle(): AppLifecycle {
       const subscription = AppState.addEventListener('change', (status) =>
         listener(toLifecycleState(status)),
       );
+      return () => subscription.remove();
+    },
+    subscribeToFocus(listener) {
+      // iOS logs an error for a subscription to `focus`.
+      if (Platform.OS !== 'android') return noop;
+      const subscription = AppState.addEventListener('focus', listener);
       return () => subscription.remove();
     },
   };

@@ -129,6 +129,7 @@ export function startTracker(
       if (isOnline && !previous.isOnline) void pingQueue.flush();
     }),
     appLifecycle.subscribe(() => void refreshUpdates()),
+    appLifecycle.subscribeToFocus(() => void refreshUpdates()),
   );
   void refreshUpdates();
   void pingQueue.flush();

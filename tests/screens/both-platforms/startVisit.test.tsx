@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addHours, addMinutes, subMinutes, subSeconds } from 'date-fns';
 
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
@@ -86,6 +86,19 @@ describe('Start visit', () => {
     await pressButton('Open settings');
 
     expect(phone.device.externalApps.getRequests()).toEqual([{ type: 'settings' }]);
+  });
+
+  it('detects that location was switched on in the notification shade', async () => {
+    const { carer, visit } = await createVisitScenario();
+    const phone = await openPhone(carer);
+    phone.device.location.setPermission('disabled');
+    await renderApp(phone, `/visits/${visit.id}`);
+    await screen.findByRole('button', { name: 'Switch on' });
+
+    phone.device.location.setPermission('granted');
+    await act(() => phone.device.appLifecycle.emitFocus());
+
+    expect(screen.queryByRole('button', { name: 'Switch on' })).not.toBeOnTheScreen();
   });
 
   it('asks for confirmation over 30 minutes early', async () => {

@@ -3,7 +3,11 @@ import { expect, it, vi } from 'vitest';
 
 import { createNativeAppLifecycle } from '../appLifecycle';
 
-vi.mock('react-native', () => ({ AppState: {} }));
+const { addEventListener, platform } = vi.hoisted(() => ({
+  addEventListener: vi.fn(),
+  platform: { OS: 'android' },
+}));
+vi.mock('react-native', () => ({ AppState: { addEventListener }, Platform: platform }));
 
 it.each([
   ['active', 'active'],
@@ -14,4 +18,22 @@ it.each([
   AppState.currentState = status;
 
   expect(createNativeAppLifecycle().getState()).toBe(expectedState);
+});
+
+it('subscribes to the focus event on Android', () => {
+  platform.OS = 'android';
+  const listener = vi.fn();
+
+  createNativeAppLifecycle().subscribeToFocus(listener);
+
+  expect(addEventListener).toHaveBeenCalledWith('focus', listener);
+});
+
+it('does not subscribe to the focus event on iOS', () => {
+  platform.OS = 'ios';
+  const listener = vi.fn();
+
+  createNativeAppLifecycle().subscribeToFocus(listener);
+
+  expect(addEventListener).not.toHaveBeenCalledWith('focus', listener);
 });

@@ -176,6 +176,18 @@ describe('the background service', () => {
     expect(tracker.store.getState().updateStatus).toBe('not_permitted');
   });
 
+  it('reports that location was switched off in the notification shade', async () => {
+    const { device, shift, tracker } = await createTrackingSimulation();
+    shift.startShift();
+    await tracker.refreshUpdates();
+
+    device.location.setPermission('disabled');
+    device.appLifecycle.emitFocus();
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(tracker.store.getState().updateStatus).toBe('not_permitted');
+  });
+
   it('starts when the user returns from granting permission in the settings', async () => {
     const { device, shift, tracker } = await createTrackingSimulation();
     device.location.setPermission('denied');
