@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AlertDetails } from '@/src/domain/alerts/alertForm';
 import { createAlertRequest, type DeviceReadings } from '@/src/domain/alerts/alertRequest';
-import { findVisitInProgress } from '@/src/domain/visits/visitStatus';
+import { findSosVisit } from '@/src/domain/alerts/sosVisit';
 import type { DeviceServices } from '@/src/platform/services';
 import type { Unsubscribe } from '@/src/platform/unsubscribe';
 
@@ -49,7 +49,8 @@ export function createSosController(
 
   function raiseSos(readings: DeviceReadings): void {
     stopCountdown?.();
-    const visit = findVisitInProgress(Object.values(sync.store.getState().records.visits));
+    const { records } = sync.store.getState();
+    const visit = findSosVisit(records, readings.position, services.clock.getNow());
     // Not awaited: an alert is queued synchronously, and the promise waits only for storage.
     void sync.dispatchAction(
       createAlertRequest(SOS_DETAILS, {

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 
+import { createAlertRequest } from '@/src/domain/alerts/alertRequest';
 import type { ActionRequest } from '@/src/domain/sync/pendingAction';
 
 import {
@@ -12,10 +13,10 @@ import { createSosController } from '../sosController';
 
 const COUNTDOWN_MS = 3000;
 
-async function createSosSimulation() {
+async function createSosSimulation({ isVisitStarted = true } = {}) {
   const simulation = await createTrackingSimulation();
   const { device, queue, shift, syncStore, tracker } = simulation;
-  await simulation.startVisit();
+  if (isVisitStarted) await simulation.startVisit();
   const sync = {
     store: syncStore,
     dispatchAction: (request: ActionRequest) => queue.enqueueAction(request),
@@ -47,6 +48,22 @@ describe('SosController', () => {
     expect(getAlerts()).toMatchObject([
       { category: 'sos', visitId: VISIT.id, position: { lat: 53.9 }, batteryPercent: 80 },
     ]);
+  });
+
+  it('attaches the visit that the carer could not start', async () => {
+    const { queue, sos, getAlerts } = await createSosSimulation({ isVisitStarted: false });
+    vi.setSystemTime(VISIT.scheduledStart);
+    await queue.enqueueAction(
+      createAlertRequest(
+        { category: 'cannot_start', cannotStartReason: 'no_gps', description: '' },
+        { visit: VISIT, isOnDuty: false, position: null, batteryPercent: null },
+      ),
+    );
+
+    sos.startCountdown();
+    await vi.advanceTimersByTimeAsync(COUNTDOWN_MS);
+
+    expect(getAlerts().at(-1)).toMatchObject({ category: 'sos', visitId: VISIT.id });
   });
 
   it('raises nothing after a cancellation', async () => {
