@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array/compact';
 
 import type { Client } from '../clients/client';
 import { formatAddress, splitAddress } from '../clients/formatClient';
+import { isInsideGeofence } from '../clients/geofence';
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
 import { formatStraightLineDistance } from '../geo/direction';
 import type { Position } from '../geo/positionFix';
@@ -12,9 +13,9 @@ import { formatDuration, formatRelativeDateTime } from '../time/format';
 /** Describes `position` by the address of `client`, or by coordinates that can be read out. */
 export function formatLocation(position: Coordinates, client: Client | undefined): string {
   if (!client) return formatCoordinates(position);
+  if (isInsideGeofence(position, client)) return formatAddress(client.address);
 
   const meters = getDistanceMeters(position, client);
-  if (meters <= client.geofenceMeters) return formatAddress(client.address);
   return `${formatStraightLineDistance(meters)} from ${splitAddress(client.address).street}`;
 }
 

@@ -2,6 +2,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
 
 import type { Client } from '../clients/client';
+import { isInsideGeofence } from '../clients/geofence';
 import { getDistanceMeters } from '../geo/coordinates';
 import { formatMeters } from '../geo/formatDistance';
 import type { LocationPermission, PositionFix } from '../geo/positionFix';
@@ -72,10 +73,9 @@ function getPositionMessage({ client, fix, now }: StartConditions): string | nul
     return `Your location is only accurate to ${accuracy} (limit ${formatMeters(MAX_FIX_ACCURACY_METERS)}). Try outdoors.`;
   }
 
-  const distanceMeters = getDistanceMeters(fix, client);
-  if (distanceMeters <= client.geofenceMeters) return null;
+  if (isInsideGeofence(fix, client)) return null;
   // Rounding 150.2 down would display a distance equal to the limit.
-  const displayedMeters = Math.max(distanceMeters, client.geofenceMeters + 1);
+  const displayedMeters = Math.max(getDistanceMeters(fix, client), client.geofenceMeters + 1);
   return `You are ${formatMeters(displayedMeters)} away (limit ${formatMeters(client.geofenceMeters)})`;
 }
 

@@ -4,7 +4,7 @@ import { ListCard } from '@/src/components/shared/ListCard';
 import { RemedySheet } from '@/src/components/visit-records/RemedySheet';
 import type { Alert } from '@/src/domain/alerts/alert';
 import type { Client } from '@/src/domain/clients/client';
-import { getDistanceMeters } from '@/src/domain/geo/coordinates';
+import { isInsideGeofence } from '@/src/domain/clients/geofence';
 import type { Remedy } from '@/src/domain/visit-records/recordActions';
 import {
   getAttendanceRestriction,
@@ -30,7 +30,7 @@ export function AlertRemedies({ alert, visit, client, now }: AlertRemediesProps)
   const isPinStillWrong =
     alert.cannotStartReason === 'pin_wrong' &&
     alert.position !== null &&
-    getDistanceMeters(client, alert.position) > client.geofenceMeters;
+    !isInsideGeofence(alert.position, client);
 
   return (
     <>

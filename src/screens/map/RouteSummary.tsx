@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
-import { getDistanceMeters } from '@/src/domain/geo/coordinates';
+import { isInsideGeofence } from '@/src/domain/clients/geofence';
 import { describeDirection } from '@/src/domain/geo/direction';
 import { formatRelativeDateTime } from '@/src/domain/time/format';
 import { NO_FIX_MESSAGE } from '@/src/domain/visits/startRestriction';
@@ -54,7 +54,7 @@ function DistanceToClient({ visit, client, origin: { position, isCurrent } }: Ro
     const time = formatRelativeDateTime(position.at, now, timeZone);
     return <InlineMessage icon="compass" message={`Last known route · ${time}\n${direction}`} />;
   }
-  if (getDistanceMeters(position, client) <= client.geofenceMeters) {
+  if (isInsideGeofence(position, client)) {
     return <InlineMessage tone="success" icon="location-dot" message="You’ve arrived" />;
   }
   if (!isOnline) return <InlineMessage icon="compass" message={direction} />;

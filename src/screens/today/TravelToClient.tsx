@@ -3,7 +3,7 @@ import { Icon } from '@/src/design-system/Icon';
 import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import type { Client } from '@/src/domain/clients/client';
-import { getDistanceMeters } from '@/src/domain/geo/coordinates';
+import { isInsideGeofence } from '@/src/domain/clients/geofence';
 import { formatTravel } from '@/src/domain/geo/formatDistance';
 import { estimateTravel, type TravelEstimate } from '@/src/domain/geo/travel';
 import { getTravelSettings } from '@/src/domain/staff/profile';
@@ -23,7 +23,7 @@ export function TravelToClient({ client, plannedTravel }: TravelToClientProps) {
   const travel = fix ? estimateTravel(fix, client, settings) : plannedTravel;
   if (!travel) return null;
 
-  const hasArrived = fix !== null && getDistanceMeters(fix, client) <= client.geofenceMeters;
+  const hasArrived = fix !== null && isInsideGeofence(fix, client);
   return (
     <Row gap="sm">
       <Icon name={hasArrived ? 'location-dot' : TRAVEL_MODE_ICONS[settings.travelMode]} />
