@@ -8,6 +8,7 @@ import type { Services } from './platform/services';
 import { createAppLock } from './services/lock/appLock';
 import { startDeviceProtection } from './services/lock/deviceProtection';
 import type { SessionManager } from './services/session/sessionManager';
+import { startTemporaryFileCleanup } from './services/session/temporaryFileCleanup';
 
 export interface AppDependencies {
   services: Services;
@@ -27,6 +28,11 @@ export function AppProviders({
   useEffect(
     () => startDeviceProtection(services, sessionManager.store, appLock),
     [appLock, services, sessionManager],
+  );
+
+  useEffect(
+    () => startTemporaryFileCleanup(services, sessionManager.store),
+    [services, sessionManager],
   );
 
   useEffect(() => {
