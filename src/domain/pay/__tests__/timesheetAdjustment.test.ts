@@ -66,6 +66,12 @@ describe('getPlannedMinutesChange', () => {
     expect(getPlannedMinutesChange([{ ...line, workedMinutes: 0 }], 40, 45)).toBe(0);
   });
 
+  it('waives a chargeable line with no care time when an added minute is deducted', () => {
+    const addition = { ...line, workedMinutes: 1, plannedMinutes: 0 };
+
+    expect(getPlannedMinutesChange([{ ...line, workedMinutes: 0 }, addition], -1, 45)).toBe(-45);
+  });
+
   it('adds the planned time of a visit that has no line', () => {
     expect(getPlannedMinutesChange([], 40, 45)).toBe(45);
   });
