@@ -9,6 +9,7 @@ import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { useSnackbar } from '@/src/components/shared/Snackbar';
 import type { Client } from '@/src/domain/clients/client';
 import { getUnexpiredPause } from '@/src/domain/clients/clientPause';
+import { formatPauseDates } from '@/src/domain/rota/formatSeries';
 import { clientPauseSchema, SET_CLIENT_PAUSE } from '@/src/domain/rota/rotaCallables';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useToday } from '@/src/hooks/useNow';
@@ -18,9 +19,10 @@ export function PauseSheet({ client, onClose }: { client: Client; onClose: () =>
   const showSnackbar = useSnackbar();
   const { sendRequest, failure } = useCallable(SET_CLIENT_PAUSE);
   const [initialRevision] = useState(client.revision);
+  const [initialPause] = useState(getUnexpiredPause(client, today));
   const { control, handleSubmit } = useForm({
     resolver: createSchemaResolver(clientPauseSchema),
-    defaultValues: getUnexpiredPause(client, today) ?? { startDate: today, endDate: null },
+    defaultValues: initialPause ?? { startDate: today, endDate: null },
   });
   const startDate = useWatch({ control, name: 'startDate' });
 
@@ -38,6 +40,12 @@ export function PauseSheet({ client, onClose }: { client: Client; onClose: () =>
       onClose={onClose}
       footer={<SubmitButton label="Confirm pause" failure={failure} onPress={() => savePause()} />}
     >
+      {initialPause && (
+        <InlineMessage
+          tone="warning"
+          message={`A client can have only one pause. This replaces the one ${formatPauseDates(initialPause)}.`}
+        />
+      )}
       <ControlledDateInput
         control={control}
         name="startDate"
