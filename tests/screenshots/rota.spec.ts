@@ -1,8 +1,15 @@
+import { addHours, subHours } from 'date-fns';
+
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createAgency } from '@/dev/fixtures/agency';
+import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
+import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
+import { getSeriesVisitId, VISIT_SERIES } from '@/src/domain/rota/visitSeries';
 import { addLocalDays } from '@/src/domain/time/zonedTime';
+import { VISITS } from '@/src/domain/visits/visit';
 
 import { expect, test } from '../e2e/support/fixture';
+import { createPlanningScenario } from '../support/planningScenario';
 import { captureRoutes, captureWhenVisible, LONG_NAME, pressButton } from './support/steps';
 
 test('the rota, an absence and its cover', async ({ openPhone }) => {
@@ -88,6 +95,47 @@ test("planning and pausing a client's visits", async ({ openPhone }) => {
   await pressButton(phone, 'Confirm pause');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureWhenVisible(phone, 'No visits while paused', 'client-paused');
+  await pressButton(phone, 'Change');
+  await captureWhenVisible(phone, /only one pause/, 'pause-sheet-change');
+});
+
+test('a covered visit of a series, and an overnight visit after midnight', async ({
+  openPhone,
+}) => {
+  const { agency, amy, tom, client, today, addVisit } = await createPlanningScenario();
+  const series = buildSeriesDetails({
+    carerId: tom.id,
+    clientId: client.id,
+    startDate: addLocalDays(today, 1),
+  });
+  await addVisitSeries(agency, [series]);
+  const visitId = getSeriesVisitId(series.id, series.startDate);
+  await agency.database
+    .getCollection(VISITS)
+    .doc(visitId)
+    .update({ carerId: amy.id, isEditedIndividually: true });
+  const overnightVisit = await addVisit({
+    scheduledStart: subHours(new Date(), 18),
+    scheduledEnd: addHours(new Date(), 1),
+  });
+  const phone = await openPhone();
+  await phone.signIn(agency.manager.email);
+
+  await phone.goToRoute(`/visit-records/${overnightVisit.id}`);
+  await captureWhenVisible(phone, 'Rebook for now', 'overnight-record');
+
+  await phone.goToRoute(`/planning/visits/${visitId}`);
+  await phone.page.getByRole('radio', { name: 'This and following' }).click();
+  await captureWhenVisible(phone, /Saving replaces/, 'edit-following-covered');
+  await agency.database
+    .getCollection(VISIT_SERIES)
+    .doc(series.id)
+    .update({ startDate: addLocalDays(today, 7) });
+  await captureWhenVisible(phone, /brings them forward/, 'edit-following-later-change');
+
+  await pressButton(phone, /^Cancel this visit/);
+  await phone.page.getByRole('dialog').getByRole('radio', { name: 'This and following' }).click();
+  await captureWhenVisible(phone, 'Cancel this and following', 'cancel-following');
 });
 
 test('a new agency', async ({ openPhone }) => {

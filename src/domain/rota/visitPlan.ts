@@ -25,8 +25,13 @@ export function toVisitPlan(
   scope: EditScope,
   timeZone: string,
 ): VisitPlan {
-  const seriesValues = series &&
-    visit.seriesDate && { date: visit.seriesDate, recurrence: recurrenceSchema.parse(series) };
+  if (scope === 'following' && series && visit.seriesDate) {
+    return {
+      ...pick(series, ['clientId', 'carerId', 'startTime', 'endTime', 'tasks']),
+      date: visit.seriesDate,
+      recurrence: recurrenceSchema.parse(series),
+    };
+  }
   return {
     clientId: visit.clientId,
     carerId: visit.carerId,
@@ -35,7 +40,17 @@ export function toVisitPlan(
     endTime: toLocalTime(visit.scheduledEnd, timeZone),
     tasks: visit.tasks,
     recurrence: null,
-    ...(scope === 'following' && seriesValues),
+  };
+}
+
+/** Returns the carer, times and tasks of `plan` where they differ from those of `initialPlan`. */
+export function getEditedFields(plan: VisitPlan, initialPlan: VisitPlan): Partial<VisitPlan> {
+  const { carerId, startTime, endTime, tasks } = plan;
+  const hasEditedTimes = startTime !== initialPlan.startTime || endTime !== initialPlan.endTime;
+  return {
+    ...(carerId !== initialPlan.carerId && { carerId }),
+    ...(hasEditedTimes && { startTime, endTime }),
+    ...(!isEqual(tasks, initialPlan.tasks) && { tasks }),
   };
 }
 

@@ -5,10 +5,16 @@ import { useWatch } from 'react-hook-form';
 import { SubmitButton } from '@/src/components/data/SubmitButton';
 import { ControlledDateInput } from '@/src/components/form/ControlledDateInput';
 import { EditScopeInput } from '@/src/components/rota/EditScopeInput';
+import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { Screen } from '@/src/components/shared/Screen';
 import { formatSeriesEditResult } from '@/src/domain/rota/formatSeries';
 import { UPDATE_VISIT, type EditScope, type VisitPlan } from '@/src/domain/rota/rotaCallables';
-import { getFormRevisions, toVisitPlan, type VisitWithSeries } from '@/src/domain/rota/visitPlan';
+import {
+  getEditedFields,
+  getFormRevisions,
+  toVisitPlan,
+  type VisitWithSeries,
+} from '@/src/domain/rota/visitPlan';
 import { formatShortDay } from '@/src/domain/time/format';
 import { useCallable } from '@/src/hooks/useCallable';
 import { useClientById } from '@/src/hooks/useClientsById';
@@ -44,12 +50,15 @@ export function EditVisitForm({ visit, series }: VisitWithSeries) {
 
   const { form, submitForm } = useVisitForm(getInitialPlan(initialScope), updateVisit);
   const scope = useWatch({ control: form.control, name: 'recurrence' }) ? 'following' : 'visit';
+  const seriesDate = getInitialPlan('following').date;
 
   function changeScope(nextScope: EditScope): void {
     if (nextScope === scope) return;
-    const { date, recurrence } = getInitialPlan(nextScope);
-    form.setValue('date', date);
-    form.setValue('recurrence', recurrence);
+    const editedFields = getEditedFields(form.getValues(), getInitialPlan(scope));
+    const defaultValues = getInitialPlan(nextScope);
+    // The first reset replaces the default values, so that only `editedFields` make the form dirty.
+    form.reset(defaultValues);
+    form.reset({ ...defaultValues, ...editedFields }, { keepDefaultValues: true });
   }
 
   return (
@@ -63,7 +72,19 @@ export function EditVisitForm({ visit, series }: VisitWithSeries) {
         <EditScopeInput
           value={scope}
           onChange={changeScope}
-          followingHint={`From ${formatShortDay(getInitialPlan('following').date)}, except visits changed separately.`}
+          followingHint={`From ${formatShortDay(seriesDate)}, except other visits changed separately.`}
+        />
+      )}
+      {scope === 'following' && visit.isEditedIndividually && (
+        <InlineMessage
+          tone="warning"
+          message="Saving replaces this visit’s own changes or cover. To keep them, edit from the next visit."
+        />
+      )}
+      {scope === 'following' && series && seriesDate < series.startDate && (
+        <InlineMessage
+          tone="warning"
+          message={`These details were due to start on ${formatShortDay(series.startDate)}. Saving brings them forward.`}
         />
       )}
       {scope === 'visit' && (

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 import { addVisitSeries } from '@/dev/fixtures/rotaRecords';
+import { getPlannedSchedule } from '@/src/domain/rota/visitDetails';
+import { getSeriesVisitId } from '@/src/domain/rota/visitSeries';
 import { formatShortDay } from '@/src/domain/time/format';
 import { addLocalDays } from '@/src/domain/time/zonedTime';
 import { VISITS } from '@/src/domain/visits/visit';
@@ -14,6 +16,25 @@ import { enterText, pickValue, pressButton, pressControl } from '../../support/u
 async function selectOption(label: string, option: string): Promise<void> {
   await pressButton(new RegExp(`^${label}`));
   await pressControl('radio', new RegExp(option));
+}
+
+/** Opens the first visit of Tom's series, which was moved three days later and given to Amy. */
+async function openEditedSeriesVisit() {
+  const { agency, amy, tom, client, today } = await createPlanningScenario();
+  const dates = { startDate: addLocalDays(today, 1), endDate: addLocalDays(today, 2) };
+  const series = buildSeriesDetails({ carerId: tom.id, clientId: client.id, ...dates });
+  await addVisitSeries(agency, [series]);
+  const visitId = getSeriesVisitId(series.id, series.startDate);
+  await agency.database
+    .getCollection(VISITS)
+    .doc(visitId)
+    .update({
+      ...getPlannedSchedule(addLocalDays(today, 4), series, agency.organisation.timeZone),
+      carerId: amy.id,
+      isEditedIndividually: true,
+    });
+  await launchAppAs(agency.manager, `/planning/visits/${visitId}`);
+  return { agency, amy, series };
 }
 
 describe('Visit form', () => {
@@ -79,6 +100,41 @@ describe('Visit form', () => {
       amy.id,
       amy.id,
     ]);
+  });
+
+  it('keeps the regular carer when a task is changed from a covered visit onwards', async () => {
+    const { agency, series } = await openEditedSeriesVisit();
+
+    await enterText('Task 1', 'Prepare tea');
+    await pressControl('radio', 'This and following');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Visits updated')).toBeOnTheScreen();
+    expect((await readVisits(agency)).at(-1)).toMatchObject({
+      carerId: series.carerId,
+      tasks: [{ title: 'Prepare tea' }],
+    });
+  });
+
+  it("restores a covered visit's carer when the scope returns to that visit", async () => {
+    const { agency, amy } = await openEditedSeriesVisit();
+
+    await pressControl('radio', 'This and following');
+    await pressControl('radio', 'This visit');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Visit updated')).toBeOnTheScreen();
+    expect((await readVisits(agency)).at(-1)?.carerId).toBe(amy.id);
+  });
+
+  it("shows a moved visit's seriesDate before cancelling the following visits", async () => {
+    const { series } = await openEditedSeriesVisit();
+    await pressButton(/Cancel this visit/);
+
+    await pressControl('radio', 'This and following');
+
+    const hint = new RegExp(`^From ${formatShortDay(series.startDate)},`);
+    expect(await screen.findByText(hint)).toBeOnTheScreen();
   });
 
   it("does not overwrite another manager's change", async () => {

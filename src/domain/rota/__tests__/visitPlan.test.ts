@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildVisit } from '@/dev/fixtures/builders';
+import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 
-import { getFormRevisions, getShiftedEndTime } from '../visitPlan';
+import { toNewSeries } from '../seriesVisits';
+import { getEditedFields, getFormRevisions, getShiftedEndTime, toVisitPlan } from '../visitPlan';
 
 it.each([
   ['defaults to 30 minutes', '', '', '09:00', '09:30'],
@@ -11,6 +13,52 @@ it.each([
   ['keeps an end that was chosen first', '', '11:00', '09:00', '11:00'],
 ])('getShiftedEndTime %s', (_description, startTime, endTime, nextStartTime, expected) => {
   expect(getShiftedEndTime({ startTime, endTime }, nextStartTime)).toBe(expected);
+});
+
+describe('toVisitPlan', () => {
+  const series = toNewSeries(buildSeriesDetails({ carerId: 'amy' }), 'manager');
+  const visit = buildVisit({
+    carerId: 'bob',
+    scheduledStart: new Date('2027-01-14T14:00Z'),
+    seriesId: series.id,
+    seriesDate: '2027-01-11',
+  });
+
+  it("takes the visit's values for scope visit", () => {
+    expect(toVisitPlan({ visit, series }, 'visit', 'Europe/London')).toMatchObject({
+      carerId: 'bob',
+      date: '2027-01-14',
+      startTime: '14:00',
+      endTime: '14:45',
+      tasks: visit.tasks,
+    });
+  });
+
+  it("takes the series' values for scope following", () => {
+    expect(toVisitPlan({ visit, series }, 'following', 'Europe/London')).toMatchObject({
+      carerId: 'amy',
+      date: '2027-01-11',
+      startTime: '10:00',
+      endTime: '10:45',
+      tasks: series.tasks,
+    });
+  });
+});
+
+describe('getEditedFields', () => {
+  const initialPlan = toVisitPlan({ visit: buildVisit(), series: null }, 'visit', 'Europe/London');
+
+  it('returns only the fields that differ', () => {
+    expect(getEditedFields({ ...initialPlan, tasks: [] }, initialPlan)).toEqual({ tasks: [] });
+  });
+
+  it('returns both times if either differs', () => {
+    const plan = { ...initialPlan, startTime: '10:00', endTime: '10:45' };
+
+    const fields = getEditedFields({ ...plan, endTime: '11:00' }, plan);
+
+    expect(fields).toEqual({ startTime: '10:00', endTime: '11:00' });
+  });
 });
 
 describe('getFormRevisions', () => {
