@@ -8,8 +8,11 @@ import {
 } from '@/dev/fixtures/payBuilders';
 import { signInAs } from '@/dev/fixtures/signedInUser';
 import { writeTimesheetLine } from '@/functions/src/timesheets/writeTimesheetLine';
+import { sumChartTotals } from '@/src/domain/pay/chartTotals';
 import { ADD_TIMESHEET_ADJUSTMENT } from '@/src/domain/pay/payCallables';
 import { CHARGE_RATES, PAY_RATES } from '@/src/domain/pay/rates';
+import { TIMESHEET_ADJUSTMENTS } from '@/src/domain/pay/timesheetAdjustment';
+import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { toTimeRange } from '@/src/domain/time/zonedTime';
 import { fetchChartTotals } from '@/src/services/firestore/queries/payTotals';
 import { fetchCarerSummaries, fetchClientSummaries } from '@/src/services/pay/summaryPages';
@@ -176,5 +179,15 @@ describe('a worked week', () => {
     const bars = await fetchChartTotals(managerDatabase, SAMPLE_WEEK);
 
     expect(bars.map((bar) => bar.totals.workedMinutes)).toEqual([112, 0, 147, 0, 0, 600, 45]);
+  });
+
+  it('has the same chart totals on the phone as on the server', async () => {
+    const { managerDatabase, readEntities } = workedWeek;
+    const lines = await readEntities(TIMESHEET_LINES);
+    const adjustments = await readEntities(TIMESHEET_ADJUSTMENTS);
+
+    const bars = sumChartTotals(SAMPLE_WEEK, lines, adjustments);
+
+    expect(bars).toEqual(await fetchChartTotals(managerDatabase, SAMPLE_WEEK));
   });
 });

@@ -1,16 +1,21 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { keepPreviousData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
 import { useSession } from '@/src/context/SessionContext';
+import { sumChartTotals } from '@/src/domain/pay/chartTotals';
 import { formatQuantityChanges } from '@/src/domain/pay/formatPay';
 import type { Period } from '@/src/domain/pay/period';
 import type { TimesheetAdjustment } from '@/src/domain/pay/timesheetAdjustment';
 import type { TimesheetLine } from '@/src/domain/pay/timesheetLine';
+import { useFetchedData } from '@/src/hooks/useFetchedData';
 import { useGetStaffName } from '@/src/hooks/useGetStaffName';
 import { usePagedQuery, type PagedQueryState } from '@/src/hooks/usePagedQuery';
 import {
   buildCarerAdjustmentsQuery,
   buildCarerLinesQuery,
+  CARER_LINES_PAGE_SIZE,
 } from '@/src/services/firestore/queries/pay';
+import { fetchChartTotals } from '@/src/services/firestore/queries/payTotals';
 
 import { QueryPlaceholder } from '../data/QueryPlaceholder';
 import { Button } from '../shared/Button';
@@ -20,8 +25,8 @@ import { ListCard } from '../shared/ListCard';
 import { ListItem } from '../shared/ListItem';
 import { SectionHeader } from '../shared/SectionHeader';
 import { DayLabel } from './DayLabel';
-import { HoursSkeleton, HoursSummaryCard } from './HoursSummaryCard';
-import { useChartTotals, useRefreshTotals } from './payQueries';
+import { HoursSkeleton, HoursSummaryCard, HoursSummarySkeleton } from './HoursSummaryCard';
+import { TOTALS_QUERY_KEY, useRefreshTotals } from './payQueries';
 import { TravelEstimateNote } from './TravelEstimateNote';
 
 interface CarerHoursListProps {
@@ -34,31 +39,35 @@ interface CarerHoursListProps {
 export function CarerHoursList({ staffId, period, renderLine }: CarerHoursListProps) {
   const { database } = useSession();
   const refreshTotals = useRefreshTotals();
-  const bars = useChartTotals(period, staffId);
-  const lines = usePagedQuery(buildCarerLinesQuery(database, staffId, period));
+  const lines = usePagedQuery(
+    buildCarerLinesQuery(database, staffId, period),
+    CARER_LINES_PAGE_SIZE,
+  );
   const adjustments = usePagedQuery(buildCarerAdjustmentsQuery(database, staffId, period));
 
-  // The lists are live and the totals are not, so a new entry fetches the totals again.
-  const latestLineId = lines.data?.[0]?.id;
-  const adjustmentCount = adjustments.data?.length;
-  const refetchBars = useEffectEvent(() => {
-    if (bars.data && lines.data && adjustments.data) bars.retry();
-  });
-  useEffect(() => {
-    refetchBars();
-  }, [latestLineId, adjustmentCount]);
-
-  if (!bars.data || !lines.data || !adjustments.data) {
-    return <QueryPlaceholder queries={[bars, lines, adjustments]} skeleton={<HoursSkeleton />} />;
+  if (!lines.data || !adjustments.data) {
+    return <QueryPlaceholder queries={[lines, adjustments]} skeleton={<HoursSkeleton />} />;
   }
 
   const hasLines = lines.data.length > 0;
   const hasAdjustments = adjustments.data.length > 0;
+  const hasUnloadedEntries = [lines, adjustments].some(
+    (list) => list.hasMore || list.isLoadingMore,
+  );
   return (
     <CardList
       header={
         <>
-          <HoursSummaryCard bars={bars.data} />
+          {hasUnloadedEntries ? (
+            <AggregatedSummary
+              staffId={staffId}
+              period={period}
+              latestLineId={lines.data[0]?.id}
+              adjustmentCount={adjustments.data.length}
+            />
+          ) : (
+            <HoursSummaryCard bars={sumChartTotals(period, lines.data, adjustments.data)} />
+          )}
           {hasAdjustments && <AdjustmentSection adjustments={adjustments} />}
           {hasLines && <SectionHeader title="Visits" detail="Latest first" />}
         </>
@@ -81,6 +90,29 @@ export function CarerHoursList({ staffId, period, renderLine }: CarerHoursListPr
       onRefresh={refreshTotals}
     />
   );
+}
+
+interface AggregatedSummaryProps extends Pick<CarerHoursListProps, 'staffId' | 'period'> {
+  latestLineId: string | undefined;
+  adjustmentCount: number;
+}
+
+function AggregatedSummary({
+  staffId,
+  period,
+  latestLineId,
+  adjustmentCount,
+}: AggregatedSummaryProps) {
+  const { database } = useSession();
+  const bars = useFetchedData({
+    // Aggregates are not live, so a new entry changes the key to fetch them again.
+    queryKey: [TOTALS_QUERY_KEY, 'chart', period, staffId, latestLineId, adjustmentCount],
+    queryFn: () => fetchChartTotals(database, period, staffId),
+    placeholderData: keepPreviousData,
+  });
+  if (!bars.data) return <QueryPlaceholder queries={[bars]} skeleton={<HoursSummarySkeleton />} />;
+
+  return <HoursSummaryCard bars={bars.data} />;
 }
 
 function AdjustmentSection({ adjustments }: { adjustments: PagedQueryState<TimesheetAdjustment> }) {

@@ -7,10 +7,10 @@ import { Row } from '@/src/design-system/layout';
 import { Text } from '@/src/design-system/Text';
 import { brandColors } from '@/src/design-system/themes';
 import { useTheme } from '@/src/design-system/useTheme';
+import type { PeriodTotals } from '@/src/domain/pay/chartTotals';
 import { formatHours } from '@/src/domain/pay/formatPay';
 import { formatPeriod, getDayCount } from '@/src/domain/pay/period';
 import { formatLocalDate } from '@/src/domain/time/zonedTime';
-import type { PeriodTotals } from '@/src/services/firestore/queries/payTotals';
 
 const PLOT_HEIGHT = 100;
 const MAX_BAR_WIDTH = 30;

@@ -3,9 +3,9 @@ import { brandColors } from '@/src/design-system/themes';
 import { sizes } from '@/src/design-system/tokens';
 import { useTheme } from '@/src/design-system/useTheme';
 import { formatMiles } from '@/src/domain/geo/formatDistance';
+import type { PeriodTotals } from '@/src/domain/pay/chartTotals';
 import { formatTotalHours } from '@/src/domain/pay/formatPay';
 import { hasWork, sumTotals } from '@/src/domain/pay/timesheetEntry';
-import type { PeriodTotals } from '@/src/services/firestore/queries/payTotals';
 
 import { Card } from '../shared/Card';
 import { ListSkeleton, Skeleton } from '../shared/Skeleton';
@@ -38,13 +38,19 @@ export function HoursSummaryCard({ bars }: { bars: readonly PeriodTotals[] }) {
   );
 }
 
+export function HoursSummarySkeleton() {
+  return (
+    <Card gap="sm">
+      <Skeleton width="70%" height={sizes.circle.medium} />
+      <Skeleton width="100%" height={HOURS_CHART_HEIGHT} />
+    </Card>
+  );
+}
+
 export function HoursSkeleton() {
   return (
     <Column gap="md">
-      <Card gap="sm">
-        <Skeleton width="70%" height={sizes.circle.medium} />
-        <Skeleton width="100%" height={HOURS_CHART_HEIGHT} />
-      </Card>
+      <HoursSummarySkeleton />
       <ListSkeleton />
     </Column>
   );

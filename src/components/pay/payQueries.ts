@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useSession } from '@/src/context/SessionContext';
+import type { PeriodTotals } from '@/src/domain/pay/chartTotals';
 import type { ExportKind } from '@/src/domain/pay/payExport';
 import type { Period } from '@/src/domain/pay/period';
 import type { Rate } from '@/src/domain/pay/rates';
@@ -14,7 +15,6 @@ import {
   fetchChartTotals,
   fetchPendingSummary,
   type PendingSummary,
-  type PeriodTotals,
 } from '@/src/services/firestore/queries/payTotals';
 
 /** The first element of the key of every query that aggregates timesheet entries. */
@@ -25,11 +25,11 @@ export function useRefreshTotals(): () => Promise<void> {
   return () => queryClient.invalidateQueries({ queryKey: [TOTALS_QUERY_KEY] });
 }
 
-export function useChartTotals(period: Period, staffId?: string): QueryState<PeriodTotals[]> {
+export function useChartTotals(period: Period): QueryState<PeriodTotals[]> {
   const { database } = useSession();
   return useFetchedData({
-    queryKey: [TOTALS_QUERY_KEY, 'chart', period, staffId],
-    queryFn: () => fetchChartTotals(database, period, staffId),
+    queryKey: [TOTALS_QUERY_KEY, 'chart', period],
+    queryFn: () => fetchChartTotals(database, period),
   });
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes, subHours } from 'date-fns';
+import { range } from 'es-toolkit';
 
 import { createAgency, writeEntities, type Agency } from '@/dev/fixtures/agency';
 import { buildChargeRate, buildLine, buildPayRate } from '@/dev/fixtures/payBuilders';
@@ -15,6 +16,7 @@ import { CHARGE_RATES, PAY_RATES } from '@/src/domain/pay/rates';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import type { Staff } from '@/src/domain/staff/staff';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
+import { CARER_LINES_PAGE_SIZE } from '@/src/services/firestore/queries/pay';
 
 import { launchAppAs } from '../../support/renderApp';
 import { enterText, pressButton, pressControl } from '../../support/userSteps';
@@ -57,6 +59,18 @@ describe('My hours', () => {
     await pressButton('Previous week');
 
     expect(await screen.findByText('No hours on these dates')).toBeOnTheScreen();
+  });
+
+  it('totals the visits beyond the first page', async () => {
+    const date = toLocalDate(new Date(), agency.organisation.timeZone);
+    const lines = range(CARER_LINES_PAGE_SIZE + 1).map(() =>
+      buildLine({ staffId: carer.id, date, workedMinutes: 1 }),
+    );
+    await writeEntities(agency.database.getCollection(TIMESHEET_LINES), lines);
+
+    await launchAppAs(carer, '/my-hours');
+
+    expect(await screen.findByText('2 h 31')).toBeOnTheScreen();
   });
 });
 

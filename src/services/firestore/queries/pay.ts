@@ -17,6 +17,9 @@ import type { Database } from '../database';
 
 const MAX_IN_PROGRESS_COUNT = 500;
 
+/** One page holds a week of 21 visits a day, so a week's totals need no aggregate query. */
+export const CARER_LINES_PAGE_SIZE = 150;
+
 /** Selects the entries in `period` whose fields have the given values. */
 export function buildEntriesQuery<Entry extends TimesheetEntry>(
   database: Database,

@@ -10,6 +10,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 
+import type { PeriodTotals } from '@/src/domain/pay/chartTotals';
 import { PENDING_ENTRY_FIELDS, type ExportKind } from '@/src/domain/pay/payExport';
 import { splitPeriodForChart, type Period } from '@/src/domain/pay/period';
 import { TIMESHEET_ADJUSTMENTS } from '@/src/domain/pay/timesheetAdjustment';
@@ -20,11 +21,6 @@ import type { LocalDate } from '@/src/domain/schema/fields';
 import { countDocuments } from '../countDocuments';
 import type { Database } from '../database';
 import { buildEntriesQuery, buildOpenReviewsQuery } from './pay';
-
-export interface PeriodTotals {
-  period: Period;
-  totals: Totals;
-}
 
 export interface InvoicingTotals {
   totals: Totals;
