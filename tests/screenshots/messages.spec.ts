@@ -59,8 +59,21 @@ test('a carer’s messages', async ({ openPhone }) => {
     });
   }, action);
   await captureWhenVisible(phone, 'Not sent', 'rejected');
+
+  await phone.goToRoute('/sync');
+  await pressButton(phone, 'Dismiss');
+  await captureWhenVisible(phone, 'Discard 1 unsent message?', 'rejected-dismiss');
+  await pressButton(phone, 'Go back');
+
+  await phone.goToRoute('/account');
+  await pressButton(phone, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await captureWhenVisible(phone, '1 update not sent yet', 'rejected-sign-out');
+  await pressButton(phone, 'Stay signed in');
+
+  await phone.goToRoute(`/conversations/${conversationId}`);
   await pressButton(phone, 'Send again');
-  await expect(page.getByText(/· Sent$/)).toBeVisible();
+  await expect(page.getByText(/· Sent$/).filter({ visible: true })).toBeVisible();
 
   await phone.goToRoute(`/conversations/${getManagementConversationId(staff.grace.id)}`);
   await captureWhenVisible(phone, 'You’re not in this conversation', 'not-a-participant');

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/src/components/shared/Button';
 import { useConfirm } from '@/src/components/shared/ConfirmDialog';
 import { useSession, useSessionManager } from '@/src/context/SessionContext';
-import { isUserUpdate } from '@/src/domain/sync/pendingAction';
+import { listLocalOnlyUpdates } from '@/src/domain/sync/localOnlyUpdates';
 import { useIsOnDuty } from '@/src/hooks/useDuty';
 import { useVisitInProgress } from '@/src/hooks/useVisitInProgress';
 
@@ -41,7 +41,7 @@ export function SignOutButton() {
     if (!isConfirmed) return;
 
     await sync.sendPendingActions();
-    if (sync.store.getState().pendingActions.some(isUserUpdate)) setIsUnsentSheetOpen(true);
+    if (listLocalOnlyUpdates(sync.store.getState()).length > 0) setIsUnsentSheetOpen(true);
     else await sessionManager.signOut();
   }
 

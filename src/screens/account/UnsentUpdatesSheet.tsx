@@ -5,15 +5,19 @@ import { ModalSheet } from '@/src/components/shared/ModalSheet';
 import { ActionListItem } from '@/src/components/sync/ActionListItem';
 import { useSessionManager } from '@/src/context/SessionContext';
 import { Text } from '@/src/design-system/Text';
+import { listLocalOnlyUpdates } from '@/src/domain/sync/localOnlyUpdates';
 import { formatCount } from '@/src/domain/text/format';
-import { useUnsentUpdates } from '@/src/hooks/useSyncState';
+import { useSyncState } from '@/src/hooks/useSyncState';
 
 const MAX_LISTED_UPDATES = 20;
 
 export function UnsentUpdatesSheet({ onClose }: { onClose: () => void }) {
   const sessionManager = useSessionManager();
   const confirm = useConfirm();
-  const updates = useUnsentUpdates();
+  const pendingActions = useSyncState((state) => state.pendingActions);
+  const rejectedActions = useSyncState((state) => state.rejectedActions);
+  const updates = listLocalOnlyUpdates({ pendingActions, rejectedActions });
+  const hasRejectedMessage = updates.some(({ reason }) => reason !== undefined);
   const updateCount = formatCount(updates.length, 'update');
 
   async function discardAndSignOut(): Promise<void> {
@@ -41,7 +45,11 @@ export function UnsentUpdatesSheet({ onClose }: { onClose: () => void }) {
   return (
     <ModalSheet
       title={`${updateCount} not sent yet`}
-      subtitle="Stay signed in until you have a connection, and nothing is lost."
+      subtitle={
+        hasRejectedMessage
+          ? 'Stay signed in, and nothing is lost. You can send a message again from its conversation.'
+          : 'Stay signed in until you have a connection, and nothing is lost.'
+      }
       onClose={onClose}
       footer={
         <>
@@ -51,8 +59,8 @@ export function UnsentUpdatesSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <ListCard>
-        {updates.slice(0, MAX_LISTED_UPDATES).map((action) => (
-          <ActionListItem key={action.id} action={action} />
+        {updates.slice(0, MAX_LISTED_UPDATES).map(({ action, reason }) => (
+          <ActionListItem key={action.id} action={action} reason={reason} />
         ))}
       </ListCard>
       {updates.length > MAX_LISTED_UPDATES && (

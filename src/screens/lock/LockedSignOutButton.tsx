@@ -5,7 +5,7 @@ import { useConfirm } from '@/src/components/shared/ConfirmDialog';
 import { InlineMessage } from '@/src/components/shared/InlineMessage';
 import { useAppLock } from '@/src/context/LockContext';
 import { useSession, useSessionManager } from '@/src/context/SessionContext';
-import { isUserUpdate } from '@/src/domain/sync/pendingAction';
+import { listLocalOnlyUpdates } from '@/src/domain/sync/localOnlyUpdates';
 import { formatCount } from '@/src/domain/text/format';
 import type { Session } from '@/src/services/session/session';
 
@@ -54,7 +54,7 @@ function findSignOutRefusal({ shift, sync }: Session): string | null {
   if (shift.refreshDuty() !== null) {
     return 'You are on shift, and signing out would stop sharing your location. Unlock to sign out.';
   }
-  const unsentCount = sync.store.getState().pendingActions.filter(isUserUpdate).length;
+  const unsentCount = listLocalOnlyUpdates(sync.store.getState()).length;
   if (unsentCount > 0) {
     return `${formatCount(unsentCount, 'update')} not sent yet. Try again with a connection, or unlock to sign out.`;
   }

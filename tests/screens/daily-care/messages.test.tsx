@@ -14,7 +14,7 @@ import {
 import { MESSAGES, READ_RECEIPTS, RECENT_MESSAGE_COUNT } from '@/src/domain/messages/message';
 
 import { launchAppAs, openPhone, restartApp } from '../../support/renderApp';
-import { enterText, pressButton } from '../../support/userSteps';
+import { confirmSignOut, enterText, expectText, pressButton } from '../../support/userSteps';
 
 async function createScenario() {
   const agency = await createAgency();
@@ -173,5 +173,32 @@ describe('Thread', () => {
     await launchAppAs(await agency.addStaff(), route);
 
     expect(await screen.findByText('You’re not in this conversation')).toBeOnTheScreen();
+  });
+});
+
+describe('a rejected message', () => {
+  async function launchWithRejectedMessage(route: string) {
+    const { carer, conversationId } = await createScenario();
+    const phone = await launchAppAs(carer, route);
+    await sendMessage(phone, conversationId, 'a'.repeat(2001));
+    await waitFor(() => expect(phone.getSyncState().rejectedActions).toHaveLength(1));
+  }
+
+  it('is dismissed from Sync only after a confirmation', async () => {
+    await launchWithRejectedMessage('/sync');
+
+    await pressButton('Dismiss');
+    await expectText('Discard 1 unsent message?');
+    await pressButton('Discard');
+
+    await expectText('Everything is sent');
+  });
+
+  it('is listed instead of signing out', async () => {
+    await launchWithRejectedMessage('/account');
+
+    await confirmSignOut();
+
+    await expectText('1 update not sent yet');
   });
 });
