@@ -1,10 +1,11 @@
-import { addHours } from 'date-fns';
+import { addHours, subMinutes } from 'date-fns';
 
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
+import { VISITS } from '@/src/domain/visits/visit';
 
 import { expect, test } from '../e2e/support/fixture';
-import { captureWhenVisible, LONG_NAME } from './support/steps';
+import { captureWhenVisible, LONG_NAME, pressButton } from './support/steps';
 
 test('a visit from Today to its end', async ({ openPhone }) => {
   const demo = await seedDemoCopy();
@@ -51,6 +52,37 @@ test('a visit from Today to its end', async ({ openPhone }) => {
   await page.getByText('Margaret Ellis').click();
   await expect(page.getByText('Left', { exact: true })).toBeVisible();
   await phone.capture('completed');
+});
+
+test('unsaved drafts', async ({ openPhone }) => {
+  const { agency, carer, visit } = await createVisitScenario({
+    status: 'in_progress',
+    scheduledStart: subMinutes(new Date(), 30),
+  });
+  const visitRef = agency.database.getCollection(VISITS).doc(visit.id);
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn(carer.email);
+  await phone.goToRoute(`/visits/${visit.id}`);
+
+  await pressButton(phone, 'Logs');
+  await page.getByLabel('Pain score').fill('8');
+  await page.getByRole('radio', { name: 'Temp' }).click();
+  await page.getByLabel('Temperature in °C').fill('37.2');
+  await pressButton(phone, 'Save log');
+  await captureWhenVisible(phone, 'Log saved. Not saved yet: pain.', 'next-unsaved-log');
+
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'End visit');
+  await page.getByLabel('Note for the next carer').fill('Hip is sore today, so we stayed indoors.');
+  await captureWhenVisible(phone, 'Open logs', 'end-sheet-unsaved-log');
+
+  await visitRef.update({ status: 'completed', departedAt: new Date() });
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureWhenVisible(phone, 'Save as a note', 'unsaved-end-note');
+
+  await visitRef.update({ carerId: agency.manager.id });
+  await captureWhenVisible(phone, 'This visit is not on your rota', 'unavailable-end-note');
 });
 
 test('a day without visits', async ({ openPhone }) => {

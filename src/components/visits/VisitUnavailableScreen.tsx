@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
 import { VISIT_CANCELLED_MESSAGE } from '@/src/domain/visits/visitStatus';
 import { useRecord } from '@/src/hooks/useRecords';
@@ -9,7 +10,7 @@ import { EmptyState } from '../shared/EmptyState';
 import { Screen } from '../shared/Screen';
 
 /** Explains why `useVisitWithClient` returned null. */
-export function VisitUnavailableScreen({ title }: { title: string }) {
+export function VisitUnavailableScreen({ title, children }: PropsWithChildren<{ title: string }>) {
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const visit = useRecord('visits', visitId);
   const hasSynced = useSyncState((state) => state.lastSyncedAt !== null);
@@ -18,6 +19,7 @@ export function VisitUnavailableScreen({ title }: { title: string }) {
 
   return (
     <Screen title={title}>
+      {children}
       {isLoading ? (
         <QueryPlaceholder queries={[]} />
       ) : (

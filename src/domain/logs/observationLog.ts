@@ -34,6 +34,11 @@ export function formatLogValue(type: LogType, value: number): string {
   return `${digits}${decimals} ${LOG_UNITS[type]}`;
 }
 
+/** "Not saved yet: pain, fluids." */
+export function describeUnsavedLogs(types: readonly LogType[]): string {
+  return `Not saved yet: ${types.map((type) => LOG_TYPE_LABELS[type].toLowerCase()).join(', ')}.`;
+}
+
 /** The fields of a log that its author chooses. */
 export const logContentSchema = z.object({
   clientId: idSchema,

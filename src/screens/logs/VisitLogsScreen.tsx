@@ -11,6 +11,7 @@ import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailable
 import { describeHealthConcern } from '@/src/domain/logs/healthConcern';
 import { getReadings, toLogEntries } from '@/src/domain/logs/logEntries';
 import { canRecordLogs } from '@/src/domain/logs/logInput';
+import { describeUnsavedLogs } from '@/src/domain/logs/observationLog';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
 import { useNow } from '@/src/hooks/useNow';
 import { useRecords } from '@/src/hooks/useRecords';
@@ -62,12 +63,17 @@ function VisitLogs({ visit, client }: VisitWithClient) {
 
     form.clearFields();
     Keyboard.dismiss();
+    const unsavedTypes = form.getUnsavedTypes();
+    const [nextType] = unsavedTypes;
+    if (nextType) form.selectType(nextType);
+
+    const message = nextType ? `Log saved. ${describeUnsavedLogs(unsavedTypes)}` : 'Log saved';
     const readings = getReadings(toLogEntries(earlierLogs));
     const concern =
       input.value !== null &&
       describeHealthConcern(type, { value: input.value, recordedAt: action.createdAt }, readings);
     if (concern) void offerAlert(concern, input.text);
-    else showSnackbar({ message: 'Log saved' });
+    else showSnackbar({ message });
   }
 
   return (

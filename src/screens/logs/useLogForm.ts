@@ -9,8 +9,9 @@ import {
   type LogFields,
   type LogInput,
 } from '@/src/domain/logs/logInput';
-import { logTypeSchema, type LogType } from '@/src/domain/logs/observationLog';
+import type { LogType } from '@/src/domain/logs/observationLog';
 import { useJsonDraft } from '@/src/hooks/useJsonDraft';
+import { getLogDraftName, getUnsavedLogTypes } from '@/src/services/storage/visitDrafts';
 
 import { DEFAULT_LOG_TYPE } from './LogTypeControl';
 
@@ -31,19 +32,16 @@ export interface LogForm {
   /** Returns the parsed fields, or null after showing their errors. */
   validateFields: () => LogInput | null;
   clearFields: () => void;
-}
-
-function getDraftName(visitId: string, type: LogType): string {
-  return `visits/${visitId}/logs/${type}`;
+  getUnsavedTypes: () => LogType[];
 }
 
 /** The state of the log form. Each type has its own draft, and the form opens on an unsaved one. */
 export function useLogForm(visitId: string): LogForm {
   const { drafts } = useSession();
-  const hasDraft = (logType: LogType) => drafts.getDraft(getDraftName(visitId, logType)) !== '';
-  const [type, setType] = useState(() => logTypeSchema.options.find(hasDraft) ?? DEFAULT_LOG_TYPE);
+  const getUnsavedTypes = () => getUnsavedLogTypes(drafts, visitId);
+  const [type, setType] = useState(() => getUnsavedTypes()[0] ?? DEFAULT_LOG_TYPE);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [draft, setDraft] = useJsonDraft(getDraftName(visitId, type), logFieldsSchema);
+  const [draft, setDraft] = useJsonDraft(getLogDraftName(visitId, type), logFieldsSchema);
 
   const fields = draft ?? EMPTY_FIELDS;
   const result = LOG_INPUT_SCHEMAS[type].safeParse(fields);
@@ -78,5 +76,6 @@ export function useLogForm(visitId: string): LogForm {
       return result.data ?? null;
     },
     clearFields: () => setDraft(null),
+    getUnsavedTypes,
   };
 }

@@ -17,6 +17,7 @@ import { ClientSummaryCard } from './ClientSummaryCard';
 import { HandoverNotes } from './HandoverNotes';
 import { StartVisitFooter } from './StartVisitFooter';
 import { TaskList } from './TaskList';
+import { UnsavedEndNote } from './UnsavedEndNote';
 import { VisitLinks } from './VisitLinks';
 
 /** A visit before it starts or after it ends. */
@@ -41,6 +42,7 @@ export function VisitOverview({ visit, client }: VisitWithClient) {
     >
       {!isStatusInHeader && status !== 'scheduled' && <Row>{statusChip}</Row>}
       <AttendanceCard visit={visit} />
+      <UnsavedEndNote key={visit.id} visitId={visit.id} />
       <ClientSummaryCard visit={visit} client={client} />
       <VisitLinks visit={visit} />
       <HandoverNotes clientId={client.id} />
