@@ -4,7 +4,7 @@ const ALGORITHM = 'AES-GCM';
 const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 
-function encodeBase64(bytes: Iterable<number>): string {
+function encodeBase64(bytes: Uint8Array): string {
   let binary = '';
   for (const byte of bytes) binary += String.fromCharCode(byte);
   return btoa(binary);
@@ -29,7 +29,8 @@ async function createCipher(base64Key: string): Promise<Cipher> {
         key,
         new TextEncoder().encode(plaintext),
       );
-      return encodeBase64([...nonce, ...new Uint8Array(encrypted)]);
+      // NONCE_BYTES is a multiple of three, so the first part has no padding.
+      return encodeBase64(nonce) + encodeBase64(new Uint8Array(encrypted));
     },
     async decrypt(ciphertext) {
       const bytes = decodeBase64(ciphertext);

@@ -12,7 +12,19 @@ import {
   toTaskResult,
 } from './actionDocuments';
 import type { PendingAction, VisitAction } from './pendingAction';
-import type { Records } from './records';
+import type { Records, TableName } from './records';
+
+const AFFECTED_TABLES: Record<PendingAction['kind'], TableName> = {
+  startVisit: 'visits',
+  markTask: 'visits',
+  endVisit: 'visits',
+  recordLog: 'observationLogs',
+  raiseAlert: 'alerts',
+  saveAvailability: 'availability',
+  deleteAvailability: 'availability',
+  sendMessage: 'messages',
+  markConversationRead: 'conversations',
+};
 
 /**
  * Returns `records` as they will be once the server accepts `actions`. An action that `records`
@@ -21,16 +33,11 @@ import type { Records } from './records';
 export function applyPendingActions(records: Records, actions: readonly PendingAction[]): Records {
   if (actions.length === 0) return records;
 
-  // Tables are copied once, not once per action, so the cost is linear in the queue length.
-  const result: Records = {
-    ...records,
-    alerts: { ...records.alerts },
-    availability: { ...records.availability },
-    conversations: { ...records.conversations },
-    messages: { ...records.messages },
-    observationLogs: { ...records.observationLogs },
-    visits: { ...records.visits },
-  };
+  // Only the affected tables are copied, and each only once, however long the queue is.
+  const result = { ...records };
+  for (const tableName of new Set(actions.map(({ kind }) => AFFECTED_TABLES[kind]))) {
+    Object.assign(result, { [tableName]: { ...records[tableName] } });
+  }
   for (const action of actions) applyActionInPlace(result, action);
   return result;
 }

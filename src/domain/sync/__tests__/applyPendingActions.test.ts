@@ -58,6 +58,14 @@ describe('applyPendingActions', () => {
     expect(applyToVisit(visit, [mark, mark])?.revision).toBe(3);
   });
 
+  it('keeps the identity of a table that no action affects', () => {
+    const records = createEmptyRecords();
+
+    const result = applyPendingActions(records, [buildStart(buildVisit())]);
+
+    expect(result.observationLogs).toBe(records.observationLogs);
+  });
+
   it('does not modify its input', () => {
     const visit = buildVisit();
     const records = { ...createEmptyRecords(), visits: { [visit.id]: visit } };
