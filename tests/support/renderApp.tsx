@@ -1,7 +1,6 @@
 import { afterEach } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
 import { createPhone, type Phone } from '@/dev/fixtures/phone';
@@ -9,6 +8,7 @@ import { AppProviders } from '@/src/AppProviders';
 import { DrawnMap } from '@/src/components/map/DrawnMap';
 import type { Staff } from '@/src/domain/staff/staff';
 
+import { createRouteContext } from './routeContext';
 import { TestDateTimePicker } from './TestDateTimePicker';
 
 export const COMPONENTS = {
@@ -42,7 +42,7 @@ export async function renderApp(phone: Phone, route = '/'): Promise<void> {
       services={{ ...services, components: COMPONENTS }}
       sessionManager={sessionManager}
     >
-      <ExpoRoot context={getMockContext('./app')} location={route} />
+      <ExpoRoot context={createRouteContext()} location={route} />
     </AppProviders>,
   );
 }

@@ -16,6 +16,7 @@ import { EXPORT_COLLECTIONS } from '@/src/domain/pay/payExport';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { openPhone, renderApp } from '../../support/renderApp';
+import { getPathname } from '../../support/routeContext';
 import { fillRoutePattern, listRoutePatterns } from '../../support/routes';
 
 const FAILURE_TEXT = /stopped working|couldn’t load|doesn’t lead anywhere|no longer exists/;
@@ -84,6 +85,7 @@ describe.each([
     await screen.findAllByRole('button');
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
     expect(screen.queryByText(FAILURE_TEXT)).not.toBeOnTheScreen();
+    expect(getPathname()).toBe(path);
   });
 });
 
