@@ -66,7 +66,7 @@ function createProject({ watchPlugins, passWithNoTests, ...preset }, directoryPa
 module.exports = {
   projects: [
     createProject(iosPreset, '*'),
-    // Screens have no platform branches, so Android repeats only every route and the visit and SOS flows.
+    // Screens have no platform branches, so Android repeats only every route and the main care flows.
     createProject(androidPreset, 'both-platforms'),
   ],
   maxWorkers: 2,

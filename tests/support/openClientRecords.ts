@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns';
 
 import { createVisitScenario, type VisitScenario } from '@/dev/fixtures/visitScenario';
 import { offsetCoordinates } from '@/src/domain/geo/coordinates';
@@ -13,6 +14,15 @@ export async function openAsCarer(path: string, scenario?: VisitScenario) {
   phone.device.location.setPosition(offsetCoordinates(scenario.client, -495, -495));
   await screen.findAllByText(scenario.client.name);
   return { ...scenario, phone, route };
+}
+
+export async function openVisitInProgress() {
+  const scenario = await createVisitScenario({
+    status: 'in_progress',
+    scheduledStart: subMinutes(new Date(), 20),
+  });
+  const phone = await launchAppAs(scenario.carer, `/visits/${scenario.visit.id}`);
+  return { ...scenario, phone };
 }
 
 /** Opens `path` under the client of `scenario` or of a new one. */

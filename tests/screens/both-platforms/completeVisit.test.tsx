@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addHours, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns';
 
 import { createAgency, getMiddayTimeZone } from '@/dev/fixtures/agency';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
@@ -8,19 +8,11 @@ import { offsetCoordinates } from '@/src/domain/geo/coordinates';
 import { TIMESHEET_LINES } from '@/src/domain/pay/timesheetLine';
 import { toInstant, toLocalDate } from '@/src/domain/time/zonedTime';
 
+import { openVisitInProgress } from '../../support/openClientRecords';
 import { launchAppAs, openPhone, renderApp } from '../../support/renderApp';
 import { enterText, pressButton, pressControl } from '../../support/userSteps';
 
 const NOTE_LABEL = 'Note for the next carer (optional)';
-
-async function openVisitInProgress() {
-  const scenario = await createVisitScenario({
-    status: 'in_progress',
-    scheduledStart: subMinutes(new Date(), 20),
-  });
-  const phone = await launchAppAs(scenario.carer, `/visits/${scenario.visit.id}`);
-  return { ...scenario, phone };
-}
 
 /** Presses the sheet's button. The footer's has the same name, and is hidden while the sheet is open. */
 async function confirmEnd(): Promise<void> {

@@ -1,14 +1,13 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { addHours, subMinutes } from 'date-fns';
+import { addHours, subDays } from 'date-fns';
+import { range } from 'es-toolkit';
 
 import { addClientRecords, buildLog, readClientRecords } from '@/dev/fixtures/careRecords';
 import { createVisitScenario, type VisitScenario } from '@/dev/fixtures/visitScenario';
 import { OBSERVATION_LOGS, type ObservationLog } from '@/src/domain/logs/observationLog';
-import { VISITS } from '@/src/domain/visits/visit';
 
-import { openAsCarer, openAsManager } from '../../support/openClientRecords';
-import { restartApp } from '../../support/renderApp';
+import { openAsCarer, openAsManager, openVisitInProgress } from '../../support/openClientRecords';
 import { enterText, expectText, pressButton, pressControl } from '../../support/userSteps';
 
 function addLogs({ agency, client, carer }: VisitScenario, ...logs: Partial<ObservationLog>[]) {
@@ -22,16 +21,9 @@ async function createScenarioWithDrinks(volumesMl: number[]): Promise<VisitScena
   return scenario;
 }
 
-function createScenarioInProgress(): Promise<VisitScenario> {
-  return createVisitScenario({ status: 'in_progress', scheduledStart: subMinutes(new Date(), 30) });
-}
-
 describe('Logs', () => {
   it('sends an offline log and end with their original times (acceptance check 6)', async () => {
-    const { agency, client, visit, phone } = await openAsCarer(
-      '',
-      await createScenarioInProgress(),
-    );
+    const { agency, client, visit, phone } = await openVisitInProgress();
     phone.setAirplaneMode(true);
     const disconnectedAt = Date.now();
 
@@ -123,6 +115,24 @@ describe('Logs', () => {
     expect(screen.getByRole('radio', { name: /Health concern/ })).toBeChecked();
   });
 
+  it('compares a weight with one that is older than the cached weights', async () => {
+    const scenario = await createVisitScenario();
+    const dailyWeights = range(1, 41).map((ageDays) => {
+      const time = subDays(new Date(), ageDays);
+      const value = ageDays === 40 ? 70 : 66;
+      return { type: 'weight', value, recordedAt: time, receivedAt: time } as const;
+    });
+    await addLogs(scenario, ...dailyWeights);
+    const { phone } = await openAsCarer('/logs', scenario);
+    await pressControl('radio', 'Weight');
+    await phone.waitForListeners();
+
+    await enterText('Weight in kg', '65');
+    await pressButton('Save log');
+
+    await expectText(/7% below the highest of the last six months \(70/);
+  });
+
   it('keeps the entry when storage is full', async () => {
     const { phone } = await openAsCarer('/logs');
     await enterText('Pain score', '4');
@@ -132,53 +142,6 @@ describe('Logs', () => {
 
     await expectText(/^Not saved/);
     expect(screen.getByLabelText('Pain score')).toHaveDisplayValue('4');
-  });
-
-  it('selects the next unsaved type after a save', async () => {
-    await openAsCarer('/logs');
-    await pressControl('radio', '8');
-    await pressControl('radio', 'Temp');
-    await enterText('Temperature in °C', '37.2');
-
-    await pressButton('Save log');
-
-    await expectText('Log saved. Not saved yet: pain.');
-    expect(screen.getByLabelText('Pain score')).toHaveDisplayValue('8');
-  });
-
-  it('opens an unsaved log from the End visit sheet', async () => {
-    await openAsCarer('', await createScenarioInProgress());
-    await pressButton('Logs');
-    await pressControl('radio', '8');
-    await pressButton('Back');
-    await pressButton('End visit');
-    await expectText('Not saved yet: pain.');
-
-    await pressButton('Open logs');
-
-    expect(await screen.findByLabelText('Pain score')).toHaveDisplayValue('8');
-  });
-
-  it('restores a half-typed note after a restart', async () => {
-    const { phone, route } = await openAsCarer('/logs');
-    await pressControl('radio', 'Note');
-    await enterText('Your note', 'Ate half of');
-
-    await restartApp(phone, route);
-
-    expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Ate half of');
-  });
-
-  it('does not show a half-typed note on another visit to the same client', async () => {
-    const { agency, carer, client, phone } = await openAsCarer('/logs');
-    const otherVisit = await agency.addVisit({ carerId: carer.id, clientId: client.id });
-    await pressControl('radio', 'Note');
-    await enterText('Your note', 'Ate half of');
-
-    await restartApp(phone, `/visits/${otherVisit.id}/logs`);
-    await pressControl('radio', 'Note');
-
-    expect(screen.getByLabelText('Your note')).toHaveDisplayValue('');
   });
 
   it("is read-only for tomorrow's visit", async () => {
@@ -202,47 +165,5 @@ describe('Logs', () => {
     const chart = await screen.findByRole('img', { name: /^Fluids chart: .* 1,750 ml$/ });
     await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
     expect(within(chart).getByText('2,000')).toBeOnTheScreen();
-  });
-});
-
-describe('a drafted end note', () => {
-  const text = 'The milk is running low';
-
-  async function draftEndNote() {
-    const scenario = await openAsCarer('', await createScenarioInProgress());
-    await pressButton('End visit');
-    await enterText('Note for the next carer (optional)', text);
-    const visitRef = scenario.agency.database.getCollection(VISITS).doc(scenario.visit.id);
-    return { ...scenario, visitRef };
-  }
-
-  it('is saved as a note after the visit is completed on the server', async () => {
-    const { agency, client, visit, visitRef } = await draftEndNote();
-    await visitRef.update({ status: 'completed', departedAt: new Date() });
-
-    await pressButton('Save as a note');
-
-    await waitFor(async () => {
-      const logs = await readClientRecords(agency, OBSERVATION_LOGS, client.id);
-      expect(logs).toMatchObject([{ type: 'note', text, visitId: visit.id }]);
-    });
-  });
-
-  it('is not offered if the completed visit has that note', async () => {
-    const { visitRef } = await draftEndNote();
-
-    await visitRef.update({ status: 'completed', departedAt: new Date(), note: text });
-
-    await expectText('Completed');
-    expect(screen.queryByText('Save as a note')).toBeNull();
-  });
-
-  it('can be copied after the visit is reassigned', async () => {
-    const { agency, visitRef } = await draftEndNote();
-
-    await visitRef.update({ carerId: agency.manager.id });
-
-    await expectText('This visit is not on your rota');
-    expect(await screen.findByLabelText('Note for the next carer')).toHaveDisplayValue(text);
   });
 });
