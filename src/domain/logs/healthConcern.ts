@@ -31,8 +31,13 @@ export function describeHealthConcern(
   return level && `${LOG_TYPE_LABELS[type]} is ${level} at ${formatLogValue(type, reading.value)}.`;
 }
 
+/** Returns the earliest time of a weight that one recorded at `recordedAt` is compared with. */
+export function getWeightLossPeriodStart(recordedAt: Date): Date {
+  return subMonths(recordedAt, WEIGHT_LOSS_MONTHS);
+}
+
 function describeWeightLoss(reading: Reading, history: readonly Reading[]): string | null {
-  const periodStart = subMonths(reading.recordedAt, WEIGHT_LOSS_MONTHS);
+  const periodStart = getWeightLossPeriodStart(reading.recordedAt);
   const recentReadings = history.filter(({ recordedAt }) => recordedAt >= periodStart);
   const highest = maxBy(recentReadings, ({ value }) => value);
   if (!highest) return null;

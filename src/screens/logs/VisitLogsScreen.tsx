@@ -14,12 +14,12 @@ import { canRecordLogs } from '@/src/domain/logs/logInput';
 import { describeUnsavedLogs } from '@/src/domain/logs/observationLog';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
 import { useNow } from '@/src/hooks/useNow';
-import { useRecords } from '@/src/hooks/useRecords';
 import { useVisitWithClient, type VisitWithClient } from '@/src/hooks/useVisitWithClient';
 
 import { LogFormCard } from './LogFormCard';
 import { LogHistory } from './LogHistory';
 import { LogTypeControl } from './LogTypeControl';
+import { useEarlierLogs } from './useEarlierLogs';
 import { useLogForm } from './useLogForm';
 
 export function VisitLogsScreen() {
@@ -36,10 +36,7 @@ function VisitLogs({ visit, client }: VisitWithClient) {
   const canRecord = canRecordLogs(visit, useNow(60_000));
   const form = useLogForm(visit.id);
   const { type } = form;
-  const earlierLogs = useRecords(
-    'observationLogs',
-    (log) => log.clientId === client.id && log.type === type,
-  );
+  const earlierLogs = useEarlierLogs(client.id, type);
   const [alertDescription, setAlertDescription] = useState<string | null>(null);
 
   async function offerAlert(concern: string, comment: string | null): Promise<void> {
