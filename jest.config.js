@@ -2,12 +2,13 @@ const { escapeRegExp } = require('es-toolkit');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-/** Prefixes of the packages that need Expo's Babel preset. */
+/** Prefixes of the packages that need Expo's Babel preset or its asset transformer. */
 const BABEL_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',
   'expo',
   '@expo',
+  '@fortawesome',
   'standard-navigation',
 ];
 

@@ -1,10 +1,9 @@
-import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
-
+import { IconSet } from './fonts';
 import { useForegroundColor, type ForegroundProps } from './foregroundColor';
+import type { ICON_GLYPHS } from './iconGlyphs';
 import { sizes, type IconSize } from './tokens';
 
-/** The name of a Font Awesome 6 Free solid icon. The library exports no union of the names. */
-export type IconName = string;
+export type IconName = keyof typeof ICON_GLYPHS;
 
 interface IconProps extends ForegroundProps {
   name: IconName;
@@ -14,5 +13,5 @@ interface IconProps extends ForegroundProps {
 /** A decorative glyph, hidden from screen readers. The enclosing control carries the label. */
 export function Icon({ name, size = 'medium', color, tone }: IconProps) {
   const iconColor = useForegroundColor({ color, tone });
-  return <FontAwesome6 solid aria-hidden name={name} size={sizes.icon[size]} color={iconColor} />;
+  return <IconSet aria-hidden name={name} size={sizes.icon[size]} color={iconColor} />;
 }

@@ -13,7 +13,7 @@ export function TabsLayout() {
   const unreadMessageCount = useUnreadMessageCount();
   const openAlertCount = useAlertCount('open');
 
-  const messagesTab = {
+  const messagesTab: TabDefinition = {
     name: 'messages',
     label: 'Messages',
     icon: 'comment',
