@@ -8,6 +8,8 @@ import { radius, spacing } from '@/src/design-system/tokens';
 import { useTheme } from '@/src/design-system/useTheme';
 
 import { Button, type LabeledAction } from './Button';
+import { IconCircle } from './IconCircle';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,13 +23,18 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone = 'info', action }: EmptyStateProps) {
   const styles = useStyles();
   const { tones } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.container}>
-      <View style={styles.ring}>
-        <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
-          <Icon name={icon} size="huge" tone={tone} />
+      {isNarrow ? (
+        <IconCircle icon={icon} tone={tone} size="huge" />
+      ) : (
+        <View style={styles.ring}>
+          <View style={[styles.circle, { backgroundColor: tones[tone].tint }]}>
+            <Icon name={icon} size="huge" tone={tone} />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
