@@ -62,6 +62,7 @@ test('a carer records logs', async ({ openPhone }) => {
   await captureWhenVisible(phone, 'Left hip', 'log-pain');
   await phone.page.getByLabel('Pain score').fill('12');
   await captureWhenVisible(phone, 'Pain must be', 'log-range-error');
+  await phone.page.getByLabel('Pain score').clear();
   await chooseOption(phone, 'Weight');
   await captureWhenVisible(phone, 'Entered in error', 'log-weight');
   await chooseOption(phone, 'Fluids');

@@ -140,6 +140,10 @@ test('an SOS with no signal', async ({ openPhone }) => {
   await pressButton(phone, 'Back');
   await captureWhenVisible(phone, 'your SOS hasn’t arrived yet', 'visit-with-sos');
 
+  await pressButton(phone, 'Map');
+  await captureWhenVisible(phone, 'Offline – estimates unavailable', 'map-with-sos');
+  await pressButton(phone, 'Back');
+
   await pressButton(phone, 'Back');
   await phone.capture('today-with-sos');
 
