@@ -119,4 +119,19 @@ describe('a second carer for a series', () => {
 
     await expect(request).rejects.toMatchObject({ details: { field: 'carerId' } });
   });
+
+  it('allows a series edit from a day when its regular carer covers the paired visit', async () => {
+    const { series, readOccurrence } = await addSeries();
+    const { id } = await addSecondCarer(await readOccurrence(1), secondCarerId, 'following');
+    await updateVisit(await readOccurrence(1), { carerId: null });
+    await updateVisit(await agency.readVisit(id), { carerId: series.carerId });
+
+    await updateVisit(await readOccurrence(1), {
+      carerId: series.carerId,
+      tasks: [],
+      recurrence: series,
+    });
+
+    expect(await readOccurrence(1)).toMatchObject({ carerId: null, tasks: [] });
+  });
 });

@@ -43,7 +43,6 @@ export const updateVisit = createManagerCallable(UPDATE_VISIT, (plan, context) =
     }
     const client = await readActiveClient(transaction, context, visit.clientId);
     if (plan.carerId) await readActiveCarer(transaction, context, plan.carerId);
-    assertDistinctCarers(plan.carerId, visit.pairedCarerId);
 
     const update = { visit, client, plan };
     const output = plan.recurrence
@@ -68,6 +67,7 @@ async function writeSingleVisit(
   const schedule = getPlannedSchedule(plan.date, plan, context.organisation.timeZone);
   assertEndsInFuture(schedule, context.now);
   assertNotPaused(client, plan.date);
+  assertDistinctCarers(plan.carerId, visit.pairedCarerId);
 
   const fields = {
     ...getMovedFields(visit, schedule),
@@ -100,6 +100,8 @@ async function writeFollowingVisits(
   );
   const pairedSeries = await readPairedSeries(transaction, context, series, seriesDate);
   if (pairedSeries) assertDistinctCarers(plan.carerId, pairedSeries.carerId);
+  // If the regular carer covers the paired visit, `reconcileVisits` leaves this one with no carer.
+  if (plan.carerId !== series.carerId) assertDistinctCarers(plan.carerId, visit.pairedCarerId);
 
   const { carerId, startTime, endTime, tasks } = plan;
   const nextSeries = {

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { formatSeriesEditResult } from '@/src/domain/rota/formatSeries';
 import { isActivePartner } from '@/src/domain/rota/pairVisits';
 import { CANCEL_VISIT, cancellationSchema } from '@/src/domain/rota/rotaCallables';
-import { formatLongDay, formatShortDay, formatTimeRange } from '@/src/domain/time/format';
+import { formatLongDay, formatTimeRange } from '@/src/domain/time/format';
 import { toLocalDate } from '@/src/domain/time/zonedTime';
 import { VISITS, type Visit } from '@/src/domain/visits/visit';
 import { useCallable } from '@/src/hooks/useCallable';
@@ -75,7 +75,7 @@ export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose: ()
         <EditScopeInput
           value={scope}
           onChange={(value) => setValue('scope', value)}
-          followingHint={`From ${formatShortDay(visit.seriesDate)}, except other visits changed separately.`}
+          seriesDate={visit.seriesDate}
         />
       )}
       <ChoiceChips

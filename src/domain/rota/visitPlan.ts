@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { omit } from 'es-toolkit/object/omit';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -6,7 +7,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { LocalTime } from '../schema/fields';
 import { NEW_RECORD_REVISION } from '../schema/revision';
 import { toInstant, toLocalDate, toLocalTime, toTimeRange } from '../time/zonedTime';
-import { getRoundedMinutes, type Visit } from '../visits/visit';
+import { getRoundedMinutes, type Task, type Visit } from '../visits/visit';
 import type { EditScope, VisitPlan } from './rotaCallables';
 import { recurrenceSchema, type VisitSeries } from './visitSeries';
 
@@ -17,6 +18,12 @@ const REFERENCE_DATE = '2000-01-01';
 export interface VisitWithSeries {
   visit: Visit;
   series: VisitSeries | null;
+}
+
+interface PlanEdits {
+  initialPlan: VisitPlan;
+  /** `initialPlan` as the user has edited it. */
+  plan: VisitPlan;
 }
 
 /** Returns the form values that edit `visit`, or its series from that visit onwards. */
@@ -43,15 +50,24 @@ export function toVisitPlan(
   };
 }
 
-/** Returns the carer, times and tasks of `plan` where they differ from those of `initialPlan`. */
-export function getEditedFields(plan: VisitPlan, initialPlan: VisitPlan): Partial<VisitPlan> {
-  const { carerId, startTime, endTime, tasks } = plan;
-  const hasEditedTimes = startTime !== initialPlan.startTime || endTime !== initialPlan.endTime;
-  return {
-    ...(carerId !== initialPlan.carerId && { carerId }),
-    ...(hasEditedTimes && { startTime, endTime }),
-    ...(!isEqual(tasks, initialPlan.tasks) && { tasks }),
-  };
+/** Applies the user's changes of carer, start, length and tasks to `basePlan`. */
+export function applyPlanEdits(basePlan: VisitPlan, { plan, initialPlan }: PlanEdits): VisitPlan {
+  const { carerId } = plan.carerId === initialPlan.carerId ? basePlan : plan;
+  const { startTime } = plan.startTime === initialPlan.startTime ? basePlan : plan;
+  const hasInitialLength = plan.endTime === getShiftedEndTime(initialPlan, plan.startTime);
+  const endTime = getShiftedEndTime(hasInitialLength ? basePlan : plan, startTime);
+  const tasks = applyTaskEdits(basePlan.tasks, { plan, initialPlan });
+  return { ...basePlan, carerId, startTime, endTime, tasks };
+}
+
+function applyTaskEdits(baseTasks: Task[], { plan, initialPlan }: PlanEdits): Task[] {
+  if (isEqual(plan.tasks, initialPlan.tasks)) return baseTasks;
+
+  const keptTasks = plan.tasks.flatMap((task) => {
+    const isUnedited = initialPlan.tasks.some((initialTask) => isEqual(initialTask, task));
+    return isUnedited ? baseTasks.filter(({ id }) => id === task.id) : [task];
+  });
+  return [...keptTasks, ...differenceBy(baseTasks, initialPlan.tasks, ({ id }) => id)];
 }
 
 /**

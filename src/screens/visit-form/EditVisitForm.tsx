@@ -10,7 +10,7 @@ import { Screen } from '@/src/components/shared/Screen';
 import { formatSeriesEditResult } from '@/src/domain/rota/formatSeries';
 import { UPDATE_VISIT, type EditScope, type VisitPlan } from '@/src/domain/rota/rotaCallables';
 import {
-  getEditedFields,
+  applyPlanEdits,
   getFormRevisions,
   toVisitPlan,
   type VisitWithSeries,
@@ -54,11 +54,11 @@ export function EditVisitForm({ visit, series }: VisitWithSeries) {
 
   function changeScope(nextScope: EditScope): void {
     if (nextScope === scope) return;
-    const editedFields = getEditedFields(form.getValues(), getInitialPlan(scope));
+    const edits = { plan: form.getValues(), initialPlan: getInitialPlan(scope) };
     const defaultValues = getInitialPlan(nextScope);
-    // The first reset replaces the default values, so that only `editedFields` make the form dirty.
+    // The first reset replaces the default values, so that only `edits` make the form dirty.
     form.reset(defaultValues);
-    form.reset({ ...defaultValues, ...editedFields }, { keepDefaultValues: true });
+    form.reset(applyPlanEdits(defaultValues, edits), { keepDefaultValues: true });
   }
 
   return (
@@ -68,13 +68,7 @@ export function EditVisitForm({ visit, series }: VisitWithSeries) {
       footer={<SubmitButton label="Save changes" failure={failure} onPress={submitForm} />}
     >
       <ClientPlanningWarnings clientId={visit.clientId} />
-      {series && (
-        <EditScopeInput
-          value={scope}
-          onChange={changeScope}
-          followingHint={`From ${formatShortDay(seriesDate)}, except other visits changed separately.`}
-        />
-      )}
+      {series && <EditScopeInput value={scope} onChange={changeScope} seriesDate={seriesDate} />}
       {scope === 'following' && visit.isEditedIndividually && (
         <InlineMessage
           tone="warning"

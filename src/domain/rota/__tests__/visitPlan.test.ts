@@ -3,8 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { buildVisit } from '@/dev/fixtures/builders';
 import { buildSeriesDetails } from '@/dev/fixtures/rotaBuilders';
 
+import type { VisitPlan } from '../rotaCallables';
 import { toNewSeries } from '../seriesVisits';
-import { getEditedFields, getFormRevisions, getShiftedEndTime, toVisitPlan } from '../visitPlan';
+import { applyPlanEdits, getFormRevisions, getShiftedEndTime, toVisitPlan } from '../visitPlan';
 
 it.each([
   ['defaults to 30 minutes', '', '', '09:00', '09:30'],
@@ -45,19 +46,40 @@ describe('toVisitPlan', () => {
   });
 });
 
-describe('getEditedFields', () => {
-  const initialPlan = toVisitPlan({ visit: buildVisit(), series: null }, 'visit', 'Europe/London');
+describe('applyPlanEdits', () => {
+  const wash = { id: 'wash', title: 'Help with a wash' };
+  const lunch = { id: 'lunch', title: 'Make lunch' };
+  const bins = { id: 'bins', title: 'Put the bins out' };
+  const walk = { id: 'walk', title: 'Go for a walk' };
+  const basePlan: VisitPlan = {
+    ...toVisitPlan({ visit: buildVisit(), series: null }, 'visit', 'Europe/London'),
+    startTime: '10:00',
+    endTime: '10:30',
+    tasks: [lunch, wash],
+  };
+  const initialPlan = {
+    ...basePlan,
+    carerId: 'bob',
+    startTime: '14:00',
+    endTime: '14:45',
+    tasks: [wash, bins],
+  };
 
-  it('returns only the fields that differ', () => {
-    expect(getEditedFields({ ...initialPlan, tasks: [] }, initialPlan)).toEqual({ tasks: [] });
-  });
+  it.each<[string, Partial<VisitPlan>, Partial<VisitPlan>]>([
+    ['nothing from an unedited plan', {}, {}],
+    ['a new carer', { carerId: 'cat' }, { carerId: 'cat' }],
+    [
+      'a new start',
+      { startTime: '09:00', endTime: '09:45' },
+      { startTime: '09:00', endTime: '09:30' },
+    ],
+    ['a new length', { endTime: '15:00' }, { endTime: '11:00' }],
+    ['an added task', { tasks: [wash, bins, walk] }, { tasks: [wash, walk, lunch] }],
+    ['a removed task', { tasks: [bins] }, { tasks: [lunch] }],
+  ])('applies %s', (_description, edits, expectedChanges) => {
+    const result = applyPlanEdits(basePlan, { initialPlan, plan: { ...initialPlan, ...edits } });
 
-  it('returns both times if either differs', () => {
-    const plan = { ...initialPlan, startTime: '10:00', endTime: '10:45' };
-
-    const fields = getEditedFields({ ...plan, endTime: '11:00' }, plan);
-
-    expect(fields).toEqual({ startTime: '10:00', endTime: '11:00' });
+    expect(result).toEqual({ ...basePlan, ...expectedChanges });
   });
 });
 
