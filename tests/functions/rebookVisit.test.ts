@@ -122,6 +122,14 @@ describe('rebookVisit', () => {
     await expect(rebookVisit(visit)).rejects.toThrow('already has the paired visit');
   });
 
+  it("refuses the carer of the original's paired visit on a second rebooking", async () => {
+    const partner = await addMorningVisit();
+    const original = await addMorningVisit({ carerId: null, pairedVisitId: partner.id });
+    const visit = await addMorningVisit({ carerId: null, rebookedFromVisitId: original.id });
+
+    await expect(rebookVisit(visit)).rejects.toThrow('already has the paired visit');
+  });
+
   it('accepts a carer whose paired visit was rebooked to another', async () => {
     const partner = await addMorningVisit();
     const visit = await addMorningVisit({ carerId: null, pairedVisitId: partner.id });

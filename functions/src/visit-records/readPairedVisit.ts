@@ -8,13 +8,19 @@ import type { OrgDatabase } from '../shared/database';
 export async function readPairedVisit(
   transaction: Transaction,
   database: OrgDatabase,
-  { pairedVisitId }: Visit,
+  visit: Visit,
 ): Promise<Visit | undefined> {
-  if (!pairedVisitId) return undefined;
   const readVisit = async (id: string) =>
     (await transaction.get(database.getCollection(VISITS).doc(id))).data();
 
-  let partner = await readVisit(pairedVisitId);
+  // A rebooking has no `pairedVisitId` of its own.
+  let original: Visit | undefined = visit;
+  while (original?.rebookedFromVisitId && !original.pairedVisitId) {
+    original = await readVisit(original.rebookedFromVisitId);
+  }
+  if (!original?.pairedVisitId) return undefined;
+
+  let partner = await readVisit(original.pairedVisitId);
   while (partner?.rebookedAsVisitId) partner = await readVisit(partner.rebookedAsVisitId);
   return partner?.status === 'cancelled' ? undefined : partner;
 }
