@@ -6,6 +6,7 @@ import { toAlert } from '../sync/actionDocuments';
 import type { PendingAction } from '../sync/pendingAction';
 import type { Table } from '../sync/records';
 import type { RejectedAction } from '../sync/rejection';
+import { getAlertChannel, getSendChannel } from '../sync/sendChannel';
 import type { Alert } from './alert';
 
 const ACKNOWLEDGEMENT_TIMEOUT_SECONDS = 60;
@@ -35,8 +36,8 @@ export interface DeliverySources {
 /** Returns the user's own alerts, newest first. */
 export function getAlertDeliveries(sources: DeliverySources): AlertDelivery[] {
   const pendingAlerts = sources.pendingActions.filter(({ kind }) => kind === 'raiseAlert');
-  // Alerts are sent one at a time, so one failed attempt delays all of them.
-  const isDelayed = !sources.isOnline || pendingAlerts.some(({ attempts }) => attempts > 0);
+  // A channel sends one alert at a time, so one failed attempt delays all of its alerts.
+  const delayedChannels = pendingAlerts.filter(({ attempts }) => attempts > 0).map(getSendChannel);
   const managers = Object.values(sources.staffDirectory).filter(isActiveManager);
   const soleManagerId = managers.length === 1 ? managers[0]?.id : undefined;
 
@@ -44,6 +45,7 @@ export function getAlertDeliveries(sources: DeliverySources): AlertDelivery[] {
     if (alert.status !== 'open') return alert.status;
     // The listener can deliver the server's copy while the reply to the write is lost.
     const isUnsent = alert.receivedAt === null && pendingAlerts.some(({ id }) => id === alert.id);
+    const isDelayed = !sources.isOnline || delayedChannels.includes(getAlertChannel(alert));
     if (isUnsent) return isDelayed ? 'queued' : 'sending';
     return alert.raisedBy === soleManagerId ? 'no_recipient' : 'sent';
   }

@@ -56,7 +56,7 @@ function findUnstartedVisit(
  * Returns whether `position` is newer than `alert`, ignoring the clock offset, and outside the
  * geofence by more than its `accuracyM`.
  */
-function hasLeftAddress(
+export function hasLeftAddress(
   alert: Alert,
   client: Client | undefined,
   position: Position | null,

@@ -57,7 +57,7 @@ export function AlertDeliveryView({
         onBack={onClose}
         footer={
           isSos || needsFallback ? (
-            <FallbackButtons alert={alert} address={client?.address} />
+            <FallbackButtons alert={alert} client={client} />
           ) : (
             <DoneButtons onDone={onClose} />
           )

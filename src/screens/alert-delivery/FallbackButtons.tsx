@@ -4,16 +4,17 @@ import { useSession } from '@/src/context/SessionContext';
 import { Row } from '@/src/design-system/layout';
 import type { Alert } from '@/src/domain/alerts/alert';
 import { formatFallbackSms } from '@/src/domain/alerts/fallbackSms';
+import type { Client } from '@/src/domain/clients/client';
 import { useExternalApps } from '@/src/hooks/useExternalApps';
 import { useProfile } from '@/src/hooks/useProfile';
 
 interface FallbackButtonsProps {
   alert: Alert;
-  address: string | undefined;
+  client: Client | undefined;
 }
 
 /** The ways to get help that need no data connection. */
-export function FallbackButtons({ alert, address }: FallbackButtonsProps) {
+export function FallbackButtons({ alert, client }: FallbackButtonsProps) {
   const externalApps = useExternalApps();
   const { tracker } = useSession();
   const profile = useProfile();
@@ -22,7 +23,7 @@ export function FallbackButtons({ alert, address }: FallbackButtonsProps) {
 
   function composeSms(): Promise<void> {
     const { lastPosition } = tracker.store.getState();
-    const body = formatFallbackSms(alert, profile, { address, lastPosition });
+    const body = formatFallbackSms(alert, profile, { client, lastPosition });
     return externalApps.composeSms(onCallPhone, body);
   }
 

@@ -13,6 +13,7 @@ import {
 } from '../alertDelivery';
 
 const ACTION = buildAction(buildAlertRequest('fall', buildVisit()));
+const FAILED_SOS_ACTION = buildAction(buildAlertRequest('sos', buildVisit()), { attempts: 1 });
 const SERVER_ALERT = buildAlert({ id: ACTION.id });
 const UNSENT: DeliverySources = {
   alerts: { [ACTION.id]: { ...SERVER_ALERT, receivedAt: null } },
@@ -27,6 +28,11 @@ describe('getAlertDeliveries', () => {
     ['sending', 'during the first attempt', {}],
     ['queued', 'offline', { isOnline: false }],
     ['queued', 'after a failed attempt', { pendingActions: [{ ...ACTION, attempts: 1 }] }],
+    [
+      'sending',
+      'after a failed attempt on another channel',
+      { pendingActions: [ACTION, FAILED_SOS_ACTION] },
+    ],
     ['sent', 'once the action is confirmed', { pendingActions: [] }],
     ['sent', "once the server's copy arrives", { alerts: { [ACTION.id]: SERVER_ALERT } }],
     [

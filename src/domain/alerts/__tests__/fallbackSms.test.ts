@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildOrganisation, buildStaff } from '@/dev/fixtures/builders';
+import { buildClient, buildOrganisation, buildStaff } from '@/dev/fixtures/builders';
 import { buildAlert } from '@/dev/fixtures/safetyBuilders';
 
 import { formatFallbackSms } from '../fallbackSms';
@@ -13,7 +13,8 @@ const FALL = buildAlert({
   position: { lat: 53.8268, lng: -1.5031, accuracyM: 8, at: CREATED_AT },
 });
 const SOS = { ...FALL, category: 'sos' } as const;
-const LOCATION = { address: '14 Alder Grove', lastPosition: null };
+const CLIENT = buildClient({ address: '14 Alder Grove', lat: 53.8268, lng: -1.5031 });
+const LOCATION = { client: CLIENT, lastPosition: null };
 const LAST_POSITION = { lat: 53.9, lng: -1.6, accuracyM: 8, at: new Date('2027-01-12T10:35Z') };
 
 describe('formatFallbackSms', () => {
@@ -38,6 +39,12 @@ describe('formatFallbackSms', () => {
     const lastPosition = { ...LAST_POSITION, at: new Date('2027-01-12T10:30Z') };
 
     expect(formatFallbackSms(SOS, PROFILE, { ...LOCATION, lastPosition })).toContain('q=53.82680');
+  });
+
+  it('omits the address once lastPosition is outside its geofence', () => {
+    const location = { ...LOCATION, lastPosition: LAST_POSITION };
+
+    expect(formatFallbackSms(SOS, PROFILE, location)).not.toContain(CLIENT.address);
   });
 
   it('has no link without a position', () => {
