@@ -42,7 +42,11 @@ export function formatWorkload(carerDay: CarerDay): string {
 }
 
 /** "Free 12:00–14:00", "Free from 10:45" or "Free until 14:00". */
-export function formatFreeTime({ freeFrom, freeUntil }: Candidate, timeZone: string): string {
+export function formatFreeTime(
+  { isInVisit, freeFrom, freeUntil }: Candidate,
+  timeZone: string,
+): string {
+  if (isInVisit && freeFrom) return `In a visit, due to end ${toLocalTime(freeFrom, timeZone)}`;
   if (freeFrom && freeUntil) return `Free ${formatTimeRange(freeFrom, freeUntil, timeZone)}`;
   if (freeFrom) return `Free from ${toLocalTime(freeFrom, timeZone)}`;
   if (freeUntil) return `Free until ${toLocalTime(freeUntil, timeZone)}`;

@@ -24,6 +24,8 @@ export interface Candidate {
   pastVisitCount: number;
   /** The travel that the visit adds to their day. Null if they have no other visit. */
   addedTravelMinutes: number | null;
+  /** True if the visit that is planned to end at `freeFrom` is still in progress. */
+  isInVisit: boolean;
   freeFrom: Date | null;
   freeUntil: Date | null;
 }
@@ -81,6 +83,7 @@ function assessCarer(
     clashes: findClashes(visit, carerDay, clientLocations),
     availabilityLevel: getAvailabilityLevel(visit, carerDay),
     addedTravelMinutes: previousVisit || nextVisit ? Math.max(0, detourMinutes) : null,
+    isInVisit: previousVisit?.status === 'in_progress',
     freeFrom: previousVisit?.scheduledEnd ?? null,
     freeUntil: nextVisit?.scheduledStart ?? null,
   };

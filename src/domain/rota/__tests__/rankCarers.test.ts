@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildStaff, buildVisit } from '@/dev/fixtures/builders';
 
 import type { Visit } from '../../visits/visit';
+import { formatFreeTime } from '../formatRota';
 import { rankCarers } from '../rankCarers';
 import type { RotaRecords } from '../rotaDay';
 import { buildAvailabilityEntry, buildTestRota, planVisit } from './rotaScenario';
@@ -104,5 +105,18 @@ describe('rankCarers', () => {
     const [candidate] = rankCarers(visit, buildTestRota({ visits }), []);
 
     expect(candidate).toMatchObject({ staff: { id: 'amy' }, addedTravelMinutes: 0 });
+  });
+});
+
+describe('formatFreeTime', () => {
+  it.each([
+    ['completed', 'Free from 10:00'],
+    ['in_progress', 'In a visit, due to end 10:00'],
+  ] as const)('describes a candidate whose previous visit is %s', (status, expected) => {
+    const rota = buildTestRota({ visits: [{ ...planVisit('dan', '09:00', '10:00'), status }] });
+
+    const [candidate] = rankCarers(planVisit('tom', '12:00', '12:45'), rota, []);
+
+    expect(candidate && formatFreeTime(candidate, 'Europe/London')).toBe(expected);
   });
 });
