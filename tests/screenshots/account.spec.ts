@@ -3,7 +3,7 @@ import { NEXT_VISIT_ID } from '@/dev/demo/todayVisits';
 import { VISITS } from '@/src/domain/visits/visit';
 
 import { expect, test } from '../e2e/support/fixture';
-import { captureWhenVisible } from './support/steps';
+import { captureWhenVisible, waitForClients } from './support/steps';
 
 test('the signed-out screens', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -37,6 +37,7 @@ test('unsent and rejected updates', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn(demo.staff.amy.email);
+  await waitForClients(phone);
   await page.getByRole('button', { name: 'Open visit' }).click();
   await expect(page.getByText('You are at the address')).toBeVisible();
 

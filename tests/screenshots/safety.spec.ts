@@ -1,25 +1,16 @@
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { createAgency, type Agency } from '@/dev/fixtures/agency';
+import { setStaffActive } from '@/dev/fixtures/setStaffActive';
 import { createVisitScenario } from '@/dev/fixtures/visitScenario';
-import { writeStaff } from '@/functions/src/accounts/writeStaff';
-import { requireEntity } from '@/functions/src/shared/snapshots';
 import { ALERTS, type Alert } from '@/src/domain/alerts/alert';
-import { STAFF } from '@/src/domain/staff/staff';
 
 import { expect, test } from '../e2e/support/fixture';
 import type { Phone } from '../e2e/support/phone';
-import { captureWhenVisible, pressButton } from './support/steps';
+import { captureWhenVisible, pressButton, waitForClients } from './support/steps';
 
 async function updateAlerts({ database }: Agency, changes: Partial<Alert>): Promise<void> {
   const alerts = await database.getCollection(ALERTS).get();
   await Promise.all(alerts.docs.map(({ ref }) => ref.update(changes)));
-}
-
-function deactivateStaff({ database }: Agency, staffId: string): Promise<void> {
-  return database.firestore.runTransaction(async (transaction) => {
-    const staff = requireEntity(await transaction.get(database.getCollection(STAFF).doc(staffId)));
-    writeStaff(transaction, database, { ...staff, active: false });
-  });
 }
 
 async function startVisit(phone: Phone): Promise<void> {
@@ -54,6 +45,7 @@ test('a shift, and trouble at the door', async ({ openPhone }) => {
   const { page } = phone;
   await phone.setControls({ notificationPermission: 'undetermined', position: 'away' });
   await phone.signIn(demo.staff.amy.email);
+  await waitForClients(phone);
   await captureWhenVisible(phone, 'Peter Nowak', 'off-shift');
 
   await page.getByRole('button', { name: 'Allow' }).click();
@@ -168,7 +160,7 @@ test('a queued SOS from a deactivated carer', async ({ openPhone }) => {
   await expect(phone.page.getByText(/^Trying again in/)).toBeVisible();
 
   phone.allowConsoleMessage(/403|permission-denied/);
-  await deactivateStaff(agency, carer.id);
+  await setStaffActive(agency, carer.id, false);
   await phone.setControls({ connection: 'online' });
   await captureWhenVisible(phone, 'Your SOS was not sent', 'sos-signed-out');
 });

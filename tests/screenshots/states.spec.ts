@@ -21,7 +21,7 @@ test('empty lists', async ({ openPhone }) => {
 
   await captureRoutes(phone, [
     ['/account', 'Sign out', 'manager-account'],
-    ['/sync', 'Send now', 'empty-sync'],
+    ['/sync', 'Refresh', 'empty-sync'],
     ['/conversations/new', 'Nobody to write to yet', 'empty-recipients'],
     ['/privacy/erase', 'No archived clients', 'empty-erase-clients'],
     ['/audit-log', 'No changes yet', 'empty-audit-log'],

@@ -70,7 +70,7 @@ test('unsaved drafts', async ({ openPhone }) => {
   await page.getByRole('radio', { name: 'Temp' }).click();
   await page.getByLabel('Temperature in °C').fill('37.2');
   await pressButton(phone, 'Save log');
-  await captureWhenVisible(phone, 'Log saved. Not saved yet: pain.', 'next-unsaved-log');
+  await captureWhenVisible(phone, 'Temperature saved. Not saved yet: pain.', 'next-unsaved-log');
 
   await pressButton(phone, 'Back');
   await pressButton(phone, 'End visit');

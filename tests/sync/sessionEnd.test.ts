@@ -2,10 +2,8 @@ import { signOut } from 'firebase/auth';
 import { describe, expect, it } from 'vitest';
 
 import { buildAlertRequest } from '@/dev/fixtures/requests';
+import { setStaffActive } from '@/dev/fixtures/setStaffActive';
 import { waitUntil } from '@/dev/fixtures/waitUntil';
-import { writeStaff } from '@/functions/src/accounts/writeStaff';
-import { requireEntity } from '@/functions/src/shared/snapshots';
-import { STAFF } from '@/src/domain/staff/staff';
 import { createAppLock } from '@/src/services/lock/appLock';
 import { DRAFT_KEY_PREFIX } from '@/src/services/storage/draftStore';
 import { CACHE_KEY_PREFIX } from '@/src/services/sync/cacheRows';
@@ -20,18 +18,8 @@ import {
   type SyncScenario,
 } from './support/syncScenario';
 
-function setCarerActive(
-  { agency: { database }, carer }: SyncScenario,
-  active: boolean,
-): Promise<void> {
-  return database.firestore.runTransaction(async (transaction) => {
-    const staff = requireEntity(await transaction.get(database.getCollection(STAFF).doc(carer.id)));
-    writeStaff(transaction, database, { ...staff, active });
-  });
-}
-
 async function deactivateAndReconnect(scenario: SyncScenario): Promise<void> {
-  await setCarerActive(scenario, false);
+  await setStaffActive(scenario.agency, scenario.carer.id, false);
   scenario.phone.setAirplaneMode(false);
   await waitUntil(() => scenario.phone.getProcess().services.auth.currentUser === null);
 }
@@ -77,7 +65,7 @@ describe('deactivation', () => {
   it('sends the queue once the carer is enabled again', async () => {
     const scenario = await deactivateWithQueuedNote();
 
-    await setCarerActive(scenario, true);
+    await setStaffActive(scenario.agency, scenario.carer.id, true);
     await scenario.phone.signIn(scenario.carer);
     await reconnectAndDrain(scenario.phone);
 

@@ -25,7 +25,7 @@ export function QueryPlaceholder({ queries, skeleton = <ListSkeleton /> }: Query
   if (failedQueries.length > 0) {
     return (
       <ErrorState
-        message="The server didn’t send it. Try again in a moment."
+        message="Homeround didn’t answer. Try again in a moment."
         onRetry={retryFailedQueries}
       />
     );

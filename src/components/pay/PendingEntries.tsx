@@ -44,7 +44,7 @@ export function PendingEntries({ kind, pending, period }: PendingEntriesProps) {
         <EmptyState
           icon="file-lines"
           title="Nothing new to export"
-          message="You can share the files of an earlier export again."
+          message="Completed visits appear here until they are exported."
           action={{ label: 'See exports', onPress: () => router.push(getExportListRoute(kind)) }}
         />
       )}

@@ -26,7 +26,7 @@ export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   visit_not_started: 'The start of this visit was not accepted',
   outside_geofence: 'The client’s map pin was moved',
   task_changed: 'This task was changed or removed',
-  not_allowed: 'This change is no longer allowed',
+  not_allowed: 'Homeround couldn’t accept this',
 };
 
 export const rejectedActionSchema = z.object({

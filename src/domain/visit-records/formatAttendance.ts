@@ -11,10 +11,10 @@ import type { Visit } from '../visits/visit';
 
 const MIN_REPORTED_SYNC_DELAY_MINUTES = 5;
 
-/** "On time", "4 min early" or "20 min late". */
+/** "Arrived on time", "4 min early" or "20 min late". */
 export function formatPunctuality(scheduledStart: Date, arrivedAt: Date): string {
   const minutes = differenceInMinutes(arrivedAt, scheduledStart, { roundingMethod: 'floor' });
-  if (minutes === 0) return 'On time';
+  if (minutes === 0) return 'Arrived on time';
   return `${formatDuration(Math.abs(minutes))} ${minutes < 0 ? 'early' : 'late'}`;
 }
 

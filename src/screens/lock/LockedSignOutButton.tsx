@@ -54,9 +54,11 @@ function findSignOutRefusal({ shift, sync }: Session): string | null {
   if (shift.refreshDuty() !== null) {
     return 'You are on shift, and signing out would stop sharing your location. Unlock to sign out.';
   }
-  const unsentCount = listLocalOnlyUpdates(sync.store.getState()).length;
-  if (unsentCount > 0) {
-    return `${formatCount(unsentCount, 'update')} not sent yet. Try again with a connection, or unlock to sign out.`;
-  }
-  return null;
+  const updates = listLocalOnlyUpdates(sync.store.getState());
+  if (updates.length === 0) return null;
+
+  const advice = updates.some(({ reason }) => reason !== undefined)
+    ? 'Unlock to sign out.'
+    : 'Try again with a connection, or unlock to sign out.';
+  return `${formatCount(updates.length, 'update')} not sent yet. ${advice}`;
 }

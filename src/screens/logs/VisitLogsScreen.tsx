@@ -11,7 +11,7 @@ import { VisitUnavailableScreen } from '@/src/components/visits/VisitUnavailable
 import { describeHealthConcern } from '@/src/domain/logs/healthConcern';
 import { getReadings, toLogEntries } from '@/src/domain/logs/logEntries';
 import { canRecordLogs } from '@/src/domain/logs/logInput';
-import { describeUnsavedLogs } from '@/src/domain/logs/observationLog';
+import { describeUnsavedLogs, LOG_TYPE_LABELS } from '@/src/domain/logs/observationLog';
 import { useDispatchAction } from '@/src/hooks/useDispatchAction';
 import { useNow } from '@/src/hooks/useNow';
 import { useVisitWithClient, type VisitWithClient } from '@/src/hooks/useVisitWithClient';
@@ -64,13 +64,18 @@ function VisitLogs({ visit, client }: VisitWithClient) {
     const [nextType] = unsavedTypes;
     if (nextType) form.selectType(nextType);
 
-    const message = nextType ? `Log saved. ${describeUnsavedLogs(unsavedTypes)}` : 'Log saved';
     const readings = getReadings(toLogEntries(earlierLogs));
     const concern =
       input.value !== null &&
       describeHealthConcern(type, { value: input.value, recordedAt: action.createdAt }, readings);
-    if (concern) void offerAlert(concern, input.text);
-    else showSnackbar({ message });
+    if (concern) {
+      void offerAlert(concern, input.text);
+    } else if (nextType) {
+      const message = `${LOG_TYPE_LABELS[type]} saved. ${describeUnsavedLogs(unsavedTypes)}`;
+      showSnackbar({ tone: 'warning', message });
+    } else {
+      showSnackbar({ message: 'Log saved' });
+    }
   }
 
   return (

@@ -46,7 +46,7 @@ export function UnfinishedExport({ payExport }: { payExport: PayExport }) {
         <InlineMessage
           tone="danger"
           message={
-            getRefusalDetails(error)?.userMessage ?? 'The server didn’t answer. Nothing is lost.'
+            getRefusalDetails(error)?.userMessage ?? 'Homeround didn’t answer. Nothing is lost.'
           }
           action={{ label: 'Try again', onPress: () => resumeExport() }}
         />

@@ -35,7 +35,13 @@ export function SyncScreen() {
       <Screen
         title="Sync"
         isScrollable={false}
-        footer={<Button icon="arrows-rotate" label="Send now" onPress={sendNow} />}
+        footer={
+          <Button
+            icon="arrows-rotate"
+            label={unsentUpdates.length > 0 ? 'Send now' : 'Refresh'}
+            onPress={sendNow}
+          />
+        }
       >
         <CardList
           items={unsentUpdates}

@@ -9,6 +9,7 @@ import { Icon } from '@/src/design-system/Icon';
 import { Column, Row } from '@/src/design-system/layout';
 import { FittedText } from '@/src/design-system/FittedText';
 import { Text } from '@/src/design-system/Text';
+import { formatAddress } from '@/src/domain/clients/formatClient';
 import type { TravelEstimate } from '@/src/domain/geo/travel';
 import { formatDuration, formatTimeRange } from '@/src/domain/time/format';
 import { getElapsedMinutes, type Visit } from '@/src/domain/visits/visit';
@@ -39,7 +40,9 @@ export function CurrentVisitCard({ visit, plannedTravel, now }: CurrentVisitCard
       </Row>
       <Column>
         <FittedText variant="display">{client?.name ?? 'Visit'}</FittedText>
-        <Text variant="meta">{client?.address ?? 'Loading the client’s details…'}</Text>
+        <Text variant="meta">
+          {client ? formatAddress(client.address) : 'Loading the client’s details…'}
+        </Text>
       </Column>
       <Row gap="md" wrap>
         <Row gap="sm">

@@ -32,10 +32,12 @@ export function TodayVisitItem({ visit, travel, now }: TodayVisitItemProps) {
       subtitle={
         <Column>
           <Row gap="sm" wrap>
-            {client && (
+            {client ? (
               <Text variant="meta">
                 {travel ? formatTravel(travel) : splitAddress(client.address).street}
               </Text>
+            ) : (
+              <Text variant="meta">Details not downloaded yet</Text>
             )}
             <PreviousTimeText visit={visit} />
           </Row>

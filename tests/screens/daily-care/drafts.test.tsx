@@ -18,7 +18,7 @@ describe('a drafted log', () => {
 
     await pressButton('Save log');
 
-    await expectText('Log saved. Not saved yet: pain.');
+    await expectText('Temperature saved. Not saved yet: pain.');
     expect(screen.getByLabelText('Pain score')).toHaveDisplayValue('8');
   });
 

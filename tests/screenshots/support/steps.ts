@@ -31,3 +31,9 @@ export async function captureRoutes(phone: Phone, captures: RouteCapture[]): Pro
     await captureWhenVisible(phone, text, name);
   }
 }
+
+/** Waits until Today has the client of every visit. */
+export async function waitForClients({ page }: Phone): Promise<void> {
+  await expect(page.getByRole('button', { name: 'Open visit' })).toBeVisible();
+  await expect(page.getByText('Details not downloaded yet')).toHaveCount(0);
+}

@@ -10,7 +10,7 @@ const visit = buildVisit({ status: 'completed', scheduledStart });
 describe('formatPunctuality', () => {
   it.each([
     ['09:56:30', '4 min early'],
-    ['10:00:59', 'On time'],
+    ['10:00:59', 'Arrived on time'],
     ['10:20:30', '20 min late'],
   ])('describes an arrival at %s for 10:00 as "%s"', (time, expected) => {
     expect(formatPunctuality(scheduledStart, new Date(`2027-01-12T${time}Z`))).toBe(expected);
