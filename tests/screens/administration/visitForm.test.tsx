@@ -133,7 +133,7 @@ describe('Visit form', () => {
 
     await pressControl('radio', 'This and following');
 
-    const hint = new RegExp(`^From ${formatShortDay(series.startDate)},`);
+    const hint = new RegExp(`^From ${formatShortDay(series.startDate)}\\.`);
     expect(await screen.findByText(hint)).toBeOnTheScreen();
   });
 
