@@ -24,6 +24,7 @@ async function cacheLongHistory(newestTime: Date) {
   const phone = await openCarerPhone(scenario);
   const countCachedLogs = () => Object.keys(phone.getSyncState().records.observationLogs).length;
   await waitUntil(() => countCachedLogs() === HISTORY_LENGTH);
+  await phone.waitForListeners();
   return { addLogs, countCachedLogs };
 }
 
