@@ -1,6 +1,7 @@
 import { seedDemoCopy } from '@/dev/demo/seedDemoCopy';
 import { NEXT_VISIT_ID } from '@/dev/demo/todayVisits';
 import { VISITS } from '@/src/domain/visits/visit';
+import { CLIENTS } from '@/src/domain/clients/client';
 
 import { expect, test } from '../e2e/support/fixture';
 import { captureWhenVisible, waitForClients } from './support/steps';
@@ -65,4 +66,14 @@ test('unsent and rejected updates', async ({ openPhone }) => {
   phone.allowConsoleMessage(/permission-denied|403/);
   await phone.setControls({ connection: 'online' });
   await captureWhenVisible(phone, '2 updates not accepted', 'sync-rejected');
+});
+
+test('a visit whose client is not on the phone', async ({ openPhone }) => {
+  const demo = await seedDemoCopy();
+  await demo.database.getCollection(CLIENTS).doc(demo.clients.harold.id).delete();
+  const phone = await openPhone();
+  await phone.signIn(demo.staff.amy.email);
+
+  await expect(phone.page.getByText('Details not downloaded yet')).toHaveCount(1);
+  await phone.capture('today-missing-client');
 });
